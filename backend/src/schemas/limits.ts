@@ -1,0 +1,20 @@
+/** Limits of the API. `openapi.json` publishes them as `x-limits`, and the app generates its copy from there. */
+export const LIMITS = {
+  shortTextLength: 120,
+  noteLength: 2_000,
+  minIntervalDays: 1,
+  maxIntervalDays: 365,
+  minYear: 1900,
+  maxYear: 2200,
+  maxAmountMinor: 1_000_000_000_000,
+  pushChangeCount: 1_000,
+  pushBodyBytes: 4 * 1024 * 1024,
+  defaultBodyBytes: 256 * 1024,
+  pullPageSize: 1_000,
+  friendCount: 2_000,
+  recordCount: 500_000,
+  codeLength: 6,
+  discoveryHashCount: 2_500,
+  gesturesPerDay: 10,
+  clockSkewMs: 5 * 60 * 1_000,
+} as const;

@@ -1,0 +1,39 @@
+import { z } from 'zod';
+
+import { dateTimeSchema, idSchema } from './primitives.js';
+
+export const linkCreationSchema = z
+  .object({ friendId: idSchema })
+  .meta({ id: 'LinkCreation' });
+
+export const linkAcceptanceSchema = z
+  .object({
+    friendId: idSchema.optional(),
+    localDate: z.iso.date().optional().meta({
+      description:
+        "The recipient's calendar date, used as createdDate of a new friend record. Default: the UTC date.",
+    }),
+  })
+  .meta({ id: 'LinkAcceptance' });
+
+export const blockCreationSchema = z
+  .object({
+    userId: idSchema.meta({
+      description: 'A linked friend, or the sender of a link request.',
+    }),
+  })
+  .meta({ id: 'BlockCreation' });
+
+export const blockSchema = z
+  .object({
+    userId: idSchema,
+    displayName: z
+      .string()
+      .meta({ description: 'The name that the caller knew when blocking.' }),
+    createdAt: dateTimeSchema,
+  })
+  .meta({ id: 'Block' });
+
+export const blockListSchema = z
+  .object({ blocks: z.array(blockSchema) })
+  .meta({ id: 'BlockList' });
