@@ -27,8 +27,8 @@ export const inboxNotificationSchema = z
     title: shortTextSchema
       .nullable()
       .meta({ description: 'Set for love_rec_shared.' }),
-    terms: borrowingTermsSchema.nullable(),
-    previousTerms: borrowingTermsSchema.nullable(),
+    terms: z.union([borrowingTermsSchema, z.null()]),
+    previousTerms: z.union([borrowingTermsSchema, z.null()]),
     createdAt: dateTimeSchema,
   })
   .meta({
