@@ -7,7 +7,13 @@ export const spacing = {
   gutter: 16,
 } as const;
 
-export const radii = { control: 12, card: 18, sheet: 28, full: 999 } as const;
+export const radii = {
+  control: 12,
+  field: 14,
+  card: 18,
+  sheet: 28,
+  full: 999,
+} as const;
 
 export const sizes = {
   touchTarget: 44,

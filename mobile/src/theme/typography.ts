@@ -21,6 +21,7 @@ function createTextStyle(
 export const typography = {
   largeTitle: createTextStyle(fonts.bold, 28, 34, -0.5),
   title: createTextStyle(fonts.bold, 22, 28, -0.3),
+  sheetTitle: createTextStyle(fonts.semiBold, 18, 24, -0.1),
   heading: createTextStyle(fonts.bold, 17, 22, -0.1),
   headline: createTextStyle(fonts.semiBold, 17, 22),
   bodyLarge: createTextStyle(fonts.regular, 17, 24),

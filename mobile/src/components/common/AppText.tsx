@@ -1,0 +1,33 @@
+import type { ReactElement } from 'react';
+import { Text, type TextProps } from 'react-native';
+import type { ColorRole } from '../../theme/colors';
+import { typography, type TextVariant } from '../../theme/typography';
+import { useTheme } from '../../theme/useTheme';
+
+interface AppTextProps extends TextProps {
+  variant?: TextVariant;
+  color?: ColorRole;
+  /** The default is explicit, so that a right-to-left name stays aligned with its row. */
+  align?: 'left' | 'center' | 'right';
+}
+
+export default function AppText({
+  variant = 'body',
+  color = 'text',
+  align = 'left',
+  style,
+  ...textProps
+}: AppTextProps): ReactElement {
+  const { colors } = useTheme();
+
+  return (
+    <Text
+      {...textProps}
+      style={[
+        typography[variant],
+        { color: colors[color], textAlign: align },
+        style,
+      ]}
+    />
+  );
+}

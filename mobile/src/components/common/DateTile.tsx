@@ -1,0 +1,65 @@
+import moment from 'moment';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { radii, spacing } from '../../theme/metrics';
+import type { Theme } from '../../theme/theme';
+import { fonts } from '../../theme/typography';
+import { useThemedStyles } from '../../theme/useThemedStyles';
+import AppText from './AppText';
+
+const MAX_FONT_SCALE = 1.4;
+
+interface DateTileProps {
+  /** 1-based. */
+  month: number;
+  day: number;
+}
+
+export default function DateTile({ month, day }: DateTileProps): ReactElement {
+  const styles = useThemedStyles(createStyles);
+
+  return (
+    <View
+      accessible
+      role="img"
+      aria-label={`${day} ${moment.months(month - 1)}`}
+      style={styles.tile}
+    >
+      <AppText
+        color="danger"
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
+        style={styles.month}
+      >
+        {moment.monthsShort(month - 1)}
+      </AppText>
+      <AppText
+        variant="heading"
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
+        style={styles.day}
+      >
+        {day}
+      </AppText>
+    </View>
+  );
+}
+
+const createStyles = ({ colors }: Theme) =>
+  StyleSheet.create({
+    tile: {
+      minWidth: 44,
+      minHeight: 44,
+      alignItems: 'center',
+      justifyContent: 'center',
+      padding: spacing.xs,
+      borderRadius: radii.control,
+      backgroundColor: colors.control,
+    },
+    month: {
+      fontFamily: fonts.bold,
+      fontSize: 10,
+      lineHeight: 12,
+      letterSpacing: 0.5,
+      textTransform: 'uppercase',
+    },
+    day: { lineHeight: 19 },
+  });

@@ -1,0 +1,73 @@
+import type { LucideIcon } from 'lucide-react-native';
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import type { Tone } from '../../theme/colors';
+import { spacing } from '../../theme/metrics';
+import AppText from './AppText';
+import Button from './Button';
+import IconTile from './IconTile';
+import type { Action } from './types';
+
+interface EmptyStateProps {
+  icon?: LucideIcon;
+  tone?: Tone;
+  /** Shown instead of `icon`. */
+  illustration?: ReactNode;
+  title: string;
+  message: string;
+  action?: Action;
+  secondaryAction?: Action;
+}
+
+export default function EmptyState({
+  icon,
+  tone,
+  illustration,
+  title,
+  message,
+  action,
+  secondaryAction,
+}: EmptyStateProps): ReactElement {
+  return (
+    <View style={styles.container}>
+      {illustration}
+      {icon && (
+        <View style={styles.icon}>
+          <IconTile icon={icon} tone={tone} size={72} />
+        </View>
+      )}
+      <AppText role="heading" variant="title" align="center">
+        {title}
+      </AppText>
+      <AppText color="textSecondary" align="center" style={styles.message}>
+        {message}
+      </AppText>
+      {action && (
+        <View style={[styles.actions, illustration ? styles.fullWidth : null]}>
+          <Button {...action} />
+          {secondaryAction && (
+            <Button {...secondaryAction} variant="secondary" />
+          )}
+        </View>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    paddingVertical: spacing.sm,
+  },
+  icon: { marginVertical: spacing.lg },
+  message: { maxWidth: 290, marginTop: spacing.xs },
+  actions: {
+    minWidth: 220,
+    maxWidth: '100%',
+    gap: spacing.sm,
+    marginTop: spacing.lg,
+  },
+  fullWidth: { alignSelf: 'stretch' },
+});

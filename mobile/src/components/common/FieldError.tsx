@@ -1,0 +1,48 @@
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import { useEffect, type ReactElement } from 'react';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { spacing } from '../../theme/metrics';
+import AppText from './AppText';
+import Icon from './Icon';
+
+interface FieldErrorProps {
+  message: string | null | undefined;
+  isCentered?: boolean;
+}
+
+export default function FieldError({
+  message,
+  isCentered = false,
+}: FieldErrorProps): ReactElement | null {
+  useEffect(() => {
+    if (message) {
+      AccessibilityInfo.announceForAccessibility(message);
+    }
+  }, [message]);
+
+  if (!message) {
+    return null;
+  }
+
+  return (
+    <View
+      accessible
+      role="alert"
+      style={[styles.row, isCentered && styles.centered]}
+    >
+      <View style={styles.icon}>
+        <Icon icon={CircleAlert} size={16} color="danger" />
+      </View>
+      <AppText variant="footnote" color="danger" style={styles.message}>
+        {message}
+      </AppText>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', gap: 6, marginTop: spacing.sm },
+  centered: { justifyContent: 'center' },
+  icon: { paddingTop: 1 },
+  message: { flexShrink: 1 },
+});

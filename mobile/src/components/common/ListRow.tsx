@@ -1,0 +1,110 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
+import { sizes, spacing } from '../../theme/metrics';
+import AppText from './AppText';
+import Touchable from './Touchable';
+
+interface ListRowProps {
+  title: string;
+  subtitle?: ReactNode;
+  subtitleLineCount?: number;
+  leading?: ReactNode;
+  /** Follows the title on its line. */
+  badge?: ReactNode;
+  /** Static content at the end of the row. */
+  trailing?: ReactNode;
+  /** A control at the end of the row. It is a sibling of the row's button, so screen readers reach both. */
+  action?: ReactNode;
+  onPress?: () => void;
+  /** Makes the row a checkbox. */
+  isChecked?: boolean;
+  accessibilityLabel?: string;
+}
+
+export default function ListRow({
+  title,
+  subtitle,
+  subtitleLineCount = 1,
+  leading,
+  badge,
+  trailing,
+  action,
+  onPress,
+  isChecked,
+  accessibilityLabel,
+}: ListRowProps): ReactElement {
+  const isLargeText = useIsLargeText();
+  const lineMultiplier = isLargeText ? 3 : 1;
+
+  const content = (
+    <>
+      {leading}
+      <View style={styles.texts}>
+        <View style={[styles.titleLine, isLargeText && styles.wrapped]}>
+          <AppText
+            variant="bodyStrong"
+            numberOfLines={lineMultiplier}
+            style={styles.title}
+          >
+            {title}
+          </AppText>
+          {badge}
+        </View>
+        {subtitle ? (
+          <AppText
+            variant="footnote"
+            color="textSecondary"
+            numberOfLines={subtitleLineCount * lineMultiplier}
+          >
+            {subtitle}
+          </AppText>
+        ) : null}
+        {isLargeText && <View style={styles.stackedTrailing}>{trailing}</View>}
+      </View>
+      {!isLargeText && trailing}
+    </>
+  );
+
+  return (
+    <View style={styles.row}>
+      {onPress ? (
+        <Touchable
+          role={isChecked === undefined ? 'button' : 'checkbox'}
+          aria-checked={isChecked}
+          aria-label={accessibilityLabel}
+          onPress={onPress}
+          style={styles.main}
+        >
+          {content}
+        </Touchable>
+      ) : (
+        <View accessible aria-label={accessibilityLabel} style={styles.main}>
+          {content}
+        </View>
+      )}
+      {action}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  main: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    minHeight: sizes.field,
+    paddingVertical: spacing.sm,
+  },
+  texts: { flex: 1, gap: 2 },
+  titleLine: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    columnGap: spacing.sm,
+  },
+  wrapped: { flexWrap: 'wrap' },
+  title: { flexShrink: 1 },
+  stackedTrailing: { alignItems: 'flex-start' },
+});

@@ -1,0 +1,66 @@
+import { useNavigation } from '@react-navigation/native';
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import X from 'lucide-react-native/icons/x';
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { sizes, spacing } from '../../theme/metrics';
+import AppText from './AppText';
+import IconButton from './IconButton';
+
+const DISMISS_BUTTONS = {
+  back: { icon: ChevronLeft, label: 'Back' },
+  close: { icon: X, label: 'Close' },
+};
+
+interface NavigationHeaderProps {
+  title?: string;
+  variant?: keyof typeof DISMISS_BUTTONS;
+  /** Defaults to `navigation.goBack`. */
+  onDismiss?: () => void;
+  actions?: ReactNode;
+}
+
+export default function NavigationHeader({
+  title,
+  variant = 'back',
+  onDismiss,
+  actions,
+}: NavigationHeaderProps): ReactElement {
+  const navigation = useNavigation();
+
+  return (
+    <View style={styles.header}>
+      <View style={styles.side}>
+        <IconButton
+          {...DISMISS_BUTTONS[variant]}
+          onPress={onDismiss ?? (() => navigation.goBack())}
+        />
+      </View>
+      {title !== undefined && (
+        <AppText
+          role="heading"
+          variant="headline"
+          align="center"
+          numberOfLines={1}
+          maxFontSizeMultiplier={1.5}
+          style={styles.title}
+        >
+          {title}
+        </AppText>
+      )}
+      <View style={[styles.side, styles.actions]}>{actions}</View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    minHeight: sizes.header,
+    paddingHorizontal: spacing.sm,
+  },
+  side: { flex: 1, flexDirection: 'row', alignItems: 'center' },
+  actions: { justifyContent: 'flex-end', gap: spacing.xs },
+  title: { maxWidth: '64%' },
+});

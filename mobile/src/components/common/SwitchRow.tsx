@@ -1,0 +1,55 @@
+import type { LucideIcon } from 'lucide-react-native';
+import type { ReactElement } from 'react';
+import { StyleSheet, Switch, View } from 'react-native';
+import { useTheme } from '../../theme/useTheme';
+import GroupRowContent from './GroupRowContent';
+import Touchable from './Touchable';
+
+interface SwitchRowProps {
+  icon: LucideIcon;
+  label: string;
+  description?: string;
+  value: boolean;
+  onChange: (value: boolean) => void;
+}
+
+/** The whole row is the control, because the native switch is smaller than a touch target. */
+export default function SwitchRow({
+  icon,
+  label,
+  description,
+  value,
+  onChange,
+}: SwitchRowProps): ReactElement {
+  const { colors } = useTheme();
+
+  return (
+    <Touchable
+      role="switch"
+      aria-label={label}
+      aria-checked={value}
+      accessibilityHint={description}
+      onPress={() => onChange(!value)}
+    >
+      <GroupRowContent
+        icon={icon}
+        label={label}
+        description={description}
+        trailing={
+          <View aria-hidden style={styles.indicator}>
+            <Switch
+              value={value}
+              thumbColor={colors.onAccent}
+              trackColor={{ false: colors.border, true: colors.accent }}
+              ios_backgroundColor={colors.border}
+            />
+          </View>
+        }
+      />
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  indicator: { pointerEvents: 'none' },
+});

@@ -1,0 +1,22 @@
+import { useMemo } from 'react';
+import type { ScrollViewProps } from 'react-native';
+import { spacing } from '../theme/metrics';
+import { useBottomInset } from './useBottomInset';
+
+/** Gutters, bottom inset and keyboard behaviour for a list that fills a `Screen`. */
+export function useListProps(): ScrollViewProps {
+  const paddingBottom = useBottomInset();
+
+  return useMemo(
+    () => ({
+      contentContainerStyle: {
+        flexGrow: 1,
+        paddingHorizontal: spacing.gutter,
+        paddingBottom,
+      },
+      keyboardDismissMode: 'on-drag',
+      keyboardShouldPersistTaps: 'handled',
+    }),
+    [paddingBottom],
+  );
+}
