@@ -1,0 +1,40 @@
+import { cleanLine, cleanNumericText, foldText } from './text';
+
+export interface Searchable {
+  name: string;
+  /** E.164. */
+  phone: string | null;
+}
+
+const PHONE_QUERY_PATTERN = /^[\d\s+()./\u2010-\u2015-]+$/;
+
+/** The folded words of `query`. A text matches when it contains all of them. */
+export function getSearchTerms(query: string): string[] {
+  return foldText(cleanLine(query)).split(' ').filter(Boolean);
+}
+
+function getPhoneQueryDigits(query: string): string {
+  const text = cleanNumericText(query);
+  if (!PHONE_QUERY_PATTERN.test(text)) {
+    return '';
+  }
+  return text.replace('(0)', '').replace(/\D/g, '');
+}
+
+/** Returns a predicate for `Array.filter`. A blank query matches everyone. */
+export function createSearchMatcher(
+  query: string,
+): (person: Searchable) => boolean {
+  const terms = getSearchTerms(query);
+  const digits = getPhoneQueryDigits(query);
+  // E.164 has neither the trunk prefix 0 nor the international prefix 00.
+  const unprefixedDigits = digits.replace(/^00?(?=[1-9]\d{2})/, '');
+
+  return ({ name, phone }) => {
+    if (digits !== '' && phone?.includes(unprefixedDigits)) {
+      return true;
+    }
+    const foldedName = foldText(name);
+    return terms.every(term => foldedName.includes(term));
+  };
+}

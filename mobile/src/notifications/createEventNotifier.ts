@@ -1,0 +1,102 @@
+import { getLocalDate } from '../domain/calendarDate';
+import type { NotificationToggles } from '../domain/notificationToggles';
+import {
+  getEventCategory,
+  getEventTarget,
+  isIncomingEvent,
+  type ReceivedEvent,
+} from '../domain/receivedEvents';
+import {
+  describeEvent,
+  type EventTextContext,
+} from '../domain/receivedEventText';
+import type { Clock, CrashReporter } from '../platform/device';
+import type { LocalNotifications } from '../platform/notifications';
+import type { KeyValueStorage } from '../platform/storage';
+import { LIMITS } from '../types/api';
+import { createSerialQueue } from './createSerialQueue';
+
+export interface EventNotifierContext extends Omit<EventTextContext, 'today'> {
+  userId: string;
+  toggles: NotificationToggles;
+}
+
+export interface EventNotifierOptions {
+  localNotifications: LocalNotifications;
+  keyValueStorage: KeyValueStorage;
+  clock: Clock;
+  crashReporter: CrashReporter;
+  /** Returns null when no member is signed in. Nothing is displayed then. */
+  getContext(): EventNotifierContext | null;
+}
+
+/** Both methods report a failure to the crash reporter and never reject. */
+export interface EventNotifier {
+  /** Takes the rows of a committed pull, and displays each incoming event among them once. */
+  displayEvents(events: readonly ReceivedEvent[]): Promise<void>;
+  /** Erases the ids of displayed events, for sign-out. */
+  clearHistory(): Promise<void>;
+}
+
+const HISTORY_STORAGE_KEY = 'displayedEventIds';
+// Covers the replay of one whole pull page.
+const MAX_HISTORY_LENGTH = LIMITS.pullPageSize;
+
+export function createEventNotifier({
+  localNotifications,
+  keyValueStorage,
+  clock,
+  crashReporter,
+  getContext,
+}: EventNotifierOptions): EventNotifier {
+  const reportError = (error: unknown) =>
+    crashReporter.reportError(error, 'displayEvents');
+  const enqueue = createSerialQueue(reportError);
+
+  async function displayEvent(id: string, event: ReceivedEvent): Promise<void> {
+    // Read for each event, because the member can sign out between two.
+    const context = getContext();
+    const category = getEventCategory(event);
+    if (context?.toggles[category]) {
+      const today = getLocalDate(clock.getNow());
+      await localNotifications.display({
+        id,
+        category,
+        ...describeEvent(event, { ...context, today }),
+        target: getEventTarget(event),
+      });
+    }
+  }
+
+  async function displayNewEvents(
+    events: readonly ReceivedEvent[],
+  ): Promise<void> {
+    const context = getContext();
+    const now = clock.getNow();
+    const incomingEvents = events.filter(
+      event => context && isIncomingEvent(event, context.userId, now),
+    );
+    if (incomingEvents.length === 0) {
+      return;
+    }
+    const storedJson = await keyValueStorage.getItem(HISTORY_STORAGE_KEY);
+    const displayedIds = new Set<string>(JSON.parse(storedJson ?? '[]'));
+    for (const event of incomingEvents) {
+      const id = `event:${event.entity}:${event.record.id}`;
+      if (!displayedIds.has(id)) {
+        displayedIds.add(id);
+        await displayEvent(id, event).catch(reportError);
+      }
+    }
+    await keyValueStorage.setItem(
+      HISTORY_STORAGE_KEY,
+      JSON.stringify(Array.from(displayedIds).slice(-MAX_HISTORY_LENGTH)),
+    );
+  }
+
+  return {
+    displayEvents: events => enqueue(() => displayNewEvents(events)),
+    clearHistory: () =>
+      enqueue(() => keyValueStorage.removeItem(HISTORY_STORAGE_KEY)),
+  };
+}
