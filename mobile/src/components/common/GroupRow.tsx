@@ -1,5 +1,5 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { useAsyncPress } from '../../hooks/useAsyncPress';
 import { spacing } from '../../theme/metrics';
@@ -12,11 +12,14 @@ import Touchable from './Touchable';
 interface GroupRowProps extends Omit<GroupRowContentProps, 'trailing'> {
   /** Without it the row is read-only and has no chevron. */
   onPress?: () => unknown;
+  /** A control that replaces the chevron. */
+  action?: ReactNode;
   error?: string;
 }
 
 export default function GroupRow({
   onPress,
+  action,
   error,
   ...contentProps
 }: GroupRowProps): ReactElement {
@@ -24,36 +27,39 @@ export default function GroupRow({
   const { isPending, handlePress } = useAsyncPress(() => onPress?.());
 
   const { label, value, description, isDestructive } = contentProps;
-  const accessibilityLabel = value ? `${label}, ${value}` : label;
-  const chevron = !isDestructive && (
+  const chevron = !isDestructive && !action && (
     <Icon icon={ChevronRight} size={18} color="textSecondary" />
   );
 
   return (
     <View>
-      {onPress ? (
-        <Touchable
-          aria-label={accessibilityLabel}
-          accessibilityHint={description}
-          aria-busy={isPending}
-          onPress={handlePress}
-        >
-          <GroupRowContent
-            {...contentProps}
-            trailing={
-              isPending ? (
-                <ActivityIndicator color={colors.textSecondary} />
-              ) : (
-                chevron
-              )
-            }
-          />
-        </Touchable>
-      ) : (
-        <View accessible>
-          <GroupRowContent {...contentProps} />
-        </View>
-      )}
+      <View style={styles.row}>
+        {onPress ? (
+          <Touchable
+            aria-label={value ? `${label}, ${value}` : label}
+            accessibilityHint={description}
+            aria-busy={isPending}
+            onPress={handlePress}
+            style={styles.main}
+          >
+            <GroupRowContent
+              {...contentProps}
+              trailing={
+                isPending ? (
+                  <ActivityIndicator color={colors.textSecondary} />
+                ) : (
+                  chevron
+                )
+              }
+            />
+          </Touchable>
+        ) : (
+          <View accessible style={styles.main}>
+            <GroupRowContent {...contentProps} />
+          </View>
+        )}
+        {action && <View style={styles.action}>{action}</View>}
+      </View>
       {error ? (
         <View style={styles.error}>
           <FieldError message={error} />
@@ -64,6 +70,9 @@ export default function GroupRow({
 }
 
 const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center' },
+  main: { flex: 1 },
+  action: { marginLeft: -spacing.lg, marginRight: spacing.xs },
   error: {
     marginTop: -spacing.lg,
     paddingLeft: 48,
