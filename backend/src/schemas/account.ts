@@ -16,7 +16,7 @@ export const accountUpdateSchema = userSchema
     isDiscoverable: true,
     remindersPausedUntil: true,
   })
-  .extend({ displayName: requiredTextSchema })
+  .extend({ displayName: requiredTextSchema.trim() })
   .partial()
   .meta({ id: 'AccountUpdate' });
 
@@ -47,3 +47,4 @@ export const sessionListSchema = z
   .meta({ id: 'SessionList' });
 
 export type AccountUpdate = z.infer<typeof accountUpdateSchema>;
+export type SessionSummary = z.infer<typeof sessionSchema>;

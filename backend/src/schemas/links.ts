@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { dateTimeSchema, idSchema } from './primitives.js';
+import { calendarDateSchema, dateTimeSchema, idSchema } from './primitives.js';
 
 export const linkCreationSchema = z
   .object({ friendId: idSchema })
@@ -9,7 +9,7 @@ export const linkCreationSchema = z
 export const linkAcceptanceSchema = z
   .object({
     friendId: idSchema.optional(),
-    localDate: z.iso.date().optional().meta({
+    localDate: calendarDateSchema.optional().meta({
       description:
         "The recipient's calendar date, used as createdDate of a new friend record. Default: the UTC date.",
     }),
@@ -37,3 +37,6 @@ export const blockSchema = z
 export const blockListSchema = z
   .object({ blocks: z.array(blockSchema) })
   .meta({ id: 'BlockList' });
+
+export type LinkAcceptance = z.infer<typeof linkAcceptanceSchema>;
+export type Block = z.infer<typeof blockSchema>;

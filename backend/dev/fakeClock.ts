@@ -1,0 +1,13 @@
+import { addMilliseconds, type Clock } from '../src/core/clock.js';
+
+export class FakeClock implements Clock {
+  constructor(private currentTime: Date) {}
+
+  now(): Date {
+    return new Date(this.currentTime);
+  }
+
+  advance(durationMs: number): void {
+    this.currentTime = addMilliseconds(this.currentTime, durationMs);
+  }
+}

@@ -1,0 +1,5 @@
+import type { PushPayload } from '../schemas/realtime.js';
+
+export interface PushSender {
+  send(pushToken: string, payload: PushPayload): Promise<void>;
+}

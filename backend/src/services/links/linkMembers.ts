@@ -1,0 +1,86 @@
+import { randomUUID } from 'node:crypto';
+
+import { isLive } from '../../db/records.js';
+import type { WriteTransaction } from '../../db/writeTransaction.js';
+import { getSharedBirthday } from '../account/users.js';
+import type { FriendRecord } from './linkedFriends.js';
+import {
+  findRequestCopies,
+  isOpenRequest,
+  type RequestCopy,
+  setRequestStatus,
+} from './requestQueries.js';
+
+export interface LinkOffer {
+  /** The sender's copy. */
+  request: RequestCopy;
+  senderFriend: FriendRecord;
+}
+
+/** The sender's open request to `toUserId`, provided that its friend record can still be linked. */
+export async function findLinkOffer(
+  write: WriteTransaction,
+  fromUserId: string,
+  toUserId: string,
+): Promise<LinkOffer | undefined> {
+  const { sent } = await findRequestCopies(write, fromUserId, toUserId);
+  const request = sent.find(copy => isOpenRequest(write, copy));
+  if (!request?.fromFriendId) {
+    return undefined;
+  }
+  const senderFriend = await write.readRecord('friend', {
+    ownerId: fromUserId,
+    id: request.fromFriendId,
+  });
+  return isLive(senderFriend) && senderFriend.linkedUserId === null
+    ? { request, senderFriend }
+    : undefined;
+}
+
+async function linkFriend(
+  write: WriteTransaction,
+  friend: FriendRecord,
+  linkedUserId: string,
+): Promise<void> {
+  const linkedBirthday = getSharedBirthday(write.getUser(linkedUserId));
+  write.saveRecord('friend', { ...friend, linkedUserId, linkedBirthday });
+
+  // Declined copies are accepted too, which ends their cooldown.
+  const { sent, received } = await findRequestCopies(
+    write,
+    friend.ownerId,
+    linkedUserId,
+  );
+  for (const request of [...sent, ...received]) {
+    if (request.status !== 'accepted') {
+      setRequestStatus(write, request, 'accepted');
+    }
+  }
+}
+
+/** Links both friend records, accepts every request between their owners, and notifies the sender. */
+export async function linkMembers(
+  write: WriteTransaction,
+  { request, senderFriend }: LinkOffer,
+  recipientFriend: FriendRecord,
+): Promise<void> {
+  const { fromUserId, toUserId } = request;
+  await linkFriend(write, senderFriend, toUserId);
+  await linkFriend(write, recipientFriend, fromUserId);
+
+  write.saveRecord('inboxNotification', {
+    ownerId: fromUserId,
+    id: randomUUID(),
+    updatedAt: write.now,
+    deletedAt: null,
+    kind: 'link_accepted',
+    fromUserId: toUserId,
+    friendId: senderFriend.id,
+    recordId: null,
+    title: null,
+    terms: null,
+    previousTerms: null,
+    createdAt: write.now,
+  });
+  write.addEvent({ userId: fromUserId, type: 'link:accepted', id: request.id });
+}

@@ -1,0 +1,52 @@
+import { eq } from 'drizzle-orm';
+
+import { DAY_MS } from '../../core/clock.js';
+import type { LiveRecord } from '../../db/records.js';
+import { linkRequests } from '../../db/schema/records.js';
+import type { WriteTransaction } from '../../db/writeTransaction.js';
+
+export const REQUEST_LIFETIME_MS = 30 * DAY_MS;
+/** After a decline, the same sender's requests are not delivered for this long. */
+export const DECLINE_COOLDOWN_MS = 30 * DAY_MS;
+
+export type RequestCopy = LiveRecord<'linkRequest'>;
+
+interface RequestCopies {
+  /** The sender's copies. */
+  sent: RequestCopy[];
+  /** The recipient's copies. */
+  received: RequestCopy[];
+}
+
+export async function findRequestCopies(
+  write: WriteTransaction,
+  fromUserId: string,
+  toUserId: string,
+): Promise<RequestCopies> {
+  const copies = await write.findRecords(
+    'linkRequest',
+    eq(linkRequests.fromUserId, fromUserId),
+    eq(linkRequests.toUserId, toUserId),
+  );
+  return {
+    sent: copies.filter(copy => copy.ownerId === fromUserId),
+    received: copies.filter(copy => copy.ownerId === toUserId),
+  };
+}
+
+export function isOpenRequest(
+  write: WriteTransaction,
+  request: RequestCopy,
+): boolean {
+  return request.status === 'pending' && request.expiresAt > write.now;
+}
+
+export function setRequestStatus(
+  write: WriteTransaction,
+  request: RequestCopy,
+  status: RequestCopy['status'],
+): RequestCopy {
+  const updatedRequest = { ...request, status, updatedAt: write.now };
+  write.saveRecord('linkRequest', updatedRequest);
+  return updatedRequest;
+}
