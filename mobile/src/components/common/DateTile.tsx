@@ -1,6 +1,7 @@
-import moment from 'moment';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { getDateParts, type CalendarDate } from '../../domain/calendarDate';
+import { formatDateTile, formatMonthDay } from '../../domain/dateText';
 import { radii, spacing } from '../../theme/metrics';
 import type { Theme } from '../../theme/theme';
 import { fonts } from '../../theme/typography';
@@ -10,19 +11,18 @@ import AppText from './AppText';
 const MAX_FONT_SCALE = 1.4;
 
 interface DateTileProps {
-  /** 1-based. */
-  month: number;
-  day: number;
+  date: CalendarDate;
 }
 
-export default function DateTile({ month, day }: DateTileProps): ReactElement {
+export default function DateTile({ date }: DateTileProps): ReactElement {
   const styles = useThemedStyles(createStyles);
+  const { month, day } = formatDateTile(date);
 
   return (
     <View
       accessible
       role="img"
-      aria-label={`${day} ${moment.months(month - 1)}`}
+      aria-label={formatMonthDay(getDateParts(date), null)}
       style={styles.tile}
     >
       <AppText
@@ -30,7 +30,7 @@ export default function DateTile({ month, day }: DateTileProps): ReactElement {
         maxFontSizeMultiplier={MAX_FONT_SCALE}
         style={styles.month}
       >
-        {moment.monthsShort(month - 1)}
+        {month}
       </AppText>
       <AppText
         variant="heading"
@@ -59,7 +59,6 @@ const createStyles = ({ colors }: Theme) =>
       fontSize: 10,
       lineHeight: 12,
       letterSpacing: 0.5,
-      textTransform: 'uppercase',
     },
     day: { lineHeight: 19 },
   });

@@ -1,12 +1,7 @@
 import type { LucideIcon } from 'lucide-react-native';
 import Heart from 'lucide-react-native/icons/heart';
 import { useId, type ReactElement } from 'react';
-import {
-  StyleSheet,
-  View,
-  useWindowDimensions,
-  type ViewStyle,
-} from 'react-native';
+import { StyleSheet, View, useWindowDimensions } from 'react-native';
 import Svg, { Circle, Defs, RadialGradient, Stop } from 'react-native-svg';
 import { gradients, type Gradient } from '../../theme/gradients';
 import { radii } from '../../theme/metrics';
@@ -40,7 +35,7 @@ interface OrbitProps {
   satellites: readonly Satellite[];
 }
 
-function getSatelliteFrame({ ring, angle, size }: Satellite): ViewStyle {
+function getSatelliteFrame({ ring, angle, size }: Satellite) {
   const radians = (angle * Math.PI) / 180;
   return {
     left: CENTER + RINGS[ring].radius * Math.sin(radians) - size / 2,
@@ -62,13 +57,22 @@ export default function Orbit({ satellites }: OrbitProps): ReactElement {
     MIN_SCALE,
     Math.min(1, heightScale, width / FULL_SCALE_WIDTH),
   );
+  // A scroll view would clip a satellite that extends above the outer ring.
+  const overhang = Math.max(
+    0,
+    ...satellites.map(satellite => -getSatelliteFrame(satellite).top),
+  );
 
   return (
     <View
       aria-hidden
       style={[
         styles.frame,
-        { width: CANVAS_SIZE * scale, height: CANVAS_SIZE * scale },
+        {
+          width: CANVAS_SIZE * scale,
+          height: CANVAS_SIZE * scale,
+          marginTop: overhang * scale,
+        },
       ]}
     >
       <View style={[styles.canvas, { transform: [{ scale }] }]}>

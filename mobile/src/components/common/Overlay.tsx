@@ -32,7 +32,8 @@ export default function Overlay({
       transparent
       statusBarTranslucent
       navigationBarTranslucent
-      animationType="fade"
+      // iOS ignores a request to present or dismiss another modal during an exit animation.
+      animationType={isVisible ? 'fade' : 'none'}
       onRequestClose={onDismiss}
     >
       <View onAccessibilityEscape={onDismiss} style={[styles.backdrop, style]}>
