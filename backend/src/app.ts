@@ -3,10 +3,12 @@ import helmet from 'helmet';
 
 import { createAccountRouter } from './api/account.js';
 import { createAuthRouter } from './api/auth.js';
+import { createBorrowingsRouter } from './api/borrowings.js';
 import { createDiscoveryRouter } from './api/discovery.js';
 import { createGesturesRouter } from './api/gestures.js';
 import { createHealthRouter } from './api/health.js';
 import { createLinksRouter } from './api/links.js';
+import { createSyncRouter } from './api/sync.js';
 import type { Dependencies } from './core/dependencies.js';
 import {
   createRequestLogger,
@@ -27,6 +29,8 @@ export function createApp(
   app.use(createHealthRouter(dependencies));
   app.use(createAuthRouter(dependencies));
   app.use(createAccountRouter(dependencies));
+  app.use(createSyncRouter(dependencies));
+  app.use(createBorrowingsRouter(dependencies));
   app.use(createDiscoveryRouter(dependencies));
   app.use(createLinksRouter(dependencies));
   app.use(createGesturesRouter(dependencies));

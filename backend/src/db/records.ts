@@ -35,6 +35,10 @@ export interface RecordKey {
   id: string;
 }
 
+export function formatKey({ ownerId, id }: RecordKey): string {
+  return ownerId + id;
+}
+
 /** Epoch milliseconds by field, only for the fields whose time differs from `updatedAt`. */
 export type FieldUpdatedAt = Record<string, number>;
 
@@ -48,7 +52,7 @@ interface MirrorState {
   /** The first `sharedId`. It identifies the copies left by earlier shares of the same record. */
   originId?: string | null;
   sharingEndedAt?: string | null;
-  /** Whether the owner changed a mirrored field after sharing ended. */
+  /** Whether the owner changed a mirrored field while the copy was not confirmed. */
   hasPrivateEdits?: boolean | null;
 }
 
@@ -74,6 +78,12 @@ export type StoredTombstone = Tombstone & RecordKey;
 
 export type StoredRecord<E extends OwnedEntity> =
   LiveRecord<E> | StoredTombstone;
+
+/** A record before and after a batch of changes. `before` is undefined for a new id. */
+export interface Transition<T> {
+  before: T | undefined;
+  after: T | StoredTombstone;
+}
 
 export function isLive<T extends { deletedAt: string | null }>(
   record: T | undefined,

@@ -5,6 +5,7 @@ import { INPUT_SCHEMAS } from '../schemas/sync.js';
 import type { Transaction } from './client.js';
 import { hasAnyKey, selectRecords, upsertRecords } from './recordQueries.js';
 import {
+  formatKey,
   isLive,
   type LiveRecord,
   OWNED_ENTITIES,
@@ -22,10 +23,6 @@ export type UserChanges = Partial<
 >;
 
 const MICROSECONDS_PER_MS = 1_000;
-
-function getCacheKey({ ownerId, id }: RecordKey): string {
-  return ownerId + id;
-}
 
 function createMapsByEntity(): Record<OwnedEntity, Map<string, AnyRecord>> {
   return Object.fromEntries(
@@ -92,7 +89,7 @@ export class WriteTransaction {
   /** Reads `keys`, tombstones included, so that `getRecord` can return them. */
   async loadRecords(entity: OwnedEntity, keys: RecordKey[]): Promise<void> {
     const cache = this.cachedRecords[entity];
-    const missingKeys = keys.filter(key => !cache.has(getCacheKey(key)));
+    const missingKeys = keys.filter(key => !cache.has(formatKey(key)));
     if (missingKeys.length > 0) {
       await this.cacheRecords(entity, hasAnyKey(entity, missingKeys));
     }
@@ -103,7 +100,7 @@ export class WriteTransaction {
     entity: E,
     key: RecordKey,
   ): StoredRecord<E> | undefined {
-    return this.cachedRecords[entity].get(getCacheKey(key)) as
+    return this.cachedRecords[entity].get(formatKey(key)) as
       StoredRecord<E> | undefined;
   }
 
@@ -131,7 +128,7 @@ export class WriteTransaction {
   /** Creates a record, or replaces one that this transaction has read. */
   saveRecord<E extends OwnedEntity>(entity: E, record: StoredRecord<E>): void {
     const owner = this.getUser(record.ownerId);
-    const cacheKey = getCacheKey(record);
+    const cacheKey = formatKey(record);
     if (entity in INPUT_SCHEMAS) {
       const previous = this.cachedRecords[entity].get(cacheKey);
       const countChange = Number(isLive(record)) - Number(isLive(previous));
@@ -184,7 +181,7 @@ export class WriteTransaction {
   ): Promise<StoredRecord<E>[]> {
     const records = await selectRecords(this.transaction, entity, condition);
     for (const record of records) {
-      this.cachedRecords[entity].set(getCacheKey(record), record);
+      this.cachedRecords[entity].set(formatKey(record), record);
     }
     return records;
   }

@@ -1,5 +1,21 @@
+import { and, eq, type SQL } from 'drizzle-orm';
+
+import { isAnyOf } from '../../db/recordQueries.js';
 import { isLive, type LiveRecord } from '../../db/records.js';
+import { linkRequests } from '../../db/schema/records.js';
 import type { WriteTransaction } from '../../db/writeTransaction.js';
+
+/** Matches the pending requests that `ownerId` sent from any of `friendIds`. */
+export function matchPendingRequests(
+  ownerId: string,
+  friendIds: string[],
+): SQL | undefined {
+  return and(
+    eq(linkRequests.ownerId, ownerId),
+    eq(linkRequests.status, 'pending'),
+    isAnyOf(linkRequests.fromFriendId, friendIds),
+  );
+}
 
 /** Deletes the sender's copies, and each recipient's copy that is still pending. */
 export async function cancelLinkRequests(
