@@ -88,14 +88,12 @@ export function blockMember(
       );
     }
 
-    await write.transaction
-      .insert(blocks)
-      .values({
-        ownerId: userId,
-        blockedUserId,
-        displayName,
-        createdAt: write.now,
-      });
+    await write.transaction.insert(blocks).values({
+      ownerId: userId,
+      blockedUserId,
+      displayName,
+      createdAt: write.now,
+    });
     await endSharing(write, userId, blockedUserId);
     for (const request of received) {
       if (request.status === 'pending') {
