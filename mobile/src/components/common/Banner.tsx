@@ -47,7 +47,9 @@ export default function Banner({
             {message}
           </AppText>
         )}
-        {!isActionInline && actionButton}
+        {!isActionInline && actionButton && (
+          <View style={styles.stackedAction}>{actionButton}</View>
+        )}
       </View>
       <View style={styles.controls}>
         {isActionInline && actionButton}
@@ -79,5 +81,6 @@ const styles = StyleSheet.create({
     marginLeft: spacing.md,
     marginRight: spacing.sm,
   },
+  stackedAction: { marginVertical: -spacing.sm },
   controls: { flexDirection: 'row', alignItems: 'center' },
 });

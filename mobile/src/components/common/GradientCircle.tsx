@@ -42,7 +42,7 @@ export default function GradientCircle({
           allowFontScaling={false}
           numberOfLines={1}
           style={{
-            fontSize: Math.round(size * 0.36),
+            fontSize: Math.round(size * 0.35),
             lineHeight: Math.round(size * 0.5),
           }}
         >

@@ -10,7 +10,7 @@ interface ListRowProps {
   subtitle?: ReactNode;
   subtitleLineCount?: number;
   leading?: ReactNode;
-  /** Follows the title on its line. */
+  /** Follows the title, or wraps under it. */
   badge?: ReactNode;
   /** Static content at the end of the row. */
   trailing?: ReactNode;
@@ -36,12 +36,13 @@ export default function ListRow({
 }: ListRowProps): ReactElement {
   const isLargeText = useIsLargeText();
   const lineMultiplier = isLargeText ? 3 : 1;
+  const mainStyle = [styles.main, isLargeText && styles.wideMain];
 
   const content = (
     <>
       {leading}
       <View style={styles.texts}>
-        <View style={[styles.titleLine, isLargeText && styles.wrapped]}>
+        <View style={styles.titleLine}>
           <AppText
             variant="bodyStrong"
             numberOfLines={lineMultiplier}
@@ -67,19 +68,19 @@ export default function ListRow({
   );
 
   return (
-    <View style={styles.row}>
+    <View style={[styles.row, isLargeText && styles.wrapped]}>
       {onPress ? (
         <Touchable
           role={isChecked === undefined ? 'button' : 'checkbox'}
           aria-checked={isChecked}
           aria-label={accessibilityLabel}
           onPress={onPress}
-          style={styles.main}
+          style={mainStyle}
         >
           {content}
         </Touchable>
       ) : (
-        <View accessible aria-label={accessibilityLabel} style={styles.main}>
+        <View accessible aria-label={accessibilityLabel} style={mainStyle}>
           {content}
         </View>
       )}
@@ -100,11 +101,14 @@ const styles = StyleSheet.create({
   },
   texts: { flex: 1, gap: 2 },
   titleLine: {
+    flexWrap: 'wrap',
     flexDirection: 'row',
     alignItems: 'center',
     columnGap: spacing.sm,
   },
-  wrapped: { flexWrap: 'wrap' },
-  title: { flexShrink: 1 },
+  wrapped: { flexWrap: 'wrap', justifyContent: 'flex-end', rowGap: 0 },
+  // Moves a wide action to a line of its own.
+  wideMain: { minWidth: '70%' },
+  title: { maxWidth: '100%' },
   stackedTrailing: { alignItems: 'flex-start' },
 });

@@ -8,7 +8,11 @@ import { useThemedStyles } from '../../theme/useThemedStyles';
 import AppText from './AppText';
 import CountrySheet from './CountrySheet';
 import Icon from './Icon';
-import { applyPhoneInput, type PhoneFieldValue } from './phoneInput';
+import {
+  applyCountrySelection,
+  applyPhoneInput,
+  type PhoneFieldValue,
+} from './phoneInput';
 import TextField, { type TextFieldProps } from './TextField';
 import Touchable from './Touchable';
 
@@ -39,7 +43,7 @@ export default function PhoneField({
 
   function handleCountrySelect(country: CountryCode): void {
     setIsSheetVisible(false);
-    onChange({ ...value, country });
+    onChange(applyCountrySelection(value, country));
   }
 
   return (

@@ -1,4 +1,4 @@
-import { AsYouType } from 'libphonenumber-js';
+import { AsYouType, getCountryCallingCode } from 'libphonenumber-js';
 import {
   formatNationalPhone,
   getPhoneCountry,
@@ -51,4 +51,16 @@ export function applyPhoneInput(
     Math.abs(text.length - previous.text.length) === 1 &&
     text[0] === previous.text[0];
   return isSingleCharacterEdit ? next : formatPastedText(next);
+}
+
+/** Removes a typed calling code, which would otherwise override `country` when the text is parsed. */
+export function applyCountrySelection(
+  previous: PhoneFieldValue,
+  country: CountryCode,
+): PhoneFieldValue {
+  const prefix = `+${getCountryCallingCode(previous.country)}`;
+  const text = previous.text.startsWith(prefix)
+    ? previous.text.slice(prefix.length).trimStart()
+    : previous.text;
+  return { country, text };
 }
