@@ -1,5 +1,5 @@
 // Runs every step of a release build that needs no SDK.
-import { execFileSync } from 'node:child_process';
+import { spawnSync } from 'node:child_process';
 import { mkdtempSync, readFileSync, rmSync, statSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
@@ -19,12 +19,18 @@ const TEST_LOGIN_PATTERN = /\+1\d{3}55501\d{2}/;
 const apiUrl = process.env.FONDLY_API_URL || 'https://api.fondly.example';
 
 function runCommand(command, commandArguments) {
-  return execFileSync(command, commandArguments, {
+  const { status, stdout, error } = spawnSync(command, commandArguments, {
     cwd: PROJECT_DIRECTORY,
     env: { ...process.env, FONDLY_API_URL: apiUrl },
     encoding: 'utf8',
     stdio: ['ignore', 'pipe', 'inherit'],
   });
+  if (status !== 0) {
+    throw new Error(
+      `${command} ${commandArguments[0]} exited with status ${status}\n${error ?? stdout}`,
+    );
+  }
+  return stdout;
 }
 
 function runReactNative(command, options = {}) {
