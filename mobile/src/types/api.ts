@@ -23,3 +23,7 @@ export type SyncState = Schemas['SyncState'];
 export type ErrorCode = Schemas['ErrorCode'];
 export type ErrorBody = Schemas['ErrorBody'];
 export type PushPayload = Schemas['PushPayload'];
+export type PushResult = Schemas['PushResult'];
+export type AccountUpdate = Schemas['AccountUpdate'];
+export type Session = Schemas['Session'];
+export type Block = Schemas['Block'];

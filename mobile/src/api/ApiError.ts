@@ -1,0 +1,47 @@
+import type { ErrorBody, ErrorCode } from '../types/api';
+
+/**
+ * - `offline`: no response arrived, or the device has no connection.
+ * - `timeout`: the server, or a gateway in front of it, did not answer in time.
+ * - `response`: the server answered with an error; see `status` and `code`.
+ * - `noSession`: the session ended first, or the keychain is locked.
+ */
+export type ApiErrorKind = 'offline' | 'timeout' | 'response' | 'noSession';
+
+interface ErrorResponse {
+  status: number;
+  /** Missing when a proxy answered in place of the server. */
+  body?: ErrorBody;
+  retryAfterSeconds?: number;
+}
+
+/** Holds no request body, token or server message, so it is safe to report. */
+export class ApiError extends Error {
+  readonly kind: ApiErrorKind;
+  readonly status: number | null;
+  readonly code: ErrorCode | null;
+  readonly details: NonNullable<ErrorBody['details']>;
+  readonly retryAfterSeconds: number | null;
+  readonly remainingAttempts: number | null;
+
+  constructor(kind: ApiErrorKind, response?: ErrorResponse) {
+    const status = response?.status ?? null;
+    const code = response?.body?.code ?? null;
+    super(`API request failed: kind ${kind}, status ${status}, code ${code}`);
+    this.name = 'ApiError';
+    this.kind = kind;
+    this.status = status;
+    this.code = code;
+    this.details = response?.body?.details ?? [];
+    this.retryAfterSeconds = response?.retryAfterSeconds ?? null;
+    this.remainingAttempts = response?.body?.remainingAttempts ?? null;
+  }
+}
+
+export function isOfflineError(error: unknown): boolean {
+  return error instanceof ApiError && error.kind === 'offline';
+}
+
+export function getErrorCode(error: unknown): ErrorCode | null {
+  return error instanceof ApiError ? error.code : null;
+}

@@ -1,0 +1,55 @@
+import { useCallback, useEffect, useState } from 'react';
+
+import type { ContactLogPage } from '../../database/connects';
+import type { Connect } from '../../types/api';
+import { useAppDispatch, useAppSelector, usePlatform } from '../hooks';
+import { loadContactLog } from './contactLogThunks';
+
+const PAGE_SIZE = 30;
+const EMPTY_PAGE: ContactLogPage = { connects: [], totalCount: 0 };
+
+export interface ContactLog {
+  /** `loading` applies only to the first page; a reload leaves the rows on screen. */
+  status: 'loading' | 'loaded' | 'failed';
+  connects: Connect[];
+  totalCount: number;
+  hasMore: boolean;
+  /** Also retries after a failure. */
+  loadMore: () => void;
+}
+
+/** A friend's contacts, latest first. Reloads after every edit or sync that changes them. */
+export function useContactLog(friendId: string): ContactLog {
+  const dispatch = useAppDispatch();
+  const { crashReporter } = usePlatform();
+  const revision = useAppSelector(
+    state => state.records.contactLogRevisions[friendId],
+  );
+  const [limit, setLimit] = useState(PAGE_SIZE);
+  const [page, setPage] = useState(EMPTY_PAGE);
+  const [status, setStatus] = useState<ContactLog['status']>('loading');
+
+  // Queries run in order, so the latest one also resolves last.
+  useEffect(() => {
+    dispatch(loadContactLog(friendId, limit)).then(
+      loadedPage => {
+        setPage(loadedPage);
+        setStatus('loaded');
+      },
+      error => {
+        crashReporter.reportError(error, 'loadContactLog');
+        setStatus('failed');
+      },
+    );
+  }, [crashReporter, dispatch, friendId, limit, revision]);
+
+  const hasMore = page.connects.length < page.totalCount;
+  const canLoadMore = hasMore || status === 'failed';
+  const loadMore = useCallback(() => {
+    if (canLoadMore) {
+      setLimit(currentLimit => currentLimit + PAGE_SIZE);
+    }
+  }, [canLoadMore]);
+
+  return { ...page, status, hasMore, loadMore };
+}

@@ -1,0 +1,34 @@
+import { createSelector } from '@reduxjs/toolkit';
+
+import type { FailedChange } from '../../types/records';
+import type { RootState } from '../store';
+
+export type SyncStatus = 'idle' | 'syncing' | 'failed' | 'offline';
+
+export const selectSyncStatus = (state: RootState): SyncStatus =>
+  state.device.isOnline ? state.sync.status : 'offline';
+
+export const selectUnsentCount = (state: RootState): number =>
+  state.sync.unsentRecordIds.length;
+
+const selectUnsentIdSet = createSelector(
+  [(state: RootState) => state.sync.unsentRecordIds],
+  recordIds => new Set(recordIds),
+);
+
+export const selectHasUnsentChanges = (
+  state: RootState,
+  recordId: string,
+): boolean => selectUnsentIdSet(state).has(recordId);
+
+export const selectFailedChanges = (state: RootState): FailedChange[] =>
+  state.sync.failedChanges;
+
+export const selectIsFirstSyncComplete = (state: RootState): boolean =>
+  state.sync.lastSyncAtMs !== null;
+
+export const selectFirstSyncPulledCount = (state: RootState): number =>
+  state.sync.firstSyncPulledCount;
+
+export const selectLastSyncAtMs = (state: RootState): number | null =>
+  state.sync.lastSyncAtMs;

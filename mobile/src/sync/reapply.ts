@@ -1,0 +1,70 @@
+import { v5 as createNameBasedUuid } from 'uuid';
+
+import { readRecordsById } from '../database/records';
+import { hasTombstone } from '../database/tombstones';
+import type { SqliteConnection } from '../platform/sqlite';
+import type { FailedChange, RecordEdit } from '../types/records';
+import {
+  addGroupedFields,
+  getWritableFields,
+  pickFields,
+  type FieldValues,
+} from './fields';
+import { RecordNotFoundError } from './localEdits';
+
+/** Deletion is final, so a deleted record returns under this id, which every device derives alike. */
+export function getRestoredId(deletedId: string): string {
+  return createNameBasedUuid(deletedId, createNameBasedUuid.URL);
+}
+
+async function resolveId(
+  connection: SqliteConnection,
+  id: string,
+): Promise<string> {
+  return (await hasTombstone(connection, id))
+    ? resolveId(connection, getRestoredId(id))
+    : id;
+}
+
+async function resolveFriendId(
+  connection: SqliteConnection,
+  friendId: string,
+): Promise<string> {
+  const resolvedId = await resolveId(connection, friendId);
+  const [friend] = await readRecordsById(connection, 'friend', [resolvedId]);
+  if (!friend) {
+    throw new RecordNotFoundError('friend', friendId);
+  }
+  return resolvedId;
+}
+
+/** Builds the edit that saves a failed change again; `overrides` replaces some of its values. */
+export async function createReapplyingEdit(
+  connection: SqliteConnection,
+  { change, unsavedFields }: FailedChange,
+  overrides: FieldValues,
+): Promise<RecordEdit> {
+  const { entity, record } = change;
+  if (record.deletedAt !== null) {
+    return { type: 'delete', entity, id: record.id };
+  }
+  const id = await resolveId(connection, record.id);
+  const [storedRecord] = await readRecordsById(connection, entity, [id]);
+  if (storedRecord) {
+    const unsavedValues = pickFields(
+      record,
+      addGroupedFields(entity, unsavedFields),
+    );
+    const patch = { ...unsavedValues, ...overrides };
+    return { type: 'update', entity, id, patch };
+  }
+
+  const fields = {
+    ...pickFields(record, getWritableFields(entity, record)),
+    ...overrides,
+  };
+  if (typeof fields.friendId === 'string') {
+    fields.friendId = await resolveFriendId(connection, fields.friendId);
+  }
+  return { type: 'create', entity, id, fields } as RecordEdit;
+}
