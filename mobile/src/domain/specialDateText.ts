@@ -2,7 +2,7 @@ import type { LeadDays, SpecialDate } from '../types/api';
 import { type CalendarDate, getDaysBetween } from './calendarDate';
 import { formatDayOffset } from './dateText';
 import { getFirstName } from './names';
-import type { Occurrence } from './specialDates';
+import { isUnlabelledBirthday, type Occurrence } from './specialDates';
 import { formatCount } from './text';
 
 export const DATE_KIND_LABELS: Record<SpecialDate['kind'], string> = {
@@ -46,7 +46,7 @@ export function formatOccurrenceTitle(occurrence: Occurrence): string {
       ? `Friendiversary with ${firstName}`
       : `${formatCount(yearCount, 'year')} with ${firstName}`;
   }
-  if (visibleDate.kind === 'birthday' && visibleDate.label === '') {
+  if (isUnlabelledBirthday(visibleDate)) {
     return yearCount === null
       ? `${firstName}’s birthday`
       : `${firstName} turns ${yearCount}`;

@@ -37,6 +37,10 @@ export const LEAD_DAYS_OPTIONS: readonly LeadDays[] = [0, 1, 3, 7, 14];
 export const DEFAULT_LEAD_DAYS: LeadDays = 3;
 export const UPCOMING_DAY_COUNT = 14;
 
+export function isUnlabelledBirthday({ kind, label }: VisibleDate): boolean {
+  return kind === 'birthday' && label === '';
+}
+
 /** `specialDates` are this friend's records. A shared birthday replaces the birthday among them. */
 export function getFriendDates(
   friend: Friend,
@@ -71,7 +75,10 @@ export function getFriendDates(
     friend,
     isShared: true,
   };
-  return [sharedBirthday, ...ownDates.filter(date => date !== ownBirthday)];
+  const otherDates = ownDates.filter(
+    date => date !== ownBirthday && !isUnlabelledBirthday(date),
+  );
+  return [sharedBirthday, ...otherDates];
 }
 
 /**
@@ -81,8 +88,10 @@ export function getFriendDates(
 export function findBirthday(
   dates: readonly VisibleDate[],
 ): VisibleDate | undefined {
-  const birthdays = dates.filter(date => date.kind === 'birthday');
-  return birthdays.find(date => date.label === '') ?? birthdays[0];
+  return (
+    dates.find(isUnlabelledBirthday) ??
+    dates.find(date => date.kind === 'birthday')
+  );
 }
 
 /** The dates of all friends who are not archived. */

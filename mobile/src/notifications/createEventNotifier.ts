@@ -1,3 +1,5 @@
+import { createJsonStorage } from '../database/jsonStorage';
+import { createTaskQueue } from '../database/taskQueue';
 import { getLocalDate } from '../domain/calendarDate';
 import type { NotificationToggles } from '../domain/notificationToggles';
 import {
@@ -14,7 +16,6 @@ import type { Clock, CrashReporter } from '../platform/device';
 import type { LocalNotifications } from '../platform/notifications';
 import type { KeyValueStorage } from '../platform/storage';
 import { LIMITS } from '../types/api';
-import { createSerialQueue } from './createSerialQueue';
 
 export interface EventNotifierContext extends Omit<EventTextContext, 'today'> {
   userId: string;
@@ -38,7 +39,6 @@ export interface EventNotifier {
   clearHistory(): Promise<void>;
 }
 
-const HISTORY_STORAGE_KEY = 'displayedEventIds';
 // Covers the replay of one whole pull page.
 const MAX_HISTORY_LENGTH = LIMITS.pullPageSize;
 
@@ -51,7 +51,12 @@ export function createEventNotifier({
 }: EventNotifierOptions): EventNotifier {
   const reportError = (error: unknown) =>
     crashReporter.reportError(error, 'displayEvents');
-  const enqueue = createSerialQueue(reportError);
+  const enqueue = createTaskQueue();
+  const historyStorage = createJsonStorage<{ ids: string[] }>(
+    keyValueStorage,
+    'displayedEvents',
+    { ids: [] },
+  );
 
   async function displayEvent(id: string, event: ReceivedEvent): Promise<void> {
     // Read for each event, because the member can sign out between two.
@@ -79,8 +84,8 @@ export function createEventNotifier({
     if (incomingEvents.length === 0) {
       return;
     }
-    const storedJson = await keyValueStorage.getItem(HISTORY_STORAGE_KEY);
-    const displayedIds = new Set<string>(JSON.parse(storedJson ?? '[]'));
+    const history = await historyStorage.load();
+    const displayedIds = new Set(history.ids);
     for (const event of incomingEvents) {
       const id = `event:${event.entity}:${event.record.id}`;
       if (!displayedIds.has(id)) {
@@ -88,15 +93,14 @@ export function createEventNotifier({
         await displayEvent(id, event).catch(reportError);
       }
     }
-    await keyValueStorage.setItem(
-      HISTORY_STORAGE_KEY,
-      JSON.stringify(Array.from(displayedIds).slice(-MAX_HISTORY_LENGTH)),
-    );
+    await historyStorage.save({
+      ids: Array.from(displayedIds).slice(-MAX_HISTORY_LENGTH),
+    });
   }
 
   return {
-    displayEvents: events => enqueue(() => displayNewEvents(events)),
-    clearHistory: () =>
-      enqueue(() => keyValueStorage.removeItem(HISTORY_STORAGE_KEY)),
+    displayEvents: events =>
+      enqueue(() => displayNewEvents(events)).catch(reportError),
+    clearHistory: () => enqueue(historyStorage.clear).catch(reportError),
   };
 }

@@ -1,5 +1,7 @@
 import isEqual from 'es-toolkit/compat/isEqual';
 
+import { createJsonStorage } from '../database/jsonStorage';
+import { createTaskQueue } from '../database/taskQueue';
 import { MS_PER_DAY } from '../domain/calendarDate';
 import type { ReminderInput } from '../domain/reminders/reminderInput';
 import {
@@ -13,7 +15,6 @@ import type {
   ScheduledNotification,
 } from '../platform/notifications';
 import type { KeyValueStorage } from '../platform/storage';
-import { createSerialQueue } from './createSerialQueue';
 
 export interface ReminderReconcilerOptions {
   localNotifications: LocalNotifications;
@@ -34,7 +35,6 @@ export interface ReminderReconciler {
 
 type Trigger = Pick<ScheduledNotification, 'id' | 'triggerAtMs'>;
 
-const TRIGGERS_STORAGE_KEY = 'reminderTriggers';
 const MAX_DELIVERY_DELAY_MS = MS_PER_DAY;
 // Longer than the 26 hours between the easternmost and westernmost time zones.
 const FIRED_RETENTION_MS = 2 * MS_PER_DAY;
@@ -72,11 +72,16 @@ export function createReminderReconciler({
 }: ReminderReconcilerOptions): ReminderReconciler {
   const reportError = (error: unknown) =>
     crashReporter.reportError(error, 'reconcileReminders');
-  const enqueue = createSerialQueue(reportError);
+  const enqueue = createTaskQueue();
+  const triggerStorage = createJsonStorage<{ triggers: Trigger[] }>(
+    keyValueStorage,
+    'reminderTriggers',
+    { triggers: [] },
+  );
   let queuedPass: Promise<void> | null = null;
 
   async function runPass(): Promise<void> {
-    const storedJson = await keyValueStorage.getItem(TRIGGERS_STORAGE_KEY);
+    const { triggers: storedTriggers } = await triggerStorage.load();
     const pending = await localNotifications.getScheduled();
     const input = getInput();
     if (input === null) {
@@ -86,7 +91,6 @@ export function createReminderReconciler({
     const nowMs = now.getTime();
 
     // After travel westward, the local hour of a fired reminder comes a second time.
-    const storedTriggers: Trigger[] = JSON.parse(storedJson ?? '[]');
     const fired = storedTriggers.filter(
       ({ triggerAtMs }) =>
         triggerAtMs <= nowMs && triggerAtMs > nowMs - FIRED_RETENTION_MS,
@@ -104,14 +108,12 @@ export function createReminderReconciler({
     );
 
     await applyDifferences(pending, [...delayed, ...planned]);
-    const triggersJson = JSON.stringify(
-      [...fired, ...planned].map(({ id, triggerAtMs }) => ({
-        id,
-        triggerAtMs,
-      })),
-    );
-    if (triggersJson !== storedJson) {
-      await keyValueStorage.setItem(TRIGGERS_STORAGE_KEY, triggersJson);
+    const triggers = [...fired, ...planned].map(({ id, triggerAtMs }) => ({
+      id,
+      triggerAtMs,
+    }));
+    if (!isEqual(triggers, storedTriggers)) {
+      await triggerStorage.save({ triggers });
     }
   }
 
@@ -142,7 +144,7 @@ export function createReminderReconciler({
       queuedPass ??= enqueue(() => {
         queuedPass = null;
         return runPass();
-      });
+      }).catch(reportError);
       return queuedPass;
     },
     cancelAll() {
@@ -150,8 +152,8 @@ export function createReminderReconciler({
       queuedPass = null;
       return enqueue(async () => {
         await localNotifications.cancelAll();
-        await keyValueStorage.removeItem(TRIGGERS_STORAGE_KEY);
-      });
+        await triggerStorage.clear();
+      }).catch(reportError);
     },
   };
 }
