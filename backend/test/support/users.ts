@@ -86,3 +86,7 @@ export async function createTestUser(
     .expect(200);
   return user;
 }
+
+export function getWrongCode(code: string): string {
+  return code === '000000' ? '000001' : '000000';
+}

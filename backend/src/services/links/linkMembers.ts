@@ -1,8 +1,7 @@
-import { randomUUID } from 'node:crypto';
-
 import { isLive } from '../../db/records.js';
 import type { WriteTransaction } from '../../db/writeTransaction.js';
 import { getSharedBirthday } from '../account/users.js';
+import { addInboxNotification } from '../sharing/inbox.js';
 import type { FriendRecord } from './linkedFriends.js';
 import {
   findRequestCopies,
@@ -68,19 +67,10 @@ export async function linkMembers(
   await linkFriend(write, senderFriend, toUserId);
   await linkFriend(write, recipientFriend, fromUserId);
 
-  write.saveRecord('inboxNotification', {
-    ownerId: fromUserId,
-    id: randomUUID(),
-    updatedAt: write.now,
-    deletedAt: null,
+  addInboxNotification(write, fromUserId, {
     kind: 'link_accepted',
     fromUserId: toUserId,
     friendId: senderFriend.id,
-    recordId: null,
-    title: null,
-    terms: null,
-    previousTerms: null,
-    createdAt: write.now,
   });
   write.addEvent({ userId: fromUserId, type: 'link:accepted', id: request.id });
 }
