@@ -1,6 +1,90 @@
+import BellRing from 'lucide-react-native/icons/bell-ring';
+import UserRound from 'lucide-react-native/icons/user-round';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { useWatch } from 'react-hook-form';
+import { StyleSheet } from 'react-native';
+
+import { getErrorMessage } from '../api/errorMessages';
+import AuthHeading from '../components/auth/AuthHeading';
+
+import ProfileFields from '../components/auth/ProfileFields';
+import {
+  useProfileForm,
+  type ProfileValues,
+} from '../components/auth/profileForm';
+import Banner from '../components/common/Banner';
+import Button from '../components/common/Button';
+import FieldError from '../components/common/FieldError';
+import GradientCircle from '../components/common/GradientCircle';
+import Icon from '../components/common/Icon';
+import NavigationHeader from '../components/common/NavigationHeader';
+import Screen from '../components/common/Screen';
+import { getInitials } from '../domain/names';
+import { cleanLine } from '../domain/text';
+import { selectNotificationPermission } from '../store/device/deviceSelectors';
+import { requestNotificationPermission } from '../store/device/deviceThunks';
+import { useAppDispatch, useAppSelector } from '../store/hooks';
+import { selectUser } from '../store/session/sessionSelectors';
+import { forceSignOut, updateAccount } from '../store/session/sessionThunks';
+import { gradients } from '../theme/gradients';
+import { spacing } from '../theme/metrics';
 
 export default function ProfileSetupScreen(): ReactElement {
-  return <View testID="ProfileSetupScreen" />;
+  const dispatch = useAppDispatch();
+  const user = useAppSelector(selectUser);
+  const needsPermission =
+    useAppSelector(selectNotificationPermission) === 'undetermined';
+  const { control, formState, handleSubmit, setError } = useProfileForm(user);
+  const displayName = cleanLine(useWatch({ control, name: 'displayName' }));
+
+  async function saveProfile(values: ProfileValues): Promise<void> {
+    try {
+      // The prompt comes first, because the update replaces this screen with Home.
+      if (needsPermission) {
+        await dispatch(requestNotificationPermission());
+      }
+      await dispatch(updateAccount(values));
+    } catch (error) {
+      setError('root', { message: getErrorMessage(error) });
+    }
+  }
+
+  return (
+    <Screen
+      header={<NavigationHeader onDismiss={() => dispatch(forceSignOut())} />}
+      contentStyle={styles.content}
+      footer={
+        <>
+          <FieldError message={formState.errors.root?.message} isCentered />
+          <Button label="Continue" onPress={handleSubmit(saveProfile)} />
+        </>
+      }
+    >
+      <AuthHeading
+        illustration={
+          <GradientCircle gradient={gradients.brand} size={76}>
+            {displayName ? (
+              getInitials(displayName)
+            ) : (
+              <Icon icon={UserRound} size={34} color="onAccent" />
+            )}
+          </GradientCircle>
+        }
+        title="Nice to meet you"
+        message="Friends see your name when you ask to link with them."
+      />
+      <ProfileFields control={control} />
+      {needsPermission && (
+        <Banner
+          icon={BellRing}
+          title="Gentle reminders"
+          message="Allow notifications next, and we’ll nudge you when it’s time to say hello."
+        />
+      )}
+    </Screen>
+  );
 }
+
+const styles = StyleSheet.create({
+  content: { gap: spacing.lg },
+});

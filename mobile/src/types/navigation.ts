@@ -17,7 +17,7 @@ export type TabParamList = {
 /** An edit screen creates a new record when it gets no record id. */
 export type RootStackParamList = {
   Welcome: undefined;
-  Code: { phone: string };
+  Code: { phone: string; resendAtMs: number };
   ProfileSetup: undefined;
   Tabs: NavigatorScreenParams<TabParamList> | undefined;
   Friend: { friendId: string };
