@@ -64,3 +64,12 @@ input,
 textarea {
   outline: none;
 }
+
+[aria-modal='true'] :focus-visible {
+  outline: none;
+}
+
+/* react-native-web ignores thumbColor while a Switch is on. */
+div:has(+ input[role='switch']) {
+  background-color: #fff !important;
+}
