@@ -11,15 +11,19 @@ import { type CountryCode, formatPhone, parsePhone } from './phone';
 import { getSearchTerms } from './search';
 import { cleanLine, truncateText } from './text';
 
-export interface ImportCandidate {
+export interface ParsedEntry {
   /** The id of the address book entry. */
   id: string;
   name: string;
-  /** E.164. */
-  phone: string | null;
+  /** E.164, mobile numbers first. */
+  phones: string[];
   /** The entry's number as written, when none of its numbers parses. */
   unparsedPhone: string | null;
   birthday: AddressBookEntry['birthday'];
+}
+
+export interface ImportCandidate extends Omit<ParsedEntry, 'phones'> {
+  phone: string | null;
   /** The friend who is already on the list. Such a candidate is not imported. */
   existingFriendId: string | null;
 }
@@ -41,7 +45,7 @@ function getCallableNumbers({ phoneNumbers }: AddressBookEntry): string[] {
 /** Drops an impossible year, such as Apple's placeholder 1604, and keeps the month and day. */
 function cleanBirthday({
   birthday,
-}: AddressBookEntry): ImportCandidate['birthday'] {
+}: AddressBookEntry): ParsedEntry['birthday'] {
   if (birthday === null || !isValidMonthDay(birthday, null)) {
     return null;
   }
@@ -49,6 +53,25 @@ function cleanBirthday({
   const hasYear =
     year !== null && isSupportedYear(year) && isValidMonthDay(birthday, year);
   return { month, day, year: hasYear ? year : null };
+}
+
+/** Parsing numbers takes most of an import's time, so a screen calls this in batches between frames. */
+export function parseAddressBookEntry(
+  entry: AddressBookEntry,
+  defaultCountry: CountryCode,
+): ParsedEntry {
+  const numbers = getCallableNumbers(entry);
+  const phones = numbers
+    .map(number => parsePhone(number, defaultCountry))
+    .flatMap(result => (result.isValid ? result.phone : []));
+  const firstNumber = cleanLine(numbers[0] ?? '');
+  return {
+    id: entry.id,
+    name: truncateText(cleanLine(entry.name), LIMITS.shortTextLength),
+    phones,
+    unparsedPhone: phones.length === 0 && firstNumber ? firstNumber : null,
+    birthday: cleanBirthday(entry),
+  };
 }
 
 /** "Okafor, Maya" and "maya okafor" have the same key. */
@@ -92,27 +115,22 @@ function mergeCandidates(
 
 /** One candidate per number, sorted by name. An entry without a name is named by its number. */
 export function getImportCandidates(
-  entries: readonly AddressBookEntry[],
+  entries: readonly ParsedEntry[],
   friends: readonly ExistingFriend[],
-  defaultCountry: CountryCode,
 ): ImportCandidate[] {
   const findFriend = createFriendFinder(friends);
   const candidateByKey = new Map<string, ImportCandidate>();
 
-  for (const entry of entries) {
-    const name = truncateText(cleanLine(entry.name), LIMITS.shortTextLength);
-    const numbers = getCallableNumbers(entry);
-    const phones = numbers
-      .map(number => parsePhone(number, defaultCountry))
-      .flatMap(result => (result.isValid ? result.phone : []));
+  for (const { id, name, phones, unparsedPhone, birthday } of entries) {
     const phone = phones[0] ?? null;
+    const existingFriendId = findFriend(name, phones)?.id ?? null;
     const candidate = {
-      id: entry.id,
+      id,
       name,
       phone,
-      unparsedPhone: phone ? null : cleanLine(numbers[0] ?? '') || null,
-      birthday: cleanBirthday(entry),
-      existingFriendId: findFriend(name, phones)?.id ?? null,
+      unparsedPhone,
+      birthday,
+      existingFriendId,
     };
     const key = phone ?? getNameKey(name);
     const duplicate = candidateByKey.get(key);

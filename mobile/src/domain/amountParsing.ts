@@ -38,6 +38,14 @@ const INTEGER_PATTERN =
 // In 1,234 and 1.234 the separator can mark either a group or the decimals.
 const AMBIGUOUS_PATTERN = /^[1-9]\d{0,2}([.,])\d{3}$/;
 const GROUP_LENGTH = 3;
+// Common in price tags, but unknown to Intl.
+const ABBREVIATION_BY_CURRENCY: Record<string, string> = {
+  CHF: 'Fr',
+  CNY: '元',
+  INR: 'Rs',
+  JPY: '円',
+  KRW: '원',
+};
 
 function normalizeSeparators(text: string): string {
   return text.replace(/٫/g, '.').replace(/٬/g, ',').replace(/[‘’ʼ]/g, "'");
@@ -53,6 +61,7 @@ function isSymbolOf(symbol: string, currency: string): boolean {
     countryCode + localSymbol,
     currency + localSymbol,
     localSymbol + currency,
+    ABBREVIATION_BY_CURRENCY[currency] ?? '',
   ].some(candidate => normalizeSymbol(candidate) === symbol);
 }
 

@@ -1,3 +1,4 @@
+import memoize from 'es-toolkit/compat/memoize';
 import moment from 'moment';
 
 import { LIMITS } from '../types/api';
@@ -17,6 +18,7 @@ export interface DateParts extends MonthDay {
 
 export const DAYS_PER_WEEK = 7;
 export const MS_PER_DAY = 86_400_000;
+const CALENDAR_DATE_FORMAT = 'YYYY-MM-DD';
 const LEAP_YEAR = 2000;
 
 function padNumber(value: number): string {
@@ -43,17 +45,9 @@ export function toMoment(date: CalendarDate): moment.Moment {
   return moment.utc(Date.parse(date));
 }
 
-function fromMoment(value: moment.Moment): CalendarDate {
-  return joinDateParts({
-    year: value.year(),
-    month: value.month() + 1,
-    day: value.date(),
-  });
-}
-
 /** The date of `instant` in the device's time zone. Given the current time, this is "today". */
 export function getLocalDate(instant: Date): CalendarDate {
-  return fromMoment(moment(instant));
+  return moment(instant).format(CALENDAR_DATE_FORMAT);
 }
 
 /** The instant at which the device's clock shows `hour`:00 on `date`. */
@@ -62,9 +56,13 @@ export function getLocalTime(date: CalendarDate, hour: number): Date {
   return new Date(year, month - 1, day, hour);
 }
 
-export function addDays(date: CalendarDate, dayCount: number): CalendarDate {
-  return fromMoment(toMoment(date).add(dayCount, 'days'));
-}
+/** Memoized: every change recomputes the due date of every friend, from nearly the same arguments. */
+export const addDays: (date: CalendarDate, dayCount: number) => CalendarDate =
+  memoize(
+    (date: CalendarDate, dayCount: number) =>
+      toMoment(date).add(dayCount, 'days').format(CALENDAR_DATE_FORMAT),
+    (date, dayCount) => `${date}+${dayCount}`,
+  );
 
 /** Negative when `toDate` is earlier than `fromDate`. */
 export function getDaysBetween(

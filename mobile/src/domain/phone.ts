@@ -59,14 +59,12 @@ function findPhoneNumber(
   text: string,
   defaultCountry: CountryCode,
 ): PhoneNumber | undefined {
-  // People write 00 for + also where the international prefix is another, such as 011 in the US.
-  if (text.startsWith('00')) {
-    const phoneNumber = parsePhoneNumberFromString(`+${text.slice(2)}`);
-    if (phoneNumber?.isValid()) {
-      return phoneNumber;
-    }
+  const phoneNumber = parsePhoneNumberFromString(text, defaultCountry);
+  if (!text.startsWith('00') || phoneNumber?.isValid()) {
+    return phoneNumber;
   }
-  return parsePhoneNumberFromString(text, defaultCountry);
+  // People write 00 for + also where the international prefix is another, such as 011 in the US.
+  return parsePhoneNumberFromString(`+${text.slice(2)}`);
 }
 
 /** Checks the length only: the library's list of assigned ranges ages, and would refuse new numbers. */

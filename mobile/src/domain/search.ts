@@ -28,7 +28,9 @@ export function createSearchMatcher(
   const terms = getSearchTerms(query);
   const digits = getPhoneQueryDigits(query);
   // E.164 has neither the trunk prefix 0 nor the international prefix 00.
-  const unprefixedDigits = digits.replace(/^00?(?=[1-9]\d{2})/, '');
+  // A query of up to four digits keeps its zeros: it is probably the end of a number.
+  const unprefixedDigits =
+    digits.length > 4 ? digits.replace(/^00?/, '') : digits;
 
   return ({ name, phone }) => {
     if (digits !== '' && phone?.includes(unprefixedDigits)) {

@@ -88,10 +88,11 @@ export function getFriendDates(
 export function findBirthday(
   dates: readonly VisibleDate[],
 ): VisibleDate | undefined {
-  return (
-    dates.find(isUnlabelledBirthday) ??
-    dates.find(date => date.kind === 'birthday')
-  );
+  // The id decides between duplicates, so that every device picks the same one.
+  const birthdays = dates
+    .filter(date => date.kind === 'birthday')
+    .sort((left, right) => compareStrings(left.id, right.id));
+  return birthdays.find(isUnlabelledBirthday) ?? birthdays[0];
 }
 
 /** The dates of all friends who are not archived. */
@@ -100,11 +101,15 @@ export function getVisibleDates(
   specialDates: readonly SpecialDate[],
 ): VisibleDate[] {
   const datesByFriendId = groupBy(specialDates, date => date.friendId);
-  return friends
-    .filter(friend => friend.archivedAt === null)
-    .flatMap(friend =>
-      getFriendDates(friend, datesByFriendId.get(friend.id) ?? []),
-    );
+  const dates: VisibleDate[] = [];
+  for (const friend of friends) {
+    if (friend.archivedAt === null) {
+      dates.push(
+        ...getFriendDates(friend, datesByFriendId.get(friend.id) ?? []),
+      );
+    }
+  }
+  return dates;
 }
 
 /** 29 February falls on 28 February in a common year. */
