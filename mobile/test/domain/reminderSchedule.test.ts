@@ -1,53 +1,20 @@
-/** @jest-environment ./test/support/TimeZoneEnvironment.js */
 import { addDays } from '../../src/domain/calendarDate';
 import { DEFAULT_NOTIFICATION_TOGGLES } from '../../src/domain/notificationToggles';
 import type { ReminderInput } from '../../src/domain/reminders/reminderInput';
-import { getReminderSchedule } from '../../src/domain/reminders/reminderSchedule';
 import type { ScheduledNotification } from '../../src/platform/notifications';
-import type { Borrowing, SpecialDate } from '../../src/types/api';
-import {
-  formatLocalTime,
-  parseLocalTime,
-  setTimeZone,
-  TIME_ZONES,
-} from '../support/timeZones';
 import {
   buildBorrowing,
   buildFriend,
   buildItemBorrowing,
-  buildReminderInput,
   buildSpecialDate,
 } from './builders';
-
-const DATES_ONLY_FRIEND = buildFriend({ isReachOutEnabled: false });
-
-function getSchedule(time: string, overrides: Partial<ReminderInput>) {
-  return getReminderSchedule(
-    buildReminderInput(overrides),
-    parseLocalTime(time),
-  );
-}
-
-function getDateSchedule(time: string, ...dates: Partial<SpecialDate>[]) {
-  return getSchedule(time, {
-    friends: [DATES_ONLY_FRIEND],
-    specialDates: dates.map(buildSpecialDate),
-  });
-}
-
-function getBorrowingSchedule(time: string, borrowings: Borrowing[]) {
-  return getSchedule(time, { friends: [DATES_ONLY_FRIEND], borrowings });
-}
-
-function getFirstTimes(schedule: ScheduledNotification[], count: number) {
-  return schedule
-    .slice(0, count)
-    .map(({ triggerAtMs }) => formatLocalTime(triggerAtMs));
-}
-
-function buildDueFriend(name: string, dueDateOverride: string) {
-  return buildFriend({ id: name, name, dueDateOverride });
-}
+import {
+  buildDueFriend,
+  getBorrowingSchedule,
+  getDateSchedule,
+  getFirstTimes,
+  getSchedule,
+} from './scheduleHelpers';
 
 /** One borrowing is due on each day from 1 February 2027, listed latest first. */
 function buildDailyBorrowings(count: number) {
@@ -58,131 +25,6 @@ function buildDailyBorrowings(count: number) {
     }),
   ).reverse();
 }
-
-describe.each(TIME_ZONES)('in %s', timeZone => {
-  beforeEach(() => setTimeZone(timeZone));
-
-  test('a reach-out is at 10:00 on the due date, also after a clock change', () => {
-    const schedule = getSchedule('2027-10-25 12:00', {
-      friends: [buildFriend({ intervalDays: 14 })],
-      lastContactDateByFriendId: { 'friend-1': '2027-10-25' },
-    });
-
-    expect(getFirstTimes(schedule, 1)).toEqual(['2027-11-08 10:00']);
-  });
-
-  test.each([
-    ['09:59', '2027-05-03 10:00'],
-    ['10:00', '2027-05-08 10:00'],
-  ])('at %s on the due date, the next reach-out is at %s', (time, expected) => {
-    const schedule = getSchedule(`2027-05-03 ${time}`, {
-      friends: [buildDueFriend('Maya', '2027-05-03')],
-    });
-
-    expect(getFirstTimes(schedule, 1)).toEqual([expected]);
-  });
-
-  test('overdue friends share one follow-up a week', () => {
-    const schedule = getSchedule('2027-05-04 12:00', {
-      friends: [
-        buildDueFriend('Maya', '2027-05-01'),
-        buildDueFriend('Sam', '2027-05-03'),
-      ],
-    });
-
-    expect(getFirstTimes(schedule, 3)).toEqual([
-      '2027-05-08 10:00',
-      '2027-05-15 10:00',
-      '2027-05-22 10:00',
-    ]);
-  });
-
-  test('the first follow-up does not come the day after the reach-out', () => {
-    const schedule = getSchedule('2027-05-01 12:00', {
-      friends: [buildDueFriend('Maya', '2027-05-07')],
-    });
-
-    expect(getFirstTimes(schedule, 2)).toEqual([
-      '2027-05-07 10:00',
-      '2027-05-15 10:00',
-    ]);
-  });
-
-  test('a break postpones reach-outs and follow-ups to its end', () => {
-    const schedule = getSchedule('2027-05-04 12:00', {
-      friends: [
-        buildDueFriend('Maya', '2027-04-01'),
-        buildDueFriend('Sam', '2027-05-10'),
-      ],
-      remindersPausedUntil: '2027-06-01',
-    });
-
-    expect(getFirstTimes(schedule, 2)).toEqual([
-      '2027-06-01 10:00',
-      '2027-06-05 10:00',
-    ]);
-  });
-
-  test('a date is reminded at 09:00, at its lead time and on the day, every year', () => {
-    const schedule = getDateSchedule('2027-01-11 12:00', {
-      month: 6,
-      day: 20,
-      leadDays: 3,
-    });
-
-    expect(getFirstTimes(schedule, 3)).toEqual([
-      '2027-06-17 09:00',
-      '2027-06-20 09:00',
-      '2028-06-17 09:00',
-    ]);
-  });
-
-  test('29 February is reminded relative to 28 February in a common year', () => {
-    const schedule = getDateSchedule('2027-02-20 12:00', {
-      month: 2,
-      day: 29,
-      leadDays: 3,
-    });
-
-    expect(getFirstTimes(schedule, 4)).toEqual([
-      '2027-02-25 09:00',
-      '2027-02-28 09:00',
-      '2028-02-26 09:00',
-      '2028-02-29 09:00',
-    ]);
-  });
-
-  test('a lead time that has passed leaves the reminder on the day', () => {
-    const schedule = getDateSchedule('2027-06-18 12:00', {
-      month: 6,
-      day: 20,
-      leadDays: 7,
-    });
-
-    expect(getFirstTimes(schedule, 1)).toEqual(['2027-06-20 09:00']);
-  });
-
-  test('a lead time of 0 gives one reminder a year', () => {
-    const schedule = getDateSchedule('2027-06-18 12:00', {
-      month: 6,
-      day: 20,
-      leadDays: 0,
-    });
-
-    expect(getFirstTimes(schedule, 2)).toEqual([
-      '2027-06-20 09:00',
-      '2028-06-20 09:00',
-    ]);
-  });
-
-  test('an open borrowing is reminded at 10:00 on its due date only', () => {
-    const schedule = getBorrowingSchedule('2027-01-11 12:00', [
-      buildBorrowing({ dueDate: '2027-01-31' }),
-    ]);
-
-    expect(getFirstTimes(schedule, 2)).toEqual(['2027-01-31 10:00']);
-  });
-});
 
 describe('content', () => {
   const time = '2027-05-01 12:00';
