@@ -1,0 +1,87 @@
+import Check from 'lucide-react-native/icons/check';
+import Clock from 'lucide-react-native/icons/clock';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { formatPhone } from '../../domain/phone';
+import type { LogPrompt } from '../../store/contacts/logPromptSlice';
+import { startExternalContact } from '../../store/contacts/startExternalContact';
+import { useAppDispatch } from '../../store/hooks';
+import { spacing } from '../../theme/metrics';
+import type { Friend } from '../../types/api';
+import Button from '../common/Button';
+import IconButton from '../common/IconButton';
+import { showErrorToast } from '../common/showToast';
+import { CONTACT_TYPE_ICONS } from './contactOptions';
+
+interface ContactButtonsProps {
+  friend: Friend;
+  onLog: () => void;
+  onSnooze?: () => void;
+}
+
+export default function ContactButtons({
+  friend,
+  onLog,
+  onSnooze,
+}: ContactButtonsProps): ReactElement {
+  const dispatch = useAppDispatch();
+  const { id: friendId, name, phone } = friend;
+
+  function openExternalApp(
+    type: LogPrompt['type'],
+    recipientPhone: string,
+  ): Promise<void> {
+    return dispatch(
+      startExternalContact({ friendId, type }, recipientPhone),
+    ).catch(() =>
+      showErrorToast(
+        `Couldn’t start a ${type} to ${formatPhone(recipientPhone)}`,
+      ),
+    );
+  }
+
+  return (
+    <View style={styles.row}>
+      <Button
+        label="Log contact"
+        icon={Check}
+        size="medium"
+        onPress={onLog}
+        style={styles.logButton}
+      />
+      <View style={styles.iconButtons}>
+        {phone !== null && (
+          <>
+            <IconButton
+              icon={CONTACT_TYPE_ICONS.call}
+              label={`Call ${name}`}
+              variant="filled"
+              onPress={() => openExternalApp('call', phone)}
+            />
+            <IconButton
+              icon={CONTACT_TYPE_ICONS.message}
+              label={`Message ${name}`}
+              variant="filled"
+              onPress={() => openExternalApp('message', phone)}
+            />
+          </>
+        )}
+        {onSnooze && (
+          <IconButton
+            icon={Clock}
+            label={`Snooze ${name}`}
+            variant="filled"
+            onPress={onSnooze}
+          />
+        )}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+  logButton: { flexGrow: 1, maxWidth: '100%' },
+  iconButtons: { flexDirection: 'row', gap: spacing.sm },
+});

@@ -1,0 +1,43 @@
+import type { ReactElement } from 'react';
+
+import { getLaterDate } from '../../domain/calendarDate';
+import { formatNextReminder } from '../../domain/contacts';
+import { useContactLog } from '../../store/contacts/useContactLog';
+import {
+  selectDueContext,
+  selectFriendById,
+} from '../../store/friends/friendSelectors';
+import { useAppSelector } from '../../store/hooks';
+import Hint from '../common/Hint';
+
+interface NextReminderHintProps {
+  friendId: string;
+  /** The contact that the form edits, if any. */
+  connectId?: string;
+  localDate: string;
+}
+
+/** The reminder date that results from saving a contact dated `localDate`. */
+export default function NextReminderHint({
+  friendId,
+  connectId,
+  localDate,
+}: NextReminderHintProps): ReactElement | null {
+  const friend = useAppSelector(state => selectFriendById(state, friendId));
+  const dueContext = useAppSelector(selectDueContext);
+  const { connects } = useContactLog(friendId);
+
+  if (!friend) {
+    return null;
+  }
+
+  const latestOtherContact = connects.find(({ id }) => id !== connectId);
+  const text = formatNextReminder(
+    // A new contact ends a snooze; an edit does not.
+    connectId ? friend : { ...friend, dueDateOverride: null },
+    getLaterDate(localDate, latestOtherContact?.localDate ?? localDate),
+    dueContext,
+  );
+
+  return text === null ? null : <Hint text={text} isCentered />;
+}

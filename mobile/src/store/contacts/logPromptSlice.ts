@@ -1,0 +1,35 @@
+import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+
+import { isLiveChange } from '../../types/records';
+import { editsSaved, signedOut } from '../actions';
+
+/** A call or message that the member started from the app and has not logged. */
+export interface LogPrompt {
+  friendId: string;
+  type: 'call' | 'message';
+}
+
+export const logPromptSlice = createSlice({
+  name: 'logPrompt',
+  initialState: null as LogPrompt | null,
+  reducers: {
+    externalContactStarted: (_state, action: PayloadAction<LogPrompt>) =>
+      action.payload,
+    logPromptDismissed: () => null,
+  },
+  extraReducers: builder =>
+    builder
+      .addCase(signedOut, () => null)
+      .addCase(editsSaved, (prompt, { payload }) => {
+        const isLogged = payload.changes.some(
+          change =>
+            isLiveChange(change) &&
+            change.entity === 'connect' &&
+            change.record.friendId === prompt?.friendId,
+        );
+        return isLogged ? null : prompt;
+      }),
+});
+
+export const { externalContactStarted, logPromptDismissed } =
+  logPromptSlice.actions;
