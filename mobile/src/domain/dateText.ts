@@ -14,6 +14,7 @@ import { formatCount } from './text';
 /** January is at index 0. */
 export const MONTH_NAMES: readonly string[] = moment.months();
 
+const MAX_DAYS_WITHOUT_YEAR = 120;
 const MAX_SPAN_IN_DAYS = 30;
 const MAX_SPAN_IN_WEEKS = 90;
 const AVERAGE_DAYS_PER_MONTH = 365.25 / 12;
@@ -24,16 +25,22 @@ const DAY_NAME_BY_OFFSET = new Map([
   [1, 'Tomorrow'],
 ]);
 
+function isInCurrentYear(date: CalendarDate, today: CalendarDate): boolean {
+  return getDateParts(date).year === getDateParts(today).year;
+}
+
 function formatDate(
   date: CalendarDate,
   today: CalendarDate,
   format: string,
 ): string {
-  const isCurrentYear = getDateParts(date).year === getDateParts(today).year;
-  return toMoment(date).format(isCurrentYear ? format : `${format} YYYY`);
+  const isYearImplied =
+    isInCurrentYear(date, today) ||
+    Math.abs(getDaysBetween(today, date)) <= MAX_DAYS_WITHOUT_YEAR;
+  return toMoment(date).format(isYearImplied ? format : `${format} YYYY`);
 }
 
-/** "18 Dec", or "18 Dec 2025" in another year. */
+/** "18 Dec", or "18 Dec 2025" for a distant date in another year. */
 export function formatShortDate(
   date: CalendarDate,
   today: CalendarDate,
@@ -41,7 +48,7 @@ export function formatShortDate(
   return formatDate(date, today, 'D MMM');
 }
 
-/** "25 January", or "25 January 2028" in another year. */
+/** "25 January", or "25 January 2028" for a distant date in another year. */
 export function formatLongDate(
   date: CalendarDate,
   today: CalendarDate,
@@ -51,7 +58,9 @@ export function formatLongDate(
 
 /** "March", or "March 2028" in another year. */
 export function formatMonth(date: CalendarDate, today: CalendarDate): string {
-  return formatDate(date, today, 'MMMM');
+  return toMoment(date).format(
+    isInCurrentYear(date, today) ? 'MMMM' : 'MMMM YYYY',
+  );
 }
 
 /** "14 March", or "14 March 1990" when `year` is given. */

@@ -19,7 +19,11 @@ describe.each([...TIME_ZONES, 'America/Bogota'])('in %s', timeZone => {
     expect(formatShortDate('2027-12-18', TODAY)).toBe('18 Dec');
   });
 
-  test('a date of another year has its year', () => {
+  test('a nearby date of another year has no year', () => {
+    expect(formatShortDate('2026-12-18', '2027-01-11')).toBe('18 Dec');
+  });
+
+  test('a distant date of another year has its year', () => {
     expect(formatLongDate('1990-08-01', TODAY)).toBe('1 August 1990');
   });
 
