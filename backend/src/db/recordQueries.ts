@@ -1,5 +1,6 @@
 import { type Column, getTableColumns, type SQL, sql } from 'drizzle-orm';
 import { toSnakeCase } from 'drizzle-orm/casing';
+import type { PgTable } from 'drizzle-orm/pg-core';
 
 import type { Queryable } from './client.js';
 import {
@@ -26,30 +27,35 @@ export async function selectRecords<E extends OwnedEntity>(
   entity: E,
   condition: SQL | undefined,
 ): Promise<StoredRecord<E>[]> {
-  const table = RECORD_TABLES[entity as OwnedEntity];
+  const table: PgTable = RECORD_TABLES[entity];
   const rows: unknown = await database.select().from(table).where(condition);
   // The columns are nullable only for tombstones; every live row was validated before its write.
   return rows as StoredRecord<E>[];
 }
 
 /**
- * Inserts or replaces `rows` with one statement and one parameter.
- * A column that a row omits becomes null.
+ * Inserts or replaces `records` with one statement and one array parameter a column.
+ * `cursors` is parallel to `records`. A field that a record omits becomes null.
  */
 export async function upsertRecords(
   database: Queryable,
   entity: OwnedEntity,
-  rows: (RecordKey & { cursor: number })[],
+  records: StoredRecord<OwnedEntity>[],
+  cursors: number[],
 ): Promise<void> {
   const table = RECORD_TABLES[entity];
   const columns = Object.entries<Column>(getTableColumns(table));
-  const definitions = columns.map(
-    ([field, column]) => `"${field}" ${column.getSQLType()}`,
-  );
+  const arrays = columns.map(([field, column]) => {
+    const values =
+      field === 'cursor'
+        ? cursors
+        : records.map(record => record[field as keyof typeof record]);
+    return sql`${sql.param(values)}::${sql.raw(column.getSQLType())}[]`;
+  });
   const names = columns.map(([field]) => `"${toSnakeCase(field)}"`);
   const assignments = names.map(name => `${name} = excluded.${name}`);
   await database.execute(sql`
     insert into ${table} (${sql.raw(names.join())})
-    select * from json_to_recordset(${JSON.stringify(rows)}) as input(${sql.raw(definitions.join())})
+    select * from unnest(${sql.join(arrays, sql`, `)})
     on conflict (owner_id, id) do update set ${sql.raw(assignments.join())}`);
 }

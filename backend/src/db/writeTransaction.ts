@@ -164,14 +164,11 @@ export class WriteTransaction {
   }
 
   private async flushEntity(entity: OwnedEntity): Promise<void> {
-    const records = this.dirtyRecords[entity];
-    if (records.size > 0) {
-      const rows = Array.from(records.values(), record => ({
-        ...record,
-        cursor: this.assignCursor(record.ownerId),
-      }));
-      records.clear();
-      await upsertRecords(this.transaction, entity, rows);
+    const records = [...this.dirtyRecords[entity].values()];
+    if (records.length > 0) {
+      this.dirtyRecords[entity].clear();
+      const cursors = records.map(record => this.assignCursor(record.ownerId));
+      await upsertRecords(this.transaction, entity, records, cursors);
     }
   }
 
