@@ -104,6 +104,8 @@ export async function installApp(
   context: BrowserContext,
   buildDirectory: string,
 ): Promise<void> {
+  // A page that is served from disk has no loopback address, so its WebSocket to the test server needs this permission.
+  await context.grantPermissions(['local-network-access']);
   await context.route(
     ({ pathname }) => pathname === APP_PATH || pathname.startsWith('/assets/'),
     route =>
