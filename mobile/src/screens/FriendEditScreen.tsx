@@ -1,6 +1,46 @@
-import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import UsersRound from 'lucide-react-native/icons/users-round';
+import { useState, type ReactElement } from 'react';
 
-export default function FriendEditScreen(): ReactElement {
-  return <View testID="FriendEditScreen" />;
+import EmptyState from '../components/common/EmptyState';
+import NavigationHeader from '../components/common/NavigationHeader';
+import Screen from '../components/common/Screen';
+import FriendForm from '../components/friends/FriendForm';
+import FriendNotFound from '../components/friends/FriendNotFound';
+import { formatCount } from '../domain/text';
+import { selectFriendById } from '../store/friends/friendSelectors';
+import { useAppSelector } from '../store/hooks';
+import { selectFriends } from '../store/records/recordSelectors';
+import { LIMITS } from '../types/api';
+import type { RootStackScreenProps } from '../types/navigation';
+
+export default function FriendEditScreen({
+  navigation,
+  route,
+}: RootStackScreenProps<'FriendEdit'>): ReactElement {
+  const friendId = route.params?.friendId;
+  const friend = useAppSelector(state => selectFriendById(state, friendId));
+  const friendCount = useAppSelector(state => selectFriends(state).length);
+  // Fixed at mount, so that reaching the limit never removes a form that is in use.
+  const [isListFull] = useState(friendCount >= LIMITS.friendCount);
+
+  if (friendId && !friend) {
+    return <FriendNotFound />;
+  }
+  if (!friendId && isListFull) {
+    return (
+      <Screen header={<NavigationHeader variant="close" title="New friend" />}>
+        <EmptyState
+          icon={UsersRound}
+          tone="warning"
+          title="Your list is full"
+          message={`Fondly holds ${formatCount(LIMITS.friendCount, 'friend')}, archived ones included. Delete one to make room.`}
+          action={{
+            label: 'See your friends',
+            onPress: () => navigation.popTo('Tabs', { screen: 'Friends' }),
+          }}
+        />
+      </Screen>
+    );
+  }
+  return <FriendForm key={friendId} friend={friend} />;
 }

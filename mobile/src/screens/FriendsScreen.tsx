@@ -1,6 +1,75 @@
+import BookHeart from 'lucide-react-native/icons/book-heart';
+import Contact from 'lucide-react-native/icons/contact-round';
+import Plus from 'lucide-react-native/icons/plus';
+import UsersRound from 'lucide-react-native/icons/users-round';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 
-export default function FriendsScreen(): ReactElement {
-  return <View testID="FriendsScreen" />;
+import EmptyState from '../components/common/EmptyState';
+import IconButton from '../components/common/IconButton';
+import LargeHeader from '../components/common/LargeHeader';
+import LoadingState from '../components/common/LoadingState';
+import Screen from '../components/common/Screen';
+import FriendList from '../components/friends/FriendList';
+import { useAppSelector } from '../store/hooks';
+import { selectFriends } from '../store/records/recordSelectors';
+import { selectIsFirstSyncComplete } from '../store/sync/syncSelectors';
+import type { TabScreenProps } from '../types/navigation';
+
+export default function FriendsScreen({
+  navigation,
+}: TabScreenProps<'Friends'>): ReactElement {
+  const hasFriends = useAppSelector(state => selectFriends(state).length > 0);
+  const isFirstSyncComplete = useAppSelector(selectIsFirstSyncComplete);
+
+  const handleAdd = () => navigation.navigate('FriendEdit');
+  const handleImport = () => navigation.navigate('ContactImport');
+
+  function renderContent(): ReactElement {
+    if (hasFriends) {
+      return <FriendList />;
+    }
+    if (!isFirstSyncComplete) {
+      return <LoadingState />;
+    }
+    return (
+      <EmptyState
+        icon={UsersRound}
+        title="Your people go here"
+        message="Add the friends you want to stay close to. Only you can see this list."
+        action={{ label: 'Add a friend', onPress: handleAdd }}
+        secondaryAction={{
+          label: 'Choose from contacts',
+          onPress: handleImport,
+        }}
+      />
+    );
+  }
+
+  return (
+    <Screen
+      isScrollable={!hasFriends}
+      header={
+        <LargeHeader
+          title="Friends"
+          actions={
+            <>
+              <IconButton
+                icon={BookHeart}
+                label="Loves & recs"
+                onPress={() => navigation.navigate('LoveRecs')}
+              />
+              <IconButton
+                icon={Contact}
+                label="Choose from contacts"
+                onPress={handleImport}
+              />
+              <IconButton icon={Plus} label="Add friend" onPress={handleAdd} />
+            </>
+          }
+        />
+      }
+    >
+      {renderContent()}
+    </Screen>
+  );
 }

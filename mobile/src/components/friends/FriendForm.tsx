@@ -1,0 +1,121 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { StackActions, useNavigation } from '@react-navigation/native';
+import { useState, type ReactElement } from 'react';
+import { FormProvider, useForm } from 'react-hook-form';
+import { StyleSheet } from 'react-native';
+
+import { getPhoneCountry, toCountryCode } from '../../domain/phone';
+import { useDiscardGuard } from '../../hooks/useDiscardGuard';
+import {
+  createFriend,
+  type FriendDetails,
+} from '../../store/friends/friendThunks';
+import { useAppDispatch, useAppSelector, usePlatform } from '../../store/hooks';
+import { selectFriends } from '../../store/records/recordSelectors';
+import { createRecordId, updateRecord } from '../../store/records/recordThunks';
+import { selectUser } from '../../store/session/sessionSelectors';
+import { spacing } from '../../theme/metrics';
+import type { Friend } from '../../types/api';
+import Button from '../common/Button';
+import FieldError from '../common/FieldError';
+import NavigationHeader from '../common/NavigationHeader';
+import Screen from '../common/Screen';
+import DeleteFriendRow from './DeleteFriendRow';
+import {
+  createFriendSchema,
+  getChangedDetails,
+  getInitialValues,
+} from './friendFormSchema';
+import FriendIdentityFields from './FriendIdentityFields';
+import FriendReminderFields from './FriendReminderFields';
+
+interface FriendFormProps {
+  /** Undefined for a new friend. */
+  friend: Friend | undefined;
+}
+
+export default function FriendForm({ friend }: FriendFormProps): ReactElement {
+  const navigation = useNavigation();
+  const dispatch = useAppDispatch();
+  const { crashReporter, locale } = usePlatform();
+  const ownPhone = useAppSelector(selectUser)?.phone;
+  const friends = useAppSelector(selectFriends);
+  const [initialFriend] = useState(friend);
+  const [friendId] = useState(() => friend?.id ?? createRecordId());
+
+  const otherFriends = friends.filter(({ id }) => id !== friendId);
+  const phoneContext = {
+    otherFriends,
+    ownPhone,
+    initialPhone: initialFriend?.phone ?? null,
+  };
+  const defaultCountry =
+    (ownPhone && getPhoneCountry(ownPhone)) ||
+    toCountryCode(locale.getCountryCode());
+  const form = useForm({
+    resolver: zodResolver(createFriendSchema(phoneContext)),
+    defaultValues: getInitialValues(initialFriend, defaultCountry),
+  });
+  const { isDirty, errors } = form.formState;
+  const { discardDialog, disableGuard } = useDiscardGuard(isDirty);
+
+  async function handleSave(details: FriendDetails): Promise<void> {
+    try {
+      await dispatch(
+        initialFriend
+          ? updateRecord(
+              'friend',
+              friendId,
+              getChangedDetails(details, initialFriend),
+            )
+          : createFriend(friendId, details),
+      );
+    } catch (error) {
+      crashReporter.reportError(error, 'saveFriend');
+      form.setError('root', { message: 'Couldn’t save. Try again.' });
+      return;
+    }
+    disableGuard();
+    // A new friend's page is where a birthday or the last contact is added.
+    navigation.dispatch(
+      initialFriend
+        ? StackActions.pop()
+        : StackActions.replace('Friend', { friendId }),
+    );
+  }
+
+  return (
+    <Screen
+      header={
+        <NavigationHeader
+          variant="close"
+          title={friend ? 'Edit friend' : 'New friend'}
+        />
+      }
+      footer={
+        <>
+          <FieldError message={errors.root?.message} isCentered />
+          <Button label="Save" onPress={form.handleSubmit(handleSave)} />
+        </>
+      }
+      contentStyle={styles.content}
+    >
+      <FormProvider {...form}>
+        <FriendIdentityFields
+          friendId={friendId}
+          friend={friend}
+          phoneContext={phoneContext}
+        />
+        <FriendReminderFields otherFriends={otherFriends} />
+      </FormProvider>
+      {friend && (
+        <DeleteFriendRow friend={friend} onBeforeDelete={disableGuard} />
+      )}
+      {discardDialog}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { gap: spacing.lg },
+});

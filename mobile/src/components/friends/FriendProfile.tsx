@@ -1,0 +1,49 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { useContactLog } from '../../store/contacts/useContactLog';
+import type { FriendSummary } from '../../store/friends/friendSelectors';
+import { spacing } from '../../theme/metrics';
+import ContactActions from '../contacts/ContactActions';
+import LogPromptBanner from '../contacts/LogPromptBanner';
+import FriendFigures from './FriendFigures';
+import FriendHeading from './FriendHeading';
+import FriendStatusBanner from './FriendStatusBanner';
+import LatestContactsSection from './LatestContactsSection';
+
+interface FriendProfileProps {
+  summary: FriendSummary;
+}
+
+/** The scrolling content of the Friend page. */
+export default function FriendProfile({
+  summary,
+}: FriendProfileProps): ReactElement {
+  const { friend } = summary;
+  const contactLog = useContactLog(friend.id);
+
+  return (
+    <>
+      <View style={styles.overview}>
+        <FriendHeading summary={summary} />
+        <FriendFigures
+          summary={summary}
+          contactCount={
+            contactLog.status === 'loaded' ? contactLog.totalCount : null
+          }
+        />
+      </View>
+      <View style={styles.actions}>
+        <ContactActions friend={friend} />
+        <LogPromptBanner />
+        <FriendStatusBanner summary={summary} />
+      </View>
+      <LatestContactsSection friendId={friend.id} contactLog={contactLog} />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  overview: { gap: spacing.lg, marginBottom: spacing.lg },
+  actions: { gap: 10 },
+});

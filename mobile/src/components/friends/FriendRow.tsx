@@ -1,0 +1,44 @@
+import { memo, type ReactElement } from 'react';
+
+import type { FriendSummary } from '../../store/friends/friendSelectors';
+import Avatar from '../common/Avatar';
+import ListRow from '../common/ListRow';
+import DueStatusText from './DueStatusText';
+import NoteExcerptText from './NoteExcerptText';
+
+interface FriendRowProps {
+  summary: FriendSummary;
+  /** Shown instead of the due status when a search matched this note. */
+  noteMatch?: { note: string; query: string };
+  onPress: (friendId: string) => void;
+}
+
+export default memo(function FriendRow({
+  summary,
+  noteMatch,
+  onPress,
+}: FriendRowProps): ReactElement {
+  const { friend, dueState } = summary;
+
+  return (
+    <ListRow
+      title={friend.name}
+      subtitle={
+        noteMatch ? (
+          <NoteExcerptText {...noteMatch} />
+        ) : (
+          <DueStatusText dueState={dueState} />
+        )
+      }
+      leading={
+        <Avatar
+          id={friend.id}
+          name={friend.name}
+          progress={dueState.progress}
+          isOverdue={dueState.status === 'overdue'}
+        />
+      }
+      onPress={() => onPress(friend.id)}
+    />
+  );
+});

@@ -1,0 +1,114 @@
+import { z } from 'zod';
+
+import { DEFAULT_INTERVAL_DAYS } from '../../domain/intervals';
+import {
+  formatNationalPhone,
+  getPhoneCountry,
+  parsePhone,
+  PHONE_ERROR_MESSAGES,
+  type CountryCode,
+} from '../../domain/phone';
+import { cleanLine } from '../../domain/text';
+import type { FriendDetails } from '../../store/friends/friendThunks';
+import { LIMITS, type Friend } from '../../types/api';
+import type { PhoneFieldValue } from '../common/phoneInput';
+import { intervalSchema } from './intervalSchema';
+
+export interface FriendFormValues extends Omit<FriendDetails, 'phone'> {
+  phone: PhoneFieldValue;
+}
+
+export interface PhoneContext {
+  /** Every friend but the edited one. */
+  otherFriends: readonly Friend[];
+  ownPhone: string | undefined;
+  /** Always accepted, so that a duplicate from another device does not block other edits. */
+  initialPhone: string | null;
+}
+
+export function findDuplicateFriend(
+  { text, country }: PhoneFieldValue,
+  { otherFriends, initialPhone }: PhoneContext,
+): Friend | undefined {
+  const result = parsePhone(text, country);
+  return result.isValid && result.phone !== initialPhone
+    ? otherFriends.find(friend => friend.phone === result.phone)
+    : undefined;
+}
+
+function getPhoneError(
+  value: PhoneFieldValue,
+  context: PhoneContext,
+): string | undefined {
+  const result = parsePhone(value.text, value.country);
+  if (!result.isValid) {
+    return result.cause === 'empty'
+      ? undefined
+      : PHONE_ERROR_MESSAGES[result.cause];
+  }
+  if (
+    result.phone === context.ownPhone &&
+    result.phone !== context.initialPhone
+  ) {
+    return 'That’s your own number';
+  }
+  return (
+    findDuplicateFriend(value, context) && 'That number is already on your list'
+  );
+}
+
+export function createFriendSchema(
+  context: PhoneContext,
+): z.ZodType<FriendDetails, FriendFormValues> {
+  return z.object({
+    name: z
+      .string()
+      .overwrite(cleanLine)
+      .min(1, 'Enter a name')
+      .max(
+        LIMITS.shortTextLength,
+        `Keep it to ${LIMITS.shortTextLength} characters`,
+      ),
+    phone: z.custom<PhoneFieldValue>().transform((value, refinement) => {
+      const message = getPhoneError(value, context);
+      if (message) {
+        refinement.addIssue(message);
+      }
+      const result = parsePhone(value.text, value.country);
+      return result.isValid ? result.phone : null;
+    }),
+    intervalDays: intervalSchema,
+    isReachOutEnabled: z.boolean(),
+    showZodiac: z.boolean(),
+  });
+}
+
+export function getInitialValues(
+  friend: Friend | undefined,
+  defaultCountry: CountryCode,
+): FriendFormValues {
+  return {
+    name: friend?.name ?? '',
+    phone: friend?.phone
+      ? {
+          country: getPhoneCountry(friend.phone) ?? defaultCountry,
+          text: formatNationalPhone(friend.phone),
+        }
+      : { country: defaultCountry, text: '' },
+    intervalDays: friend?.intervalDays ?? DEFAULT_INTERVAL_DAYS,
+    isReachOutEnabled: friend?.isReachOutEnabled ?? true,
+    showZodiac: friend?.showZodiac ?? false,
+  };
+}
+
+/** Leaves out unchanged fields, which another device may have edited while the form was open. */
+export function getChangedDetails(
+  details: FriendDetails,
+  initialFriend: Friend,
+): Partial<FriendDetails> {
+  return Object.fromEntries(
+    Object.entries(details).filter(
+      ([field, value]) => value !== initialFriend[field as keyof FriendDetails],
+    ),
+  );
+}

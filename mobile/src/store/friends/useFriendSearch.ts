@@ -1,0 +1,75 @@
+import { useEffect, useMemo, useState } from 'react';
+
+import type { NoteMatch } from '../../database/connects';
+import { createSearchMatcher } from '../../domain/search';
+import { searchContactNotes } from '../contacts/contactLogThunks';
+import { useAppDispatch, useAppSelector, usePlatform } from '../hooks';
+import {
+  selectFriendSummariesByName,
+  type FriendSummary,
+} from './friendSelectors';
+
+export interface FriendSearch {
+  /** The query that the results belong to. It lags the input while notes are searched. */
+  query: string;
+  /** Matches by name or number, then matches by note. Includes archived friends. */
+  summaries: FriendSummary[];
+  /** Has entries only for the friends that match by note alone. */
+  noteByFriendId: ReadonlyMap<string, string>;
+}
+
+interface NoteSearch {
+  query: string;
+  matches: NoteMatch[];
+}
+
+const BLANK_SEARCH: NoteSearch = { query: '', matches: [] };
+
+function useNoteSearch(query: string): NoteSearch {
+  const dispatch = useAppDispatch();
+  const { crashReporter } = usePlatform();
+  const revisions = useAppSelector(state => state.records.contactLogRevisions);
+  const [search, setSearch] = useState(BLANK_SEARCH);
+
+  useEffect(() => {
+    if (query === '') {
+      setSearch(BLANK_SEARCH);
+      return;
+    }
+    let isCurrent = true;
+    dispatch(searchContactNotes(query))
+      .catch(error => {
+        // Names and numbers stay searchable.
+        crashReporter.reportError(error, 'searchContactNotes');
+        return [];
+      })
+      .then(matches => isCurrent && setSearch({ query, matches }));
+    return () => {
+      isCurrent = false;
+    };
+  }, [crashReporter, dispatch, query, revisions]);
+
+  return search;
+}
+
+export function useFriendSearch(input: string): FriendSearch {
+  const allSummaries = useAppSelector(selectFriendSummariesByName);
+  const { query, matches } = useNoteSearch(input.trim());
+
+  return useMemo(() => {
+    const isMatch = createSearchMatcher(query);
+    const directMatches = allSummaries.filter(({ friend }) => isMatch(friend));
+    const noteByFriendId = new Map(
+      matches.map(({ friendId, note }) => [friendId, note]),
+    );
+    directMatches.forEach(({ friend }) => noteByFriendId.delete(friend.id));
+    const noteMatches = allSummaries.filter(({ friend }) =>
+      noteByFriendId.has(friend.id),
+    );
+    return {
+      query,
+      summaries: [...directMatches, ...noteMatches],
+      noteByFriendId,
+    };
+  }, [allSummaries, matches, query]);
+}
