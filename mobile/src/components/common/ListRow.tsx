@@ -17,6 +17,8 @@ interface ListRowProps {
   /** A control at the end of the row. It is a sibling of the row's button, so screen readers reach both. */
   action?: ReactNode;
   onPress?: () => void;
+  /** A shortcut only: the same action must also have a visible control. */
+  onLongPress?: () => void;
   /** Makes the row a checkbox. */
   isChecked?: boolean;
   accessibilityLabel?: string;
@@ -31,6 +33,7 @@ export default function ListRow({
   trailing,
   action,
   onPress,
+  onLongPress,
   isChecked,
   accessibilityLabel,
 }: ListRowProps): ReactElement {
@@ -75,6 +78,7 @@ export default function ListRow({
           aria-checked={isChecked}
           aria-label={accessibilityLabel}
           onPress={onPress}
+          onLongPress={onLongPress}
           style={mainStyle}
         >
           {content}
