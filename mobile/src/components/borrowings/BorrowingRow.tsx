@@ -1,0 +1,95 @@
+import { useNavigation } from '@react-navigation/native';
+import { memo, type ReactElement, type ReactNode } from 'react';
+
+import { formatBorrowingDate, isPastDue } from '../../domain/borrowingList';
+import {
+  formatBorrowingParty,
+  formatBorrowingTitle,
+} from '../../domain/borrowings';
+import { getSharingState } from '../../domain/borrowingSharing';
+import { selectToday } from '../../store/device/deviceSelectors';
+import { selectFriendName } from '../../store/friends/friendSelectors';
+import { useAppSelector, usePlatform } from '../../store/hooks';
+import type { Borrowing } from '../../types/api';
+import AppText from '../common/AppText';
+import Avatar from '../common/Avatar';
+import Badge from '../common/Badge';
+import IconTile from '../common/IconTile';
+import ListRow from '../common/ListRow';
+import {
+  DIRECTION_LABELS,
+  DIRECTION_TONES,
+  KIND_ICONS,
+} from './borrowingDisplay';
+import { SHARING_DISPLAYS } from './sharingDisplay';
+
+interface BorrowingRowProps {
+  borrowing: Borrowing;
+  /** The Friend page names the friend already, and mixes open and returned borrowings. */
+  isOnFriendPage?: boolean;
+  action?: ReactNode;
+}
+
+function BorrowingRow({
+  borrowing,
+  isOnFriendPage = false,
+  action,
+}: BorrowingRowProps): ReactElement {
+  const { id, friendId, direction, kind, status } = borrowing;
+  const navigation = useNavigation();
+  const { locale } = usePlatform();
+  const today = useAppSelector(selectToday);
+  const friendName = useAppSelector(state => selectFriendName(state, friendId));
+
+  const isReturned = status === 'returned';
+  const title = formatBorrowingTitle(borrowing, locale.getNumberSeparators());
+  const party = isOnFriendPage
+    ? DIRECTION_LABELS[direction]
+    : formatBorrowingParty(direction, friendName);
+  const dateText =
+    isOnFriendPage && isReturned
+      ? 'returned'
+      : formatBorrowingDate(borrowing, today);
+  const { badgeLabel, icon, tone } =
+    SHARING_DISPLAYS[getSharingState(borrowing)];
+  const badge = badgeLabel && (
+    <Badge label={badgeLabel} icon={icon} tone={tone} />
+  );
+
+  return (
+    <ListRow
+      title={title}
+      subtitle={
+        <>
+          {`${party} · `}
+          <AppText
+            variant="footnote"
+            color={isPastDue(borrowing, today) ? 'danger' : 'textSecondary'}
+          >
+            {dateText}
+          </AppText>
+        </>
+      }
+      subtitleLineCount={2}
+      accessibilityLabel={[title, party, dateText, badgeLabel]
+        .filter(Boolean)
+        .join(', ')}
+      leading={
+        isOnFriendPage ? (
+          <IconTile
+            icon={KIND_ICONS[kind]}
+            tone={isReturned ? 'neutral' : DIRECTION_TONES[direction]}
+          />
+        ) : (
+          <Avatar id={friendId} name={friendName} />
+        )
+      }
+      badge={action ? badge : null}
+      trailing={action ? null : badge}
+      action={action}
+      onPress={() => navigation.navigate('BorrowingEdit', { borrowingId: id })}
+    />
+  );
+}
+
+export default memo(BorrowingRow);

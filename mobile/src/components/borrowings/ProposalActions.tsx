@@ -1,0 +1,116 @@
+import RefreshCw from 'lucide-react-native/icons/refresh-cw';
+import { useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { getErrorCode } from '../../api/ApiError';
+import { getErrorMessage } from '../../api/errorMessages';
+import {
+  confirmProposal,
+  declineProposal,
+} from '../../store/borrowings/borrowingThunks';
+import { useAppDispatch, usePlatform } from '../../store/hooks';
+import type { AppThunk } from '../../store/store';
+import { spacing } from '../../theme/metrics';
+import type { Borrowing } from '../../types/api';
+import Button from '../common/Button';
+import Hint from '../common/Hint';
+import { showErrorToast, showToast } from '../common/showToast';
+import { useFirstName } from './useFirstName';
+
+interface ProposalActionsProps {
+  proposal: Borrowing;
+  size: 'medium' | 'large';
+  onAnswered?: () => void;
+}
+
+export default function ProposalActions({
+  proposal,
+  size,
+  onAnswered,
+}: ProposalActionsProps): ReactElement {
+  const dispatch = useAppDispatch();
+  const { haptics } = usePlatform();
+  const firstName = useFirstName(proposal.friendId);
+  const [isAnswering, setIsAnswering] = useState(false);
+  const [hasConflict, setHasConflict] = useState(false);
+
+  function showRefusal(error: unknown): void {
+    switch (getErrorCode(error)) {
+      case 'version_conflict':
+        setHasConflict(true);
+        break;
+      case 'not_found':
+      case 'not_pending':
+        showErrorToast('This borrowing no longer needs an answer');
+        break;
+      default:
+        showErrorToast(getErrorMessage(error));
+    }
+  }
+
+  async function sendAnswer(
+    answer: AppThunk,
+    successMessage: string,
+  ): Promise<void> {
+    if (isAnswering) {
+      return;
+    }
+    setIsAnswering(true);
+    try {
+      await dispatch(answer);
+      haptics.trigger('success');
+      showToast(successMessage);
+      onAnswered?.();
+    } catch (error) {
+      showRefusal(error);
+    } finally {
+      setIsAnswering(false);
+    }
+  }
+
+  return (
+    <View style={styles.container}>
+      {hasConflict && (
+        <View accessible role="alert" style={styles.conflict}>
+          <Hint
+            icon={RefreshCw}
+            iconColor="warning"
+            text={`${firstName} just changed this. Check the new details, then confirm.`}
+          />
+        </View>
+      )}
+      <View style={styles.buttons}>
+        <Button
+          label="Confirm"
+          size={size}
+          style={styles.button}
+          onPress={() =>
+            sendAnswer(
+              confirmProposal(proposal),
+              'Confirmed. It’s on both your lists.',
+            )
+          }
+        />
+        <Button
+          label="Decline"
+          variant="secondary"
+          size={size}
+          style={styles.button}
+          onPress={() =>
+            sendAnswer(
+              declineProposal(proposal),
+              `Declined. We’ll let ${firstName} know.`,
+            )
+          }
+        />
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { gap: spacing.md },
+  conflict: { marginTop: -spacing.sm },
+  buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+  button: { flexGrow: 1 },
+});

@@ -1,0 +1,11 @@
+import Banknote from 'lucide-react-native/icons/banknote';
+import Package from 'lucide-react-native/icons/package';
+
+export const KIND_ICONS = { money: Banknote, item: Package };
+
+export const DIRECTION_TONES = {
+  lent: 'success',
+  borrowed: 'warning',
+} as const;
+
+export const DIRECTION_LABELS = { lent: 'You lent', borrowed: 'You borrowed' };
