@@ -67,7 +67,10 @@ function getChangedValues(current: Change, patch: FieldValues): FieldValues {
     filterDifferingFields(definedFields, patch, current.record),
   );
   // A new interval ends a snooze, unless the same patch sets one.
-  return 'intervalDays' in changedValues
+  const isSnoozed =
+    'dueDateOverride' in current.record &&
+    current.record.dueDateOverride !== null;
+  return isSnoozed && 'intervalDays' in changedValues
     ? { dueDateOverride: null, ...changedValues }
     : changedValues;
 }
