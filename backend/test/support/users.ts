@@ -90,3 +90,11 @@ export async function createTestUser(
 export function getWrongCode(code: string): string {
   return code === '000000' ? '000001' : '000000';
 }
+
+export async function deleteAccount(
+  server: TestServer,
+  user: TestUser,
+): Promise<void> {
+  const code = await requestCode(server, user.phone);
+  await user.delete('/account', { code }).expect(200);
+}
