@@ -5,7 +5,7 @@ import {
   getLocalDate,
   getLocalTime,
 } from './calendarDate';
-import { formatLongDate } from './dateText';
+import { formatLongDate, formatShortDate } from './dateText';
 import { type DueContext, getNextDueDate, hasReachOuts } from './dueDates';
 import { getFirstName } from './names';
 
@@ -49,4 +49,12 @@ export function formatNextReminder(
   return reminderDate > today
     ? `Next reminder on ${formatLongDate(reminderDate, today)}`
     : `${getFirstName(friend.name)} will still be due`;
+}
+
+/** "Last time · call, 18 Dec". */
+export function formatLastContact(
+  { type, localDate }: Pick<Connect, 'type' | 'localDate'>,
+  today: CalendarDate,
+): string {
+  return `Last time · ${CONTACT_TYPE_LABELS[type].toLowerCase()}, ${formatShortDate(localDate, today)}`;
 }

@@ -1,6 +1,5 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
-import { isLiveChange } from '../../types/records';
 import { editsSaved, signedOut } from '../actions';
 
 /** A call or message that the member started from the app and has not logged. */
@@ -20,15 +19,11 @@ export const logPromptSlice = createSlice({
   extraReducers: builder =>
     builder
       .addCase(signedOut, () => null)
-      .addCase(editsSaved, (prompt, { payload }) => {
-        const isLogged = payload.changes.some(
-          change =>
-            isLiveChange(change) &&
-            change.entity === 'connect' &&
-            change.record.friendId === prompt?.friendId,
-        );
-        return isLogged ? null : prompt;
-      }),
+      .addCase(editsSaved, (prompt, { payload }) =>
+        prompt && payload.contactLogFriendIds.includes(prompt.friendId)
+          ? null
+          : prompt,
+      ),
 });
 
 export const { externalContactStarted, logPromptDismissed } =

@@ -1,0 +1,35 @@
+import type { ReactElement } from 'react';
+
+import { formatCount } from '../../domain/text';
+import { useAppDispatch, useAppSelector } from '../../store/hooks';
+import {
+  selectFirstSyncPulledCount,
+  selectSyncStatus,
+} from '../../store/sync/syncSelectors';
+import { requestSync } from '../../store/sync/syncThunks';
+import ErrorState from '../common/ErrorState';
+import LoadingState from '../common/LoadingState';
+
+export default function FirstSyncState(): ReactElement {
+  const dispatch = useAppDispatch();
+  const status = useAppSelector(selectSyncStatus);
+  const pulledCount = useAppSelector(selectFirstSyncPulledCount);
+
+  if (status === 'offline' || status === 'failed') {
+    return (
+      <ErrorState
+        title="Your friends aren’t here yet"
+        message={
+          status === 'offline'
+            ? 'Connect once to bring them to this phone. After that, Fondly works offline.'
+            : 'We couldn’t reach Fondly. We’ll keep trying.'
+        }
+        onRetry={() => dispatch(requestSync())}
+      />
+    );
+  }
+
+  const progress =
+    pulledCount > 0 ? `\n${formatCount(pulledCount, 'item')} so far` : '';
+  return <LoadingState message={`Bringing your friends over…${progress}`} />;
+}

@@ -1,0 +1,51 @@
+import Bell from 'lucide-react-native/icons/bell';
+import BellOff from 'lucide-react-native/icons/bell-off';
+import type { ReactElement } from 'react';
+
+import { selectNotificationPermission } from '../../store/device/deviceSelectors';
+import { requestNotificationPermission } from '../../store/device/deviceThunks';
+import { useAppDispatch, useAppSelector, usePlatform } from '../../store/hooks';
+import Banner from '../common/Banner';
+import { showErrorToast } from '../common/showToast';
+
+export default function NotificationPermissionBanner(): ReactElement | null {
+  const dispatch = useAppDispatch();
+  const { localNotifications } = usePlatform();
+  const permission = useAppSelector(selectNotificationPermission);
+
+  function showFailure(): void {
+    showErrorToast('Turn on notifications for Fondly in your phone’s settings');
+  }
+
+  if (permission === 'granted') {
+    return null;
+  }
+
+  if (permission === 'undetermined') {
+    return (
+      <Banner
+        icon={Bell}
+        title="Get a gentle nudge"
+        message="We’ll tell you who’s due."
+        action={{
+          label: 'Turn on',
+          onPress: () =>
+            dispatch(requestNotificationPermission()).catch(showFailure),
+        }}
+      />
+    );
+  }
+
+  return (
+    <Banner
+      icon={BellOff}
+      tone="warning"
+      title="Notifications are off"
+      message="Reminders still show up here."
+      action={{
+        label: 'Settings',
+        onPress: () => localNotifications.openSettings().catch(showFailure),
+      }}
+    />
+  );
+}

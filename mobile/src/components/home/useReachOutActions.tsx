@@ -1,0 +1,98 @@
+import { useNavigation } from '@react-navigation/native';
+import { useCallback, useMemo, type ReactElement } from 'react';
+
+import { getLocalDate } from '../../domain/calendarDate';
+import { getContactTime } from '../../domain/contacts';
+import { getFirstName } from '../../domain/names';
+import { useSheetTarget } from '../../hooks/useSheetTarget';
+import {
+  loadContact,
+  logContact,
+  undoLogContact,
+} from '../../store/contacts/contactLogThunks';
+import { useAppDispatch, usePlatform } from '../../store/hooks';
+import type { Friend } from '../../types/api';
+import { showErrorToast, showToast } from '../common/showToast';
+import { useLogContactSheet } from '../contacts/useLogContactSheet';
+import { useUndoAction } from '../contacts/useUndoAction';
+import SnoozeSheet from '../friends/SnoozeSheet';
+
+export interface ReachOutActions {
+  openFriend: (friend: Friend) => void;
+  openLogSheet: (friend: Friend) => void;
+  openSnoozeSheet: (friend: Friend) => void;
+  /** Logs a contact for today without a sheet. */
+  logToday: (friend: Friend) => Promise<void>;
+}
+
+interface ReachOutControl {
+  /** Keeps its identity, so that memoized rows do not re-render. */
+  actions: ReachOutActions;
+  sheets: ReactElement;
+}
+
+/** The screen renders `sheets`, because a row unmounts as soon as its friend is no longer due. */
+export function useReachOutActions(): ReachOutControl {
+  const dispatch = useAppDispatch();
+  const navigation = useNavigation();
+  const { clock, crashReporter, haptics } = usePlatform();
+  const createUndoAction = useUndoAction();
+  const { openLogSheet, logSheet } = useLogContactSheet();
+  const snooze = useSheetTarget<Friend>();
+
+  const logToday = useCallback(
+    async ({ id: friendId, name }: Friend) => {
+      const now = clock.getNow();
+      try {
+        const loggedContact = await dispatch(
+          logContact({
+            friendId,
+            type: 'other',
+            mood: null,
+            note: '',
+            ...getContactTime(getLocalDate(now), now),
+          }),
+        );
+        const connect = await dispatch(loadContact(loggedContact.connectId));
+        haptics.trigger('success');
+        showToast(`Logged with ${getFirstName(name)}`, [
+          {
+            label: 'Add a note',
+            onPress: () => openLogSheet({ friendId, connect }),
+          },
+          createUndoAction(undoLogContact(loggedContact)),
+        ]);
+      } catch (error) {
+        crashReporter.reportError(error, 'logToday');
+        showErrorToast('Couldn’t log it. Try again.');
+      }
+    },
+    [clock, crashReporter, createUndoAction, dispatch, haptics, openLogSheet],
+  );
+
+  const actions = useMemo<ReachOutActions>(
+    () => ({
+      openFriend: ({ id }) => navigation.navigate('Friend', { friendId: id }),
+      openLogSheet: ({ id }) => openLogSheet({ friendId: id }),
+      openSnoozeSheet: snooze.openSheet,
+      logToday,
+    }),
+    [logToday, navigation, openLogSheet, snooze.openSheet],
+  );
+
+  return {
+    actions,
+    sheets: (
+      <>
+        {logSheet}
+        {snooze.target && (
+          <SnoozeSheet
+            friend={snooze.target}
+            isVisible={snooze.isVisible}
+            onClose={snooze.closeSheet}
+          />
+        )}
+      </>
+    ),
+  };
+}
