@@ -101,8 +101,13 @@ async function startPreview(
   apiUrl: string,
   cleanups: Cleanup[],
 ): Promise<void> {
-  const outputDirectory = await mkdtemp(path.join(tmpdir(), 'fondly-e2e-'));
-  cleanups.push(() => rm(outputDirectory, { recursive: true }));
+  const runDirectory = await mkdtemp(path.join(tmpdir(), 'fondly-e2e-'));
+  cleanups.push(() => rm(runDirectory, { recursive: true }));
+  const outputDirectory = path.join(runDirectory, 'dist');
+  // Vite allows one build at a time for each cache directory.
+  const cacheEnvironment = {
+    PREVIEW_CACHE_DIRECTORY: path.join(runDirectory, 'cache'),
+  };
 
   const viteOptions = [
     '--config',
@@ -114,6 +119,7 @@ async function startPreview(
   ];
   execFileSync(process.execPath, [VITE_PATH, 'build', ...viteOptions], {
     cwd: MOBILE_DIRECTORY,
+    env: { ...process.env, ...cacheEnvironment },
     stdio: 'inherit',
   });
 
@@ -123,7 +129,7 @@ async function startPreview(
     {
       nodeArguments: [VITE_PATH, 'preview', ...viteOptions],
       directory: MOBILE_DIRECTORY,
-      environment: { API_URL: apiUrl, PREVIEW_PORT: port },
+      environment: { ...cacheEnvironment, API_URL: apiUrl, PREVIEW_PORT: port },
       readinessUrl: previewUrl,
     },
     cleanups,

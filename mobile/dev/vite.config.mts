@@ -24,7 +24,8 @@ const server = {
 export default defineConfig(({ mode }) => ({
   root: import.meta.dirname,
   // One cache per port, so that concurrent previews do not overwrite each other's files.
-  cacheDir: `../node_modules/.vite/${port}`,
+  cacheDir:
+    process.env.PREVIEW_CACHE_DIRECTORY ?? `../node_modules/.vite/${port}`,
   clearScreen: false,
   plugins: [createWorkletsPlugin(), react()],
   define: {
