@@ -16,6 +16,7 @@ import type { PlatformServices } from '../platform/PlatformServices';
 import type { TokenStorage } from '../platform/storage';
 import type { SyncCheckpoint } from '../sync/checkpoint';
 import type { SyncEngine } from '../sync/syncEngine';
+import { logPromptSlice } from './contacts/logPromptSlice';
 import { deviceSlice } from './device/deviceSlice';
 import {
   discoverySlice,
@@ -51,6 +52,7 @@ const rootReducer = combineReducers({
   device: deviceSlice.reducer,
   preferences: preferencesSlice.reducer,
   discovery: discoverySlice.reducer,
+  logPrompt: logPromptSlice.reducer,
 });
 
 export type RootState = ReturnType<typeof rootReducer>;
