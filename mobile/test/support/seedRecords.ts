@@ -1,6 +1,10 @@
 import { getLocalTime } from '../../src/domain/calendarDate';
 import { selectToday } from '../../src/store/device/deviceSelectors';
-import { createRecord } from '../../src/store/records/recordThunks';
+import {
+  createRecord,
+  createRecordId,
+  saveRecordEdits,
+} from '../../src/store/records/recordThunks';
 import type { RecordFields, WritableEntity } from '../../src/types/records';
 import type { TestDevice } from './testDevice';
 
@@ -112,5 +116,28 @@ export function seedLoveRec(
       createdAt: device.platform.clock.getNow().toISOString(),
       ...overrides,
     }),
+  );
+}
+
+/** Saves `count` contacts in one transaction. */
+export function seedContacts(
+  device: TestDevice,
+  friendId: string,
+  count: number,
+  overrides: Overrides<'connect'> = {},
+): Promise<void> {
+  const fields = {
+    ...createContactFields(friendId, device.select(selectToday)),
+    ...overrides,
+  };
+  return device.dispatch(
+    saveRecordEdits(
+      Array.from({ length: count }, () => ({
+        type: 'create',
+        entity: 'connect',
+        id: createRecordId(),
+        fields,
+      })),
+    ),
   );
 }

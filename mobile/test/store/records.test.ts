@@ -1,0 +1,208 @@
+import { getLocalTime } from '../../src/domain/calendarDate';
+import {
+  logContact,
+  undoLogContact,
+} from '../../src/store/contacts/contactLogThunks';
+import {
+  selectFriendName,
+  selectFriendSummariesByDueDate,
+  selectFriendSummariesByName,
+  selectFriendSummary,
+} from '../../src/store/friends/friendSelectors';
+import { selectFriends } from '../../src/store/records/recordSelectors';
+import {
+  createRecord,
+  createRecordId,
+  deleteRecord,
+  loadDeletedIds,
+  saveRecordEdits,
+  updateRecord,
+} from '../../src/store/records/recordThunks';
+import { selectHasUnsentChanges } from '../../src/store/sync/syncSelectors';
+import { RecordNotFoundError } from '../../src/sync/localEdits';
+import { createDeviceWithFriend } from '../support/devicePairs';
+import {
+  createContactFields,
+  createFriendFields,
+  seedContact,
+  seedFriend,
+} from '../support/seedRecords';
+import { createSignedInDevice } from '../support/testDevice';
+
+async function createOfflineDevice() {
+  const device = await createSignedInDevice({
+    now: getLocalTime('2027-06-10', 9),
+  });
+  device.goOffline();
+  const friendId = await seedFriend(device, { intervalDays: 30 });
+  const getDueDate = () =>
+    device.select(selectFriendSummary, friendId)?.dueState.nextDueDate;
+  return { device, friendId, getDueDate };
+}
+
+describe('updateRecord', () => {
+  test('sends only the fields that differ from the stored record', async () => {
+    const { device, friendId } = await createDeviceWithFriend();
+
+    await device.dispatch(
+      updateRecord('friend', friendId, {
+        name: 'Maya Chen',
+        showZodiac: true,
+        phone: undefined,
+      }),
+    );
+    await device.sync();
+
+    const [{ body }] = device.network.getRequests('/sync/push');
+    expect(JSON.parse(body).changes).toMatchObject([
+      { changedFields: ['showZodiac'] },
+    ]);
+  });
+
+  test('queues nothing when no field differs', async () => {
+    const { device, friendId } = await createDeviceWithFriend();
+    device.goOffline();
+
+    await device.dispatch(
+      updateRecord('friend', friendId, { name: 'Maya Chen' }),
+    );
+
+    expect(device.select(selectHasUnsentChanges, friendId)).toBe(false);
+  });
+});
+
+test('creating a record twice with one id keeps the first', async () => {
+  const { device, friendId } = await createOfflineDevice();
+  const fields = { ...createFriendFields('2027-06-10'), name: 'Duplicate' };
+
+  await device.dispatch(createRecord('friend', fields, friendId));
+
+  expect(device.select(selectFriends)).toMatchObject([{ name: 'Maya Chen' }]);
+});
+
+test('saveRecordEdits saves nothing when one edit names a missing record', async () => {
+  const { device, friendId } = await createOfflineDevice();
+
+  const saving = device.dispatch(
+    saveRecordEdits([
+      {
+        type: 'update',
+        entity: 'friend',
+        id: friendId,
+        patch: { name: 'Maya Lin' },
+      },
+      {
+        type: 'update',
+        entity: 'friend',
+        id: createRecordId(),
+        patch: { name: 'Jun' },
+      },
+    ]),
+  );
+
+  await expect(saving).rejects.toThrow(RecordNotFoundError);
+  expect(device.select(selectFriendName, friendId)).toBe('Maya Chen');
+});
+
+test('loadDeletedIds includes the records that were deleted with their friend', async () => {
+  const { device, friendId } = await createOfflineDevice();
+  const contactId = await seedContact(device, friendId);
+
+  await device.dispatch(deleteRecord('friend', friendId));
+
+  expect(await device.dispatch(loadDeletedIds())).toEqual(
+    new Set([friendId, contactId]),
+  );
+});
+
+describe('the due date', () => {
+  test('is not moved back by a backdated contact', async () => {
+    const { device, friendId, getDueDate } = await createOfflineDevice();
+    await seedContact(device, friendId, { localDate: '2027-06-10' });
+
+    await seedContact(device, friendId, { localDate: '2027-05-01' });
+
+    expect(getDueDate()).toBe('2027-07-10');
+  });
+
+  test('moves back when the latest contact is deleted', async () => {
+    const { device, friendId, getDueDate } = await createOfflineDevice();
+    await seedContact(device, friendId, { localDate: '2027-05-01' });
+    const latestId = await seedContact(device, friendId, {
+      localDate: '2027-06-10',
+    });
+
+    await device.dispatch(deleteRecord('connect', latestId));
+
+    expect(getDueDate()).toBe('2027-05-31');
+  });
+
+  test('orders friends with the most overdue first', async () => {
+    const { device } = await createOfflineDevice();
+    await seedFriend(device, { name: 'Ana', createdDate: '2027-05-08' });
+    await seedFriend(device, { name: 'Zoe', createdDate: '2027-05-01' });
+
+    const summaries = device.select(selectFriendSummariesByDueDate);
+
+    expect(summaries.map(({ friend }) => friend.name)).toEqual([
+      'Zoe',
+      'Ana',
+      'Maya Chen',
+    ]);
+  });
+});
+
+describe('a snooze', () => {
+  async function createSnoozedFriend() {
+    const context = await createOfflineDevice();
+    await context.device.dispatch(
+      updateRecord('friend', context.friendId, {
+        dueDateOverride: '2027-06-13',
+      }),
+    );
+    return context;
+  }
+
+  test('ends when a contact is logged', async () => {
+    const { device, friendId, getDueDate } = await createSnoozedFriend();
+
+    await device.dispatch(
+      logContact(createContactFields(friendId, '2027-06-09')),
+    );
+
+    expect(getDueDate()).toBe('2027-07-09');
+  });
+
+  test('returns when that contact is undone', async () => {
+    const { device, friendId, getDueDate } = await createSnoozedFriend();
+    const contact = await device.dispatch(
+      logContact(createContactFields(friendId, '2027-06-09')),
+    );
+
+    await device.dispatch(undoLogContact(contact));
+
+    expect(getDueDate()).toBe('2027-06-13');
+  });
+
+  test('ends when the interval changes', async () => {
+    const { device, friendId, getDueDate } = await createSnoozedFriend();
+
+    await device.dispatch(
+      updateRecord('friend', friendId, { intervalDays: 7 }),
+    );
+
+    expect(getDueDate()).toBe('2027-06-17');
+  });
+});
+
+test("logging a contact keeps the identity of other friends' summaries", async () => {
+  const { device, friendId } = await createOfflineDevice();
+  const otherId = await seedFriend(device, { name: 'Jun Park' });
+  const otherSummary = device.select(selectFriendSummary, otherId);
+
+  await device.dispatch(
+    logContact(createContactFields(friendId, '2027-06-10')),
+  );
+
+  expect(device.select(selectFriendSummariesByName)[0]).toBe(otherSummary);
+});
