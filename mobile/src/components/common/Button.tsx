@@ -20,11 +20,7 @@ const VARIANT_ROLES = {
   secondary: { fill: 'control', foreground: 'text' },
   danger: { fill: 'dangerTint', foreground: 'danger' },
   text: { fill: null, foreground: 'accentText' },
-} as const;
-
-const DISABLED_ROLES = {
-  fill: 'control',
-  foreground: 'textSecondary',
+  muted: { fill: 'control', foreground: 'textSecondary' },
 } as const;
 
 interface ButtonProps extends Action {
@@ -54,9 +50,7 @@ export default function Button({
 
   const isBusy = isLoading || isPending;
   const isText = variant === 'text';
-  const { fill, foreground } = isDisabled
-    ? DISABLED_ROLES
-    : VARIANT_ROLES[variant];
+  const { fill, foreground } = VARIANT_ROLES[isDisabled ? 'muted' : variant];
 
   return (
     <Touchable
