@@ -1,0 +1,26 @@
+import { getErrorCode } from '../../api/ApiError';
+import { getErrorMessage } from '../../api/errorMessages';
+import type { ErrorCode } from '../../types/api';
+import { showErrorToast, showToast } from '../common/showToast';
+
+const MESSAGE_BY_CODE: Partial<Record<ErrorCode, string>> = {
+  not_found: 'We can’t find them on Fondly right now.',
+  not_pending: 'That request is no longer open.',
+  already_linked: 'You’re already linked with them.',
+  discovery_limit_reached:
+    'You’ve looked up a lot of numbers this month. Try again in a few days.',
+  account_limit_reached:
+    'Your list is full. Choose one of your friends, or delete one first.',
+};
+
+/** Shows the message that `action` resolves with, or its failure, as a toast. Never rejects. */
+export async function runLinkAction(
+  action: () => Promise<string>,
+): Promise<void> {
+  try {
+    showToast(await action());
+  } catch (error) {
+    const code = getErrorCode(error);
+    showErrorToast((code && MESSAGE_BY_CODE[code]) ?? getErrorMessage(error));
+  }
+}
