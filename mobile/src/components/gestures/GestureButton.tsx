@@ -1,0 +1,113 @@
+import { useState, type ReactElement } from 'react';
+import { AccessibilityInfo, StyleSheet } from 'react-native';
+import { Pressable } from 'react-native-gesture-handler';
+
+import { OFFLINE_MESSAGE } from '../../api/errorMessages';
+import { useAsyncPress } from '../../hooks/useAsyncPress';
+import { selectIsOnline } from '../../store/device/deviceSelectors';
+import { useAppSelector, usePlatform } from '../../store/hooks';
+import { toneRoles } from '../../theme/colors';
+import { opacities, radii, spacing } from '../../theme/metrics';
+import { useTheme } from '../../theme/useTheme';
+import type { GestureKind } from '../../types/api';
+import AppText from '../common/AppText';
+import Icon from '../common/Icon';
+import { showErrorToast } from '../common/showToast';
+import GestureAnimation from './GestureAnimation';
+import { GESTURE_APPEARANCES } from './gestureAppearances';
+import { useSendGesture } from './useSendGesture';
+
+const ICON_SIZE = 26;
+const ANIMATION_DURATION_MS = 1100;
+
+interface GestureButtonProps {
+  friendId: string;
+  kind: GestureKind;
+  onSent: () => void;
+  onError: (error: unknown) => void;
+}
+
+export default function GestureButton({
+  friendId,
+  kind,
+  onSent,
+  onError,
+}: GestureButtonProps): ReactElement {
+  const { colors } = useTheme();
+  const { haptics } = usePlatform();
+  const isOnline = useAppSelector(selectIsOnline);
+  const [pressCount, setPressCount] = useState(0);
+  const { isSent, send } = useSendGesture(friendId, kind);
+  const { isPending, handlePress } = useAsyncPress(handleSend);
+
+  const { label, icon, tone, haptic } = GESTURE_APPEARANCES[kind];
+  const { fill, foreground } = toneRoles[tone];
+
+  async function handleSend(): Promise<void> {
+    haptics.trigger(haptic);
+    setPressCount(count => count + 1);
+    try {
+      await send();
+      AccessibilityInfo.announceForAccessibility('Sent');
+      onSent();
+    } catch (error) {
+      onError(error);
+    }
+  }
+
+  const glyph = (
+    <Icon
+      icon={icon}
+      size={ICON_SIZE}
+      color={isOnline ? foreground : 'textSecondary'}
+    />
+  );
+  const idleColor = isOnline ? 'text' : 'textSecondary';
+  const unsentLabel = isPending ? 'Sending…' : label;
+
+  return (
+    <Pressable
+      role="button"
+      aria-label={label}
+      aria-busy={isPending}
+      onPress={isOnline ? handlePress : () => showErrorToast(OFFLINE_MESSAGE)}
+      style={({ pressed }) => [
+        styles.button,
+        { backgroundColor: isSent ? colors[fill] : colors.surface },
+        pressed && styles.pressed,
+      ]}
+    >
+      {pressCount === 0 ? (
+        glyph
+      ) : (
+        <GestureAnimation
+          key={pressCount}
+          kind={kind}
+          size={ICON_SIZE}
+          durationMs={ANIMATION_DURATION_MS}
+        >
+          {glyph}
+        </GestureAnimation>
+      )}
+      <AppText
+        variant="footnoteMedium"
+        color={isSent ? foreground : idleColor}
+        align="center"
+      >
+        {isSent ? 'Sent' : unsentLabel}
+      </AppText>
+    </Pressable>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: {
+    flex: 1,
+    alignItems: 'center',
+    gap: spacing.xs,
+    paddingVertical: spacing.md,
+    paddingHorizontal: spacing.xs,
+    borderRadius: radii.field,
+  },
+  pressed: { opacity: opacities.pressed },
+});

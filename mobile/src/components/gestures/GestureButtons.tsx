@@ -1,0 +1,77 @@
+import Heart from 'lucide-react-native/icons/heart';
+import WifiOff from 'lucide-react-native/icons/wifi-off';
+import { useState, type ReactElement } from 'react';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+
+import { getErrorCode } from '../../api/ApiError';
+import { getErrorMessage, OFFLINE_MESSAGE } from '../../api/errorMessages';
+import { getFirstName } from '../../domain/names';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
+import { selectIsOnline } from '../../store/device/deviceSelectors';
+import { useAppSelector } from '../../store/hooks';
+import { spacing } from '../../theme/metrics';
+import type { Friend, GestureKind } from '../../types/api';
+import Hint from '../common/Hint';
+import { showErrorToast } from '../common/showToast';
+import GestureButton from './GestureButton';
+
+const GESTURE_KINDS: GestureKind[] = ['hug', 'love_surge', 'thinking_of_you'];
+
+interface GestureButtonsProps {
+  friend: Friend;
+}
+
+/** Renders nothing unless `friend` is linked. */
+export default function GestureButtons({
+  friend,
+}: GestureButtonsProps): ReactElement | null {
+  const isOnline = useAppSelector(selectIsOnline);
+  const isLargeText = useIsLargeText();
+  const [isAtLimit, setIsAtLimit] = useState(false);
+
+  const firstName = getFirstName(friend.name);
+  const limitMessage = `That’s plenty of love for one day. You can send ${firstName} more later.`;
+
+  function handleError(error: unknown): void {
+    switch (getErrorCode(error)) {
+      case 'gesture_limit_reached':
+        setIsAtLimit(true);
+        AccessibilityInfo.announceForAccessibility(limitMessage);
+        break;
+      case 'not_linked':
+        showErrorToast(`You and ${firstName} are no longer linked.`);
+        break;
+      default:
+        showErrorToast(getErrorMessage(error));
+    }
+  }
+
+  if (friend.linkedUserId === null) {
+    return null;
+  }
+
+  return (
+    <View>
+      <View style={[styles.buttons, !isLargeText && styles.row]}>
+        {GESTURE_KINDS.map(kind => (
+          <GestureButton
+            key={kind}
+            friendId={friend.id}
+            kind={kind}
+            onSent={() => setIsAtLimit(false)}
+            onError={handleError}
+          />
+        ))}
+      </View>
+      {!isOnline && <Hint icon={WifiOff} text={OFFLINE_MESSAGE} />}
+      {isOnline && isAtLimit && (
+        <Hint icon={Heart} iconColor="danger" text={limitMessage} />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  buttons: { gap: spacing.sm },
+  row: { flexDirection: 'row' },
+});
