@@ -7,6 +7,7 @@ import Touchable from './Touchable';
 
 interface ListRowProps {
   title: string;
+  titleLineCount?: number;
   subtitle?: ReactNode;
   subtitleLineCount?: number;
   leading?: ReactNode;
@@ -26,6 +27,7 @@ interface ListRowProps {
 
 export default function ListRow({
   title,
+  titleLineCount = 1,
   subtitle,
   subtitleLineCount = 1,
   leading,
@@ -48,7 +50,7 @@ export default function ListRow({
         <View style={styles.titleLine}>
           <AppText
             variant="bodyStrong"
-            numberOfLines={lineMultiplier}
+            numberOfLines={titleLineCount * lineMultiplier}
             style={styles.title}
           >
             {title}
