@@ -1,0 +1,47 @@
+import { beforeAll, describe, expect, it } from 'vitest';
+
+import { addSampleAccounts } from '../../dev/samples/sampleAccounts.js';
+import { syncStateSchema } from '../../src/schemas/records/common.js';
+import { dumpTables } from '../support/catalogue.js';
+import { pullRecords } from '../support/records.js';
+import { useTestServer } from '../support/server.js';
+import { signIn } from '../support/users.js';
+
+const server = useTestServer();
+
+describe('the sample accounts', () => {
+  beforeAll(() => addSampleAccounts(server.dependencies));
+
+  it('give the main login 24 active friends, 6 of them linked', async () => {
+    const friends = await pullRecords(
+      await signIn(server, '+12025550123'),
+      'friend',
+    );
+
+    expect(friends.filter(friend => friend.archivedAt === null)).toHaveLength(
+      24,
+    );
+    expect(friends.filter(friend => friend.linkedUserId !== null)).toHaveLength(
+      6,
+    );
+  });
+
+  it('give the main login a borrowing in every sync state', async () => {
+    const borrowings = await pullRecords(
+      await signIn(server, '+12025550123'),
+      'borrowing',
+    );
+
+    expect(new Set(borrowings.map(borrowing => borrowing.syncState))).toEqual(
+      new Set(syncStateSchema.options),
+    );
+  });
+
+  it('are not added twice', async () => {
+    const expectedRows = await dumpTables(server);
+
+    await addSampleAccounts(server.dependencies);
+
+    expect(await dumpTables(server)).toEqual(expectedRows);
+  });
+});

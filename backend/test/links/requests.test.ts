@@ -1,0 +1,280 @@
+import { describe, expect, it } from 'vitest';
+
+import { DAY_MS } from '../../src/core/clock.js';
+import { pullChanges } from '../support/changes.js';
+import {
+  createLinkedUsers,
+  createPendingRequest,
+  requestLink,
+  sendLinkRequest,
+} from '../support/links.js';
+import {
+  createFriend,
+  deleteFriend,
+  editFriend,
+  pullRecords,
+} from '../support/records.js';
+import { countConcurrentOutcomes, expectError } from '../support/responses.js';
+import { useTestServer } from '../support/server.js';
+import { createPhone, createTestUser } from '../support/users.js';
+
+const server = useTestServer();
+
+describe('sending a link request', () => {
+  it("shows the recipient the sender's name and number, and not the sender's friend id", async () => {
+    const { sender, recipient, requestId } = await createPendingRequest(server);
+
+    expect(await pullRecords(recipient, 'linkRequest')).toMatchObject([
+      {
+        id: requestId,
+        status: 'pending',
+        fromDisplayName: 'Ada',
+        fromPhone: sender.phone,
+        fromFriendId: null,
+      },
+    ]);
+  });
+
+  it('links nobody before it is accepted', async () => {
+    const { sender } = await createPendingRequest(server);
+
+    expect(await pullRecords(sender, 'friend')).toMatchObject([
+      { linkedUserId: null },
+    ]);
+  });
+
+  it('notifies the recipient once when repeated', async () => {
+    const { sender, recipient, senderFriendId, requestId } =
+      await createPendingRequest(server);
+
+    const outcomes = await countConcurrentOutcomes(4, () =>
+      sender.post('/links', { friendId: senderFriendId }),
+    );
+
+    expect(outcomes).toEqual({ ok: 4 });
+    expect(server.pushSender.getPayloads(recipient.pushToken)).toEqual([
+      { type: 'link:request', id: requestId },
+    ]);
+  });
+
+  it('returns the accepted request when repeated after linking', async () => {
+    const { sender, senderFriendId, requestId } =
+      await createLinkedUsers(server);
+
+    expect(await sendLinkRequest(sender, senderFriendId)).toMatchObject({
+      id: requestId,
+      status: 'accepted',
+    });
+  });
+
+  it("gives the same 404 for a non-member, an undiscoverable member and one's own number", async () => {
+    const sender = await createTestUser(server);
+    const hiddenMember = await createTestUser(server, {
+      isDiscoverable: false,
+    });
+    const responseTexts = new Set<string>();
+
+    for (const phone of [createPhone(), hiddenMember.phone, sender.phone]) {
+      const friend = await createFriend(server, sender, { phone });
+      responseTexts.add(
+        (await sender.post('/links', { friendId: friend.id }).expect(404)).text,
+      );
+    }
+
+    expect(responseTexts.size).toBe(1);
+  });
+
+  it('names friendId when the friend has no number', async () => {
+    const sender = await createTestUser(server);
+    const friend = await createFriend(server, sender, { phone: null });
+
+    expectError(
+      await sender.post('/links', { friendId: friend.id }),
+      400,
+      'validation_failed',
+      'friendId',
+    );
+  });
+
+  it('refuses a second friend record of a linked member', async () => {
+    const { sender, recipient } = await createLinkedUsers(server);
+    const duplicate = await createFriend(server, sender, {
+      phone: recipient.phone,
+    });
+
+    expectError(
+      await sender.post('/links', { friendId: duplicate.id }),
+      409,
+      'already_linked',
+    );
+  });
+
+  it('replaces the request from another friend record with the same number', async () => {
+    const { sender, recipient } = await createPendingRequest(server);
+
+    const { requestId } = await requestLink(server, sender, recipient);
+
+    expect(await pullRecords(recipient, 'linkRequest')).toMatchObject([
+      { id: requestId },
+    ]);
+  });
+});
+
+describe('crossed requests', () => {
+  it('link at once', async () => {
+    const { sender, recipient } = await createPendingRequest(server);
+
+    await requestLink(server, recipient, sender);
+
+    expect(await pullRecords(sender, 'friend')).toMatchObject([
+      { linkedUserId: recipient.id },
+    ]);
+    expect(await pullRecords(recipient, 'friend')).toMatchObject([
+      { linkedUserId: sender.id },
+    ]);
+  });
+
+  it('leave no request pending when sent concurrently', async () => {
+    const [ada, ben] = [
+      await createTestUser(server),
+      await createTestUser(server),
+    ];
+
+    await Promise.all([
+      requestLink(server, ada, ben),
+      requestLink(server, ben, ada),
+    ]);
+
+    const requests = [
+      ...(await pullRecords(ada, 'linkRequest')),
+      ...(await pullRecords(ben, 'linkRequest')),
+    ];
+    expect(new Set(requests.map(request => request.status))).toEqual(
+      new Set(['accepted']),
+    );
+  });
+
+  it('link when the first sender is undiscoverable', async () => {
+    const { sender, recipient } = await createPendingRequest(server);
+    await sender.patch('/account', { isDiscoverable: false }).expect(200);
+
+    await requestLink(server, recipient, sender);
+
+    expect(await pullRecords(sender, 'friend')).toMatchObject([
+      { linkedUserId: recipient.id },
+    ]);
+  });
+
+  it('do not link when the first has expired', async () => {
+    const { sender, recipient } = await createPendingRequest(server);
+    server.clock.advance(30 * DAY_MS);
+
+    await requestLink(server, recipient, sender);
+
+    expect(await pullRecords(sender, 'friend')).toMatchObject([
+      { linkedUserId: null },
+    ]);
+  });
+});
+
+describe('a request is cancelled', () => {
+  it('by its sender, on both sides and repeatably', async () => {
+    const { sender, recipient, requestId } = await createPendingRequest(server);
+
+    await sender.delete(`/links/${requestId}`).expect(200);
+    await sender.delete(`/links/${requestId}`).expect(200);
+
+    expect(await pullRecords(sender, 'linkRequest')).toEqual([]);
+    expect(await pullRecords(recipient, 'linkRequest')).toEqual([]);
+  });
+
+  it("by a change of the friend's number", async () => {
+    const { sender, recipient, senderFriendId } =
+      await createPendingRequest(server);
+
+    await editFriend(server, sender, senderFriendId, { phone: createPhone() });
+
+    expect(await pullRecords(recipient, 'linkRequest')).toEqual([]);
+  });
+
+  it('by the deletion of the friend', async () => {
+    const { sender, recipient, senderFriendId } =
+      await createPendingRequest(server);
+
+    await deleteFriend(server, sender, senderFriendId);
+
+    expect(await pullRecords(recipient, 'linkRequest')).toEqual([]);
+  });
+
+  it('only while it is pending', async () => {
+    const { sender, requestId } = await createLinkedUsers(server);
+
+    expectError(await sender.delete(`/links/${requestId}`), 409, 'not_pending');
+  });
+});
+
+describe('declining a request', () => {
+  async function createDeclinedRequest() {
+    const request = await createPendingRequest(server);
+    await request.recipient
+      .post(`/links/${request.requestId}/decline`)
+      .expect(200);
+    return request;
+  }
+
+  it('changes nothing for the sender', async () => {
+    const { sender, recipient, requestId } = await createPendingRequest(server);
+    const expectedChanges = await pullChanges(sender);
+
+    await recipient.post(`/links/${requestId}/decline`).expect(200);
+
+    expect(await pullChanges(sender)).toEqual(expectedChanges);
+    expect(server.pushSender.getPayloads(sender.pushToken)).toEqual([]);
+  });
+
+  it('can be repeated', async () => {
+    const { recipient, requestId } = await createDeclinedRequest();
+
+    expect((await recipient.post(`/links/${requestId}/decline`)).status).toBe(
+      200,
+    );
+  });
+
+  it('silences a new request within 30 days', async () => {
+    const { sender, recipient, senderFriendId, requestId } =
+      await createDeclinedRequest();
+    await sender.delete(`/links/${requestId}`).expect(200);
+    server.clock.advance(29 * DAY_MS);
+
+    expect(await sendLinkRequest(sender, senderFriendId)).toMatchObject({
+      status: 'pending',
+    });
+
+    expect(await pullRecords(recipient, 'linkRequest')).toMatchObject([
+      { id: requestId, status: 'declined' },
+    ]);
+    expect(server.pushSender.getPayloads(recipient.pushToken)).toHaveLength(1);
+  });
+
+  it('does not silence a request after 30 days', async () => {
+    const { sender, recipient, senderFriendId } = await createDeclinedRequest();
+    server.clock.advance(30 * DAY_MS);
+
+    const { id } = await sendLinkRequest(sender, senderFriendId);
+
+    expect(server.pushSender.getPayloads(recipient.pushToken)).toContainEqual({
+      type: 'link:request',
+      id,
+    });
+  });
+
+  it('still lets the recipient link by sending a request', async () => {
+    const { sender, recipient } = await createDeclinedRequest();
+
+    await requestLink(server, recipient, sender);
+
+    expect(await pullRecords(sender, 'friend')).toMatchObject([
+      { linkedUserId: recipient.id },
+    ]);
+  });
+});

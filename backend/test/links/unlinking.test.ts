@@ -1,0 +1,207 @@
+import { describe, expect, it } from 'vitest';
+
+import { pullChanges } from '../support/changes.js';
+import {
+  createLinkedUsers,
+  createPendingRequest,
+  requestLink,
+  sendLinkRequest,
+} from '../support/links.js';
+import {
+  createRecord,
+  deleteFriend,
+  editFriend,
+  pullRecords,
+} from '../support/records.js';
+import { expectError } from '../support/responses.js';
+import { useTestServer } from '../support/server.js';
+import { createPhone } from '../support/users.js';
+
+const server = useTestServer();
+
+const UNLINKED_FRIEND = { linkedUserId: null, linkedBirthday: null };
+const SHARED_BIRTHDAY = { birthday: '1990-08-01', shareBirthday: true };
+
+describe('a link', () => {
+  it('ends on both sides, with the shared birthday, on unlink', async () => {
+    const { sender, recipient, senderFriendId } = await createLinkedUsers(
+      server,
+      SHARED_BIRTHDAY,
+    );
+
+    await sender.delete(`/friends/${senderFriendId}/link`).expect(200);
+
+    expect(await pullRecords(sender, 'friend')).toMatchObject([
+      UNLINKED_FRIEND,
+    ]);
+    expect(await pullRecords(recipient, 'friend')).toMatchObject([
+      UNLINKED_FRIEND,
+    ]);
+  });
+
+  it('can be ended by both sides at once', async () => {
+    const { sender, recipient, senderFriendId, recipientFriendId } =
+      await createLinkedUsers(server);
+
+    const responses = await Promise.all([
+      sender.delete(`/friends/${senderFriendId}/link`),
+      recipient.delete(`/friends/${recipientFriendId}/link`),
+    ]);
+
+    expect(responses.map(response => response.status)).toEqual([200, 200]);
+  });
+
+  it('ends when the friend is deleted', async () => {
+    const { sender, recipient, senderFriendId } = await createLinkedUsers(
+      server,
+      SHARED_BIRTHDAY,
+    );
+
+    await deleteFriend(server, sender, senderFriendId);
+
+    expect(await pullRecords(recipient, 'friend')).toMatchObject([
+      UNLINKED_FRIEND,
+    ]);
+  });
+
+  it("survives a change of the friend's number", async () => {
+    const { sender, recipient, senderFriendId } =
+      await createLinkedUsers(server);
+
+    await editFriend(server, sender, senderFriendId, { phone: createPhone() });
+
+    expect(await pullRecords(sender, 'friend')).toMatchObject([
+      { linkedUserId: recipient.id },
+    ]);
+  });
+
+  it('withdraws a pending proposal when it ends', async () => {
+    const { sender, recipient, senderFriendId } =
+      await createLinkedUsers(server);
+    await createRecord(server, sender, 'borrowing', {
+      friendId: senderFriendId,
+      sharedWithUserId: recipient.id,
+    });
+
+    await sender.delete(`/friends/${senderFriendId}/link`).expect(200);
+
+    expect(await pullRecords(sender, 'borrowing')).toMatchObject([
+      { syncState: 'local' },
+    ]);
+    expect(await pullRecords(recipient, 'borrowing')).toEqual([]);
+  });
+
+  it('can be made again after an unlink', async () => {
+    const { sender, recipient, senderFriendId, recipientFriendId } =
+      await createLinkedUsers(server);
+    await sender.delete(`/friends/${senderFriendId}/link`).expect(200);
+
+    const { id } = await sendLinkRequest(sender, senderFriendId);
+    await recipient
+      .post(`/links/${id}/accept`, { friendId: recipientFriendId })
+      .expect(200);
+
+    expect(await pullRecords(sender, 'friend')).toMatchObject([
+      { linkedUserId: recipient.id },
+    ]);
+  });
+});
+
+describe('blocking', () => {
+  async function createBlockedRequest() {
+    const request = await createPendingRequest(server);
+    await request.recipient
+      .post('/blocks', { userId: request.sender.id })
+      .expect(200);
+    return request;
+  }
+
+  it('declines the request of a requester', async () => {
+    const { recipient } = await createBlockedRequest();
+
+    expect(await pullRecords(recipient, 'linkRequest')).toMatchObject([
+      { status: 'declined' },
+    ]);
+  });
+
+  it('changes nothing for the requester', async () => {
+    const { sender, recipient } = await createPendingRequest(server);
+    const expectedChanges = await pullChanges(sender);
+
+    await recipient.post('/blocks', { userId: sender.id }).expect(200);
+
+    expect(await pullChanges(sender)).toEqual(expectedChanges);
+  });
+
+  it('lists the member once, under the name known then', async () => {
+    const { sender, recipient } = await createBlockedRequest();
+    await sender.patch('/account', { displayName: 'Renamed' }).expect(200);
+    await recipient.post('/blocks', { userId: sender.id }).expect(200);
+
+    const { body } = await recipient.get('/blocks');
+
+    expect(body.blocks).toMatchObject([
+      { userId: sender.id, displayName: 'Ada' },
+    ]);
+  });
+
+  it('ends a link', async () => {
+    const { sender, recipient } = await createLinkedUsers(server);
+
+    await recipient.post('/blocks', { userId: sender.id }).expect(200);
+
+    expect(await pullRecords(sender, 'friend')).toMatchObject([
+      UNLINKED_FRIEND,
+    ]);
+  });
+
+  it('silences later requests, which look pending to their sender', async () => {
+    const { sender, recipient, senderFriendId } =
+      await createLinkedUsers(server);
+    await recipient.post('/blocks', { userId: sender.id }).expect(200);
+    const expectedChanges = await pullChanges(recipient);
+
+    expect(await sendLinkRequest(sender, senderFriendId)).toMatchObject({
+      status: 'pending',
+    });
+
+    expect(await pullChanges(recipient)).toEqual(expectedChanges);
+    expect(server.pushSender.getPayloads(recipient.pushToken)).toHaveLength(1);
+  });
+
+  it("cancels the blocker's own request", async () => {
+    const { sender, recipient, senderFriendId } =
+      await createLinkedUsers(server);
+    await sender.delete(`/friends/${senderFriendId}/link`).expect(200);
+    const { requestId } = await requestLink(server, recipient, sender);
+
+    await recipient.post('/blocks', { userId: sender.id }).expect(200);
+
+    expectError(
+      await sender.post(`/links/${requestId}/accept`),
+      409,
+      'not_pending',
+    );
+  });
+
+  it('is undone by unblocking, after which a new request arrives', async () => {
+    const { sender, recipient, senderFriendId, requestId } =
+      await createBlockedRequest();
+    await sender.delete(`/links/${requestId}`).expect(200);
+
+    await recipient.delete(`/blocks/${sender.id}`).expect(200);
+
+    const { id } = await sendLinkRequest(sender, senderFriendId);
+    expect(await pullRecords(recipient, 'linkRequest')).toMatchObject([
+      { id, status: 'pending' },
+    ]);
+  });
+
+  it("is undone by the blocker's own request", async () => {
+    const { sender, recipient } = await createBlockedRequest();
+
+    await requestLink(server, recipient, sender);
+
+    expect((await recipient.get('/blocks')).body.blocks).toEqual([]);
+  });
+});
