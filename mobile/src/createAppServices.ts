@@ -20,6 +20,7 @@ import { runDiscovery } from './store/discovery/runDiscovery';
 import { createNotificationEffects } from './store/effects/notificationEffects';
 import { watchDevice } from './store/effects/watchDevice';
 import { watchSelector } from './store/effects/watchSelector';
+import { receiveInboxItems } from './store/inbox/receiveInboxItems';
 import {
   DEFAULT_PREFERENCES,
   preferencesChanged,
@@ -101,6 +102,7 @@ export function createAppServices(platform: PlatformServices): AppServices {
       onPagePulled(page) {
         store.dispatch(pagePulled(page));
         notificationEffects.displayPulledEvents(page);
+        runReported('receiveInboxItems', receiveInboxItems(page));
       },
       onSyncSucceeded(syncedAtMs) {
         store.dispatch(syncSucceeded(syncedAtMs));

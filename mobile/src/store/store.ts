@@ -22,6 +22,7 @@ import {
   discoverySlice,
   type DiscoveryState,
 } from './discovery/discoverySlice';
+import { gesturePlaybackSlice } from './gestures/gesturePlaybackSlice';
 import {
   preferencesSlice,
   type Preferences,
@@ -53,6 +54,7 @@ const rootReducer = combineReducers({
   preferences: preferencesSlice.reducer,
   discovery: discoverySlice.reducer,
   logPrompt: logPromptSlice.reducer,
+  gesturePlayback: gesturePlaybackSlice.reducer,
 });
 
 export type RootState = ReturnType<typeof rootReducer>;
