@@ -3,22 +3,35 @@ import path from 'node:path';
 import type { Page } from '@playwright/test';
 
 const OUTPUT_DIRECTORY = path.join(import.meta.dirname, '../../screenshots');
+// The default colour scheme and viewport come last, so that the page ends as it began.
 const COLOR_SCHEMES = ['light', 'dark'] as const;
-// The default viewport and colour scheme come last, so that the page ends as it began.
 const VIEWPORTS = [
   { width: 320, height: 568 },
   { width: 390, height: 844 },
 ];
-// Safe-area insets and open sheets animate to a new viewport, and signal no completion.
-const LAYOUT_DURATION_MS = 500;
+const IDLE_DURATION_MS = 200;
+const IDLE_TIMEOUT_MS = 3_000;
+
+/** Waits until the DOM stops changing. A sheet animates by script, and signals no completion. */
+async function waitForIdleLayout(page: Page): Promise<void> {
+  const deadlineMs = Date.now() + IDLE_TIMEOUT_MS;
+  let previousHtml: string;
+  let html = await page.content();
+  do {
+    previousHtml = html;
+    await page.waitForTimeout(IDLE_DURATION_MS);
+    html = await page.content();
+  } while (html !== previousHtml && Date.now() < deadlineMs);
+}
 
 /** Writes `screenshots/<name>.<colorScheme>.<width>.png` for both colour schemes and both phone sizes. */
 export async function captureScreen(page: Page, name: string): Promise<void> {
   for (const viewport of VIEWPORTS) {
     await page.setViewportSize(viewport);
-    await page.waitForTimeout(LAYOUT_DURATION_MS);
+    await waitForIdleLayout(page);
     for (const colorScheme of COLOR_SCHEMES) {
       await page.emulateMedia({ colorScheme });
+      // The app renders the new theme in the next frame.
       await page.evaluate(
         () =>
           new Promise(resolve =>

@@ -93,7 +93,7 @@ const createStyles = ({ colors }: Theme) =>
     badge: {
       position: 'absolute',
       top: -8,
-      left: 14,
+      right: -10,
       minWidth: 18,
       height: 18,
       paddingHorizontal: spacing.xs,

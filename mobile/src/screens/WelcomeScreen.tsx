@@ -1,6 +1,6 @@
-import LogOut from 'lucide-react-native/icons/log-out';
 import BookOpen from 'lucide-react-native/icons/book-open';
 import Cake from 'lucide-react-native/icons/cake';
+import LogOut from 'lucide-react-native/icons/log-out';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -97,10 +97,11 @@ export default function WelcomeScreen({
   return (
     <Screen
       footer={
-        <View style={styles.form}>
+        <View>
           <PhoneField
             label="Your phone number"
             autoComplete="tel"
+            placeholder="Mobile number"
             value={phoneInput}
             error={errorMessage}
             onChange={handleChange}
@@ -110,6 +111,7 @@ export default function WelcomeScreen({
             label="Send me a code"
             isLoading={isPending}
             onPress={handleSubmit}
+            style={styles.button}
           />
           <Hint text="No ads. No feed. Your data is never sold." isCentered />
         </View>
@@ -117,12 +119,14 @@ export default function WelcomeScreen({
     >
       <View style={styles.hero}>
         <Orbit satellites={SATELLITES} />
-        <Wordmark size="hero" />
-        {!isSessionExpired && (
-          <AppText variant="bodyLarge" color="textSecondary" align="center">
-            {'Stay close to your people,\nat your own pace.'}
-          </AppText>
-        )}
+        <View style={styles.brand}>
+          <Wordmark size="hero" />
+          {!isSessionExpired && (
+            <AppText variant="bodyLarge" color="textSecondary" align="center">
+              {'Stay close to your people,\nat your own pace.'}
+            </AppText>
+          )}
+        </View>
       </View>
       {isSessionExpired && (
         <Banner
@@ -137,11 +141,7 @@ export default function WelcomeScreen({
 }
 
 const styles = StyleSheet.create({
-  hero: {
-    flexGrow: 1,
-    alignItems: 'center',
-    justifyContent: 'center',
-    paddingTop: spacing.lg,
-  },
-  form: { gap: spacing.lg },
+  hero: { flexGrow: 1, justifyContent: 'space-evenly', paddingTop: spacing.sm },
+  brand: { alignItems: 'center' },
+  button: { marginTop: spacing.lg, marginBottom: spacing.sm },
 });

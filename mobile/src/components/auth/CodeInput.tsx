@@ -62,7 +62,7 @@ export default function CodeInput({
       maxLength={MAX_INPUT_LENGTH}
       textContentType="oneTimeCode"
       value={code}
-      onChangeText={text => onChange(extractCode(text))}
+      onChangeText={text => onChange(extractCode(text, code))}
       renderCell={renderCell}
       rootStyle={[styles.cells, !isEnabled && styles.disabled]}
     />
@@ -71,10 +71,15 @@ export default function CodeInput({
 
 const createStyles = ({ colors }: Theme) =>
   StyleSheet.create({
-    cells: { gap: spacing.sm },
+    cells: {
+      alignSelf: 'center',
+      width: '100%',
+      maxWidth: 400,
+      gap: spacing.sm,
+    },
     cell: {
       flex: 1,
-      height: 60,
+      aspectRatio: 0.88,
       alignItems: 'center',
       justifyContent: 'center',
       borderWidth: 1,

@@ -4,8 +4,7 @@ import type { ReactElement } from 'react';
 import { useController, type Control } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 
-import { getDateParts } from '../../domain/calendarDate';
-import { formatMonthDay } from '../../domain/dateText';
+import { formatShortDate } from '../../domain/dateText';
 import { selectToday } from '../../store/device/deviceSelectors';
 import { useAppSelector } from '../../store/hooks';
 import { spacing } from '../../theme/metrics';
@@ -20,11 +19,6 @@ const INITIAL_PICKER_DATE = '1995-01-01';
 
 interface ProfileFieldsProps {
   control: Control<ProfileValues>;
-}
-
-function formatBirthday(birthday: string): string {
-  const parts = getDateParts(birthday);
-  return formatMonthDay(parts, parts.year);
 }
 
 export default function ProfileFields({
@@ -61,7 +55,7 @@ export default function ProfileFields({
           icon={Cake}
           label="Birthday"
           valueLabel={
-            birthday.value ? formatBirthday(birthday.value) : 'Optional'
+            birthday.value ? formatShortDate(birthday.value, today) : 'Optional'
           }
           value={birthday.value ?? INITIAL_PICKER_DATE}
           minimumDate={`${LIMITS.minYear}-01-01`}
@@ -72,7 +66,7 @@ export default function ProfileFields({
         <SwitchRow
           icon={Link}
           label="Share my birthday"
-          description="Only with friends you link with"
+          description="Only with linked friends"
           value={shareBirthday.value}
           onChange={shareBirthday.onChange}
         />

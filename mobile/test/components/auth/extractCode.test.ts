@@ -10,5 +10,13 @@ test.each([
   ['a seventh digit', '0123456', '012345'],
   ['no digits', 'hello', ''],
 ])('reads text with %s', (_description, text, expectedCode) => {
-  expect(extractCode(text)).toBe(expectedCode);
+  expect(extractCode(text, '')).toBe(expectedCode);
+});
+
+test('a pasted code replaces the digits typed before it', () => {
+  expect(extractCode('48012345', '48')).toBe('012345');
+});
+
+test('an autofilled code may begin with the digits typed before it', () => {
+  expect(extractCode('481234', '48')).toBe('481234');
 });
