@@ -1,6 +1,62 @@
+import WifiOff from 'lucide-react-native/icons/wifi-off';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { SectionList } from 'react-native';
+
+import { OFFLINE_MESSAGE } from '../api/errorMessages';
+import Banner from '../components/common/Banner';
+import Hint from '../components/common/Hint';
+import LargeHeader from '../components/common/LargeHeader';
+import Screen from '../components/common/Screen';
+import SectionHeader from '../components/common/SectionHeader';
+import FirstSyncState from '../components/home/FirstSyncState';
+import EmptyInboxState from '../components/inbox/EmptyInboxState';
+import InboxItem from '../components/inbox/InboxItem';
+import { useInboxSections } from '../components/inbox/useInboxSections';
+import { useInboxVisit } from '../components/inbox/useInboxVisit';
+import { useListProps } from '../hooks/useListProps';
+import { selectIsOnline } from '../store/device/deviceSelectors';
+import { useAppSelector } from '../store/hooks';
+import { selectIsFirstSyncComplete } from '../store/sync/syncSelectors';
 
 export default function InboxScreen(): ReactElement {
-  return <View testID="InboxScreen" />;
+  const listProps = useListProps();
+  const isOnline = useAppSelector(selectIsOnline);
+  const isFirstSyncComplete = useAppSelector(selectIsFirstSyncComplete);
+  const readUntilMs = useInboxVisit();
+  const sections = useInboxSections(readUntilMs);
+
+  const offlineBanner = (
+    <Banner
+      icon={WifiOff}
+      tone="neutral"
+      title={OFFLINE_MESSAGE}
+      message="You can answer, and see what’s new, once you’re back online."
+    />
+  );
+
+  return (
+    <Screen isScrollable={false} header={<LargeHeader title="Inbox" />}>
+      <SectionList
+        {...listProps}
+        sections={isFirstSyncComplete ? sections : []}
+        keyExtractor={event => event.record.id}
+        stickySectionHeadersEnabled={false}
+        renderSectionHeader={({ section }) => (
+          <SectionHeader title={section.title} action={section.action} />
+        )}
+        renderItem={({ item }) => (
+          <InboxItem event={item} readUntilMs={readUntilMs} />
+        )}
+        renderSectionFooter={({ section }) =>
+          section.footnote ? <Hint text={section.footnote} isCentered /> : null
+        }
+        ListHeaderComponent={
+          isFirstSyncComplete && !isOnline ? offlineBanner : null
+        }
+        ListEmptyComponent={
+          isFirstSyncComplete ? EmptyInboxState : FirstSyncState
+        }
+      />
+    </Screen>
+  );
 }

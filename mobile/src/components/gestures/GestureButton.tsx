@@ -102,7 +102,7 @@ export default function GestureButton({
 
 const styles = StyleSheet.create({
   button: {
-    flex: 1,
+    flexGrow: 1,
     alignItems: 'center',
     gap: spacing.xs,
     paddingVertical: spacing.md,

@@ -54,13 +54,14 @@ export default function GestureButtons({
     <View>
       <View style={[styles.buttons, !isLargeText && styles.row]}>
         {GESTURE_KINDS.map(kind => (
-          <GestureButton
-            key={kind}
-            friendId={friend.id}
-            kind={kind}
-            onSent={() => setIsAtLimit(false)}
-            onError={handleError}
-          />
+          <View key={kind} style={!isLargeText && styles.cell}>
+            <GestureButton
+              friendId={friend.id}
+              kind={kind}
+              onSent={() => setIsAtLimit(false)}
+              onError={handleError}
+            />
+          </View>
         ))}
       </View>
       {!isOnline && <Hint icon={WifiOff} text={OFFLINE_MESSAGE} />}
@@ -74,4 +75,5 @@ export default function GestureButtons({
 const styles = StyleSheet.create({
   buttons: { gap: spacing.sm },
   row: { flexDirection: 'row' },
+  cell: { flex: 1 },
 });

@@ -1,0 +1,98 @@
+import { useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { getFirstName } from '../../domain/names';
+import { useAppDispatch, useAppSelector, usePlatform } from '../../store/hooks';
+import {
+  acceptLinkRequest,
+  declineLinkRequest,
+} from '../../store/links/linkThunks';
+import { selectUnlinkedFriends } from '../../store/links/selectors';
+import { spacing } from '../../theme/metrics';
+import type { Friend, LinkRequest } from '../../types/api';
+import OnlineButton from '../common/OnlineButton';
+import FriendChoiceSheet from './FriendChoiceSheet';
+import { runLinkAction } from './runLinkAction';
+
+interface LinkRequestActionsProps {
+  request: LinkRequest;
+  /** The unlinked friend who has the sender's phone number. */
+  matchingFriend: Friend | undefined;
+}
+
+export default function LinkRequestActions({
+  request,
+  matchingFriend,
+}: LinkRequestActionsProps): ReactElement {
+  const dispatch = useAppDispatch();
+  const { haptics } = usePlatform();
+  const unlinkedFriends = useAppSelector(selectUnlinkedFriends);
+  const [isChoiceVisible, setIsChoiceVisible] = useState(false);
+  const [pendingAnswer, setPendingAnswer] = useState<
+    'accept' | 'decline' | null
+  >(null);
+
+  const senderName = request.fromDisplayName;
+  const needsChoice = !matchingFriend && unlinkedFriends.length > 0;
+
+  async function accept(friend?: Friend): Promise<void> {
+    setIsChoiceVisible(false);
+    setPendingAnswer('accept');
+    await runLinkAction(async () => {
+      await dispatch(acceptLinkRequest(request.id, friend?.id));
+      haptics.trigger('success');
+      return `You and ${getFirstName(friend?.name ?? senderName)} are linked`;
+    });
+    setPendingAnswer(null);
+  }
+
+  async function decline(): Promise<void> {
+    setPendingAnswer('decline');
+    await runLinkAction(async () => {
+      await dispatch(declineLinkRequest(request.id));
+      return `Declined. We won’t tell ${getFirstName(senderName)}.`;
+    });
+    setPendingAnswer(null);
+  }
+
+  return (
+    <View>
+      <View style={styles.buttons}>
+        <OnlineButton
+          label="Accept"
+          accessibilityLabel={`Accept ${senderName}`}
+          size="medium"
+          isLoading={pendingAnswer === 'accept'}
+          isDisabled={pendingAnswer === 'decline'}
+          style={styles.button}
+          onPress={() =>
+            needsChoice ? setIsChoiceVisible(true) : accept(matchingFriend)
+          }
+        />
+        <OnlineButton
+          label="Decline"
+          accessibilityLabel={`Decline ${senderName}`}
+          variant="secondary"
+          size="medium"
+          isDisabled={pendingAnswer === 'accept'}
+          style={styles.button}
+          onPress={decline}
+        />
+      </View>
+      {needsChoice && (
+        <FriendChoiceSheet
+          request={request}
+          friends={unlinkedFriends}
+          isVisible={isChoiceVisible}
+          onSelect={accept}
+          onClose={() => setIsChoiceVisible(false)}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+  button: { flexGrow: 1 },
+});
