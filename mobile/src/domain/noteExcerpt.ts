@@ -7,7 +7,7 @@ export interface NoteExcerpt {
   suffix: string;
 }
 
-const MAX_PREFIX_LENGTH = 14;
+const MAX_PREFIX_LENGTH = 18;
 const MAX_SUFFIX_LENGTH = 120;
 
 function formatPrefix(characters: readonly string[]): string {

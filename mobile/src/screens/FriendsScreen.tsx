@@ -7,9 +7,9 @@ import type { ReactElement } from 'react';
 import EmptyState from '../components/common/EmptyState';
 import IconButton from '../components/common/IconButton';
 import LargeHeader from '../components/common/LargeHeader';
-import LoadingState from '../components/common/LoadingState';
 import Screen from '../components/common/Screen';
 import FriendList from '../components/friends/FriendList';
+import FirstSyncState from '../components/home/FirstSyncState';
 import { useAppSelector } from '../store/hooks';
 import { selectFriends } from '../store/records/recordSelectors';
 import { selectIsFirstSyncComplete } from '../store/sync/syncSelectors';
@@ -29,7 +29,7 @@ export default function FriendsScreen({
       return <FriendList />;
     }
     if (!isFirstSyncComplete) {
-      return <LoadingState />;
+      return <FirstSyncState />;
     }
     return (
       <EmptyState

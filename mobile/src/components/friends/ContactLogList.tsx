@@ -2,14 +2,12 @@ import NotebookPen from 'lucide-react-native/icons/notebook-pen';
 import { useMemo, type ReactElement } from 'react';
 import { SectionList, StyleSheet } from 'react-native';
 
+import { getDateParts } from '../../domain/calendarDate';
 import { groupBy } from '../../domain/collections';
-import { formatMonth } from '../../domain/dateText';
 import { getFirstName } from '../../domain/names';
 import { formatCount } from '../../domain/text';
 import { useListProps } from '../../hooks/useListProps';
 import { useContactLog } from '../../store/contacts/useContactLog';
-import { selectToday } from '../../store/device/deviceSelectors';
-import { useAppSelector } from '../../store/hooks';
 import { spacing } from '../../theme/metrics';
 import type { Friend } from '../../types/api';
 import Avatar from '../common/Avatar';
@@ -34,17 +32,18 @@ export default function ContactLogList({
   onOpenSheet,
 }: ContactLogListProps): ReactElement {
   const listProps = useListProps();
-  const today = useAppSelector(selectToday);
   const { status, connects, totalCount, hasMore, loadMore } = useContactLog(
     friend.id,
   );
   const sections = useMemo(
     () =>
       Array.from(
-        groupBy(connects, connect => formatMonth(connect.localDate, today)),
+        groupBy(connects, connect =>
+          String(getDateParts(connect.localDate).year),
+        ),
         ([key, data]) => ({ key, data }),
       ),
-    [connects, today],
+    [connects],
   );
 
   function renderStatus(): ReactElement | null {

@@ -9,6 +9,7 @@ import type { FriendSummary } from '../../store/friends/friendSelectors';
 import { spacing } from '../../theme/metrics';
 import AppText from '../common/AppText';
 import Avatar from '../common/Avatar';
+import LinkBadge from '../links/LinkBadge';
 import DueStatusText from './DueStatusText';
 
 interface FriendHeadingProps {
@@ -37,6 +38,7 @@ export default function FriendHeading({
           {friend.name}
         </AppText>
         <View style={styles.details}>
+          <LinkBadge friend={friend} />
           <AppText variant="footnote" color="textSecondary">
             {hasDueDate
               ? capitalizeText(formatInterval(friend.intervalDays))

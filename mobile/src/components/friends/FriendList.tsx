@@ -19,6 +19,7 @@ import { useListProps } from '../../hooks/useListProps';
 import type { FriendSummary } from '../../store/friends/friendSelectors';
 import { useFriendSearch } from '../../store/friends/useFriendSearch';
 import { useAppSelector } from '../../store/hooks';
+import { selectOnAppFriendIds } from '../../store/links/selectors';
 import { spacing } from '../../theme/metrics';
 import ChipRow from '../common/ChipRow';
 import EmptyState from '../common/EmptyState';
@@ -31,8 +32,6 @@ import {
 } from './friendFilters';
 import FriendRow from './FriendRow';
 
-const NO_IDS = new Set<string>();
-
 /** The search field, the filters and the rows of the Friends tab. */
 export default function FriendList(): ReactElement {
   const navigation = useNavigation();
@@ -41,7 +40,7 @@ export default function FriendList(): ReactElement {
   const [input, setInput] = useState('');
   const [filter, setFilter] = useState<FriendFilter>('all');
   const { query, summaries, noteByFriendId } = useFriendSearch(input);
-  const onAppFriendIds = useAppSelector(() => NO_IDS);
+  const onAppFriendIds = useAppSelector(selectOnAppFriendIds);
   const filteredFriends = useMemo(
     () => filterFriends(summaries, onAppFriendIds, query !== ''),
     [onAppFriendIds, query, summaries],

@@ -9,6 +9,7 @@ import { isDue } from '../../domain/dueDates';
 import type { FriendSummary } from '../../store/friends/friendSelectors';
 import IconButton from '../common/IconButton';
 import MenuSheet, { type MenuItem } from '../common/MenuSheet';
+import { useLinkMenu } from '../links/useLinkMenu';
 import SnoozeSheet from './SnoozeSheet';
 import { useFriendDeletion } from './useFriendDeletion';
 import { useFriendStatus } from './useFriendStatus';
@@ -22,6 +23,7 @@ export default function FriendMenu({ summary }: FriendMenuProps): ReactElement {
   const [openSheet, setOpenSheet] = useState<'menu' | 'snooze' | null>(null);
   const { archiveFriend, unarchiveFriend } = useFriendStatus(friend);
   const { openDeleteDialog, deleteDialog } = useFriendDeletion(friend);
+  const linkMenu = useLinkMenu(friend);
 
   const snoozeItem = {
     icon: Clock,
@@ -38,6 +40,7 @@ export default function FriendMenu({ summary }: FriendMenuProps): ReactElement {
           onPress: archiveFriend,
         }
       : { icon: ArchiveRestore, label: 'Unarchive', onPress: unarchiveFriend },
+    ...linkMenu.menuItems,
     {
       icon: Trash,
       label: 'Delete friend',
@@ -64,6 +67,7 @@ export default function FriendMenu({ summary }: FriendMenuProps): ReactElement {
         isVisible={openSheet === 'snooze'}
         onClose={() => setOpenSheet(null)}
       />
+      {linkMenu.dialogs}
       {deleteDialog}
     </>
   );

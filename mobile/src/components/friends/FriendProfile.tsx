@@ -4,10 +4,13 @@ import { StyleSheet, View } from 'react-native';
 import { useContactLog } from '../../store/contacts/useContactLog';
 import type { FriendSummary } from '../../store/friends/friendSelectors';
 import { spacing } from '../../theme/metrics';
+import FriendBorrowingsSection from '../borrowings/FriendBorrowingsSection';
 import ContactActions from '../contacts/ContactActions';
 import LogPromptBanner from '../contacts/LogPromptBanner';
+import GestureButtons from '../gestures/GestureButtons';
 import FriendFigures from './FriendFigures';
 import FriendHeading from './FriendHeading';
+import FriendLinkCard from './FriendLinkCard';
 import FriendStatusBanner from './FriendStatusBanner';
 import LatestContactsSection from './LatestContactsSection';
 
@@ -36,9 +39,12 @@ export default function FriendProfile({
       <View style={styles.actions}>
         <ContactActions friend={friend} />
         <LogPromptBanner />
+        <GestureButtons friend={friend} />
         <FriendStatusBanner summary={summary} />
+        <FriendLinkCard friend={friend} />
       </View>
       <LatestContactsSection friendId={friend.id} contactLog={contactLog} />
+      <FriendBorrowingsSection friend={friend} />
     </>
   );
 }

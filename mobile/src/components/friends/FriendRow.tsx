@@ -3,6 +3,8 @@ import { memo, type ReactElement } from 'react';
 import type { FriendSummary } from '../../store/friends/friendSelectors';
 import Avatar from '../common/Avatar';
 import ListRow from '../common/ListRow';
+import LinkBadge from '../links/LinkBadge';
+import LinkButton from '../links/LinkButton';
 import DueStatusText from './DueStatusText';
 import NoteExcerptText from './NoteExcerptText';
 
@@ -38,6 +40,8 @@ export default memo(function FriendRow({
           isOverdue={dueState.status === 'overdue'}
         />
       }
+      badge={<LinkBadge friend={friend} />}
+      action={<LinkButton friend={friend} />}
       onPress={() => onPress(friend.id)}
     />
   );

@@ -30,8 +30,7 @@ export function formatDeletionMessage(
   friend: Friend,
   summary: DeletionSummary,
 ): string {
-  return [
-    formatDeletedRecords(summary),
+  const sharingText = [
     friend.linkedUserId !== null &&
       `Your link with ${getFirstName(friend.name)} ends.`,
     summary.unlinkedCount > 0 &&
@@ -39,4 +38,5 @@ export function formatDeletionMessage(
   ]
     .filter(Boolean)
     .join(' ');
+  return `${formatDeletedRecords(summary)}\n\n${sharingText}`.trim();
 }
