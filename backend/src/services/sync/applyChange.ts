@@ -22,7 +22,7 @@ const SERVER_FIELD_DEFAULTS: Partial<Record<WritableEntity, FieldValues>> = {
   loveRec: PRIVATE_STATE,
 };
 
-function checkAccountLimits(
+export function checkAccountLimits(
   write: WriteTransaction,
   ownerId: string,
   entity: WritableEntity,
