@@ -18,6 +18,8 @@ export interface DateParts extends MonthDay {
 
 export const DAYS_PER_WEEK = 7;
 export const MS_PER_DAY = 86_400_000;
+export const MIN_CALENDAR_DATE: CalendarDate = `${LIMITS.minYear}-01-01`;
+export const MAX_CALENDAR_DATE: CalendarDate = `${LIMITS.maxYear}-12-31`;
 const CALENDAR_DATE_FORMAT = 'YYYY-MM-DD';
 const LEAP_YEAR = 2000;
 
