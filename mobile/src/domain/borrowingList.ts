@@ -3,6 +3,11 @@ import type { CalendarDate } from './calendarDate';
 import { compareStrings } from './collections';
 import { formatShortDate } from './dateText';
 
+export interface BorrowingFilter {
+  status: Borrowing['status'];
+  direction: Borrowing['direction'] | 'all';
+}
+
 function getOpenDueDate({ status, dueDate }: Borrowing): CalendarDate | null {
   return status === 'open' ? dueDate : null;
 }
@@ -38,4 +43,15 @@ export function formatBorrowingDate(
     return 'due today';
   }
   return `${dueDate < today ? 'was due' : 'due'} ${formatShortDate(dueDate, today)}`;
+}
+
+export function filterBorrowings(
+  borrowings: readonly Borrowing[],
+  { status, direction }: BorrowingFilter,
+): Borrowing[] {
+  return borrowings.filter(
+    borrowing =>
+      borrowing.status === status &&
+      (direction === 'all' || borrowing.direction === direction),
+  );
 }

@@ -1,6 +1,95 @@
-import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import ArrowRightLeft from 'lucide-react-native/icons/arrow-right-left';
+import Plus from 'lucide-react-native/icons/plus';
+import { useMemo, useState, type ReactElement } from 'react';
+import { FlatList, type ListRenderItem } from 'react-native';
 
-export default function BorrowingsScreen(): ReactElement {
-  return <View testID="BorrowingsScreen" />;
+import BorrowingListHeader from '../components/borrowings/BorrowingListHeader';
+import BorrowingRow from '../components/borrowings/BorrowingRow';
+import NoMatchingBorrowings from '../components/borrowings/NoMatchingBorrowings';
+import ProposalsBanner from '../components/borrowings/ProposalsBanner';
+import EmptyState from '../components/common/EmptyState';
+import IconButton from '../components/common/IconButton';
+import LargeHeader from '../components/common/LargeHeader';
+import LoadingState from '../components/common/LoadingState';
+import Screen from '../components/common/Screen';
+import {
+  filterBorrowings,
+  type BorrowingFilter,
+} from '../domain/borrowingList';
+import { useListProps } from '../hooks/useListProps';
+import { selectListedBorrowings } from '../store/borrowings/borrowingSelectors';
+import { useAppSelector } from '../store/hooks';
+import { selectIsFirstSyncComplete } from '../store/sync/syncSelectors';
+import type { Borrowing } from '../types/api';
+import type { TabScreenProps } from '../types/navigation';
+
+const DEFAULT_FILTER: BorrowingFilter = { status: 'open', direction: 'all' };
+
+const renderBorrowing: ListRenderItem<Borrowing> = ({ item }) => (
+  <BorrowingRow borrowing={item} />
+);
+
+export default function BorrowingsScreen({
+  navigation,
+}: TabScreenProps<'Borrowings'>): ReactElement {
+  const listProps = useListProps();
+  const borrowings = useAppSelector(selectListedBorrowings);
+  const isFirstSyncComplete = useAppSelector(selectIsFirstSyncComplete);
+  const [filter, setFilter] = useState(DEFAULT_FILTER);
+  const matches = useMemo(
+    () => filterBorrowings(borrowings, filter),
+    [borrowings, filter],
+  );
+
+  function addBorrowing(): void {
+    navigation.navigate('BorrowingEdit');
+  }
+
+  const header = (
+    <LargeHeader
+      title="Borrowings"
+      actions={
+        <IconButton icon={Plus} label="New borrowing" onPress={addBorrowing} />
+      }
+    />
+  );
+
+  if (borrowings.length === 0) {
+    return (
+      <Screen header={header}>
+        <ProposalsBanner />
+        {isFirstSyncComplete ? (
+          <EmptyState
+            icon={ArrowRightLeft}
+            title="Who has what?"
+            message="Keep track of money, books and anything else you lend or borrow."
+            action={{ label: 'Add a borrowing', onPress: addBorrowing }}
+          />
+        ) : (
+          <LoadingState message="Getting your borrowings" />
+        )}
+      </Screen>
+    );
+  }
+
+  return (
+    <Screen header={header} isScrollable={false}>
+      <FlatList
+        {...listProps}
+        data={matches}
+        keyExtractor={({ id }) => id}
+        renderItem={renderBorrowing}
+        ListHeaderComponent={
+          <BorrowingListHeader filter={filter} onFilterChange={setFilter} />
+        }
+        ListEmptyComponent={
+          <NoMatchingBorrowings
+            filter={filter}
+            onAdd={addBorrowing}
+            onShowOpen={() => setFilter(DEFAULT_FILTER)}
+          />
+        }
+      />
+    </Screen>
+  );
 }

@@ -12,8 +12,8 @@ import { useAppDispatch, usePlatform } from '../../store/hooks';
 import type { AppThunk } from '../../store/store';
 import { spacing } from '../../theme/metrics';
 import type { Borrowing } from '../../types/api';
-import Button from '../common/Button';
 import Hint from '../common/Hint';
+import OnlineButton from '../common/OnlineButton';
 import { showErrorToast, showToast } from '../common/showToast';
 import { useFirstName } from './useFirstName';
 
@@ -80,7 +80,7 @@ export default function ProposalActions({
         </View>
       )}
       <View style={styles.buttons}>
-        <Button
+        <OnlineButton
           label="Confirm"
           size={size}
           style={styles.button}
@@ -91,7 +91,7 @@ export default function ProposalActions({
             )
           }
         />
-        <Button
+        <OnlineButton
           label="Decline"
           variant="secondary"
           size={size}

@@ -10,8 +10,8 @@ import AppText from '../common/AppText';
 import Avatar from '../common/Avatar';
 import Card from '../common/Card';
 import Touchable from '../common/Touchable';
+import { useEventText } from '../inbox/useEventText';
 import ProposalActions from './ProposalActions';
-import { useProposalText } from './useProposalText';
 
 interface ProposalCardProps {
   borrowing: Borrowing;
@@ -23,7 +23,10 @@ export default function ProposalCard({
   const { id, friendId, note, status } = borrowing;
   const navigation = useNavigation();
   const friendName = useAppSelector(state => selectFriendName(state, friendId));
-  const { title, body } = useProposalText(borrowing);
+  const { title, body } = useEventText({
+    entity: 'borrowing',
+    record: borrowing,
+  });
 
   return (
     <Card style={styles.card}>

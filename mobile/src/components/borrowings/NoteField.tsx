@@ -1,0 +1,37 @@
+import type { ReactElement } from 'react';
+import { useController, type Control } from 'react-hook-form';
+
+import { LIMITS } from '../../types/api';
+import TextField from '../common/TextField';
+import type { BorrowingValues } from './borrowingSchema';
+
+/** The counter appears when a note is this close to its limit. */
+const COUNTER_MARGIN = 200;
+
+interface NoteFieldProps {
+  control: Control<BorrowingValues>;
+  /** The first name of the friend who gets a copy of the note, or null when it is private. */
+  recipientName: string | null;
+}
+
+export default function NoteField({
+  control,
+  recipientName,
+}: NoteFieldProps): ReactElement {
+  const { field, fieldState } = useController({ control, name: 'note' });
+
+  const isNearLimit = field.value.length > LIMITS.noteLength - COUNTER_MARGIN;
+
+  return (
+    <TextField
+      ref={field.ref}
+      label={recipientName ? `Note, shared with ${recipientName}` : 'Note'}
+      placeholder="What was it for? (optional)"
+      value={field.value}
+      error={fieldState.error?.message}
+      characterLimit={isNearLimit ? LIMITS.noteLength : undefined}
+      multiline
+      onChangeText={field.onChange}
+    />
+  );
+}

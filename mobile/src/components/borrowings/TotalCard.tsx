@@ -1,0 +1,86 @@
+import ArrowDownLeft from 'lucide-react-native/icons/arrow-down-left';
+import ArrowUpRight from 'lucide-react-native/icons/arrow-up-right';
+import type { ReactElement } from 'react';
+import { StyleSheet, View, useWindowDimensions } from 'react-native';
+
+import { formatAmount } from '../../domain/amountText';
+import type { BorrowingTotals } from '../../domain/borrowings';
+import { formatCount } from '../../domain/text';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
+import { usePlatform } from '../../store/hooks';
+import { spacing } from '../../theme/metrics';
+import type { Borrowing } from '../../types/api';
+import AppText from '../common/AppText';
+import Card from '../common/Card';
+import Icon from '../common/Icon';
+import { DIRECTION_LABELS, DIRECTION_TONES } from './borrowingDisplay';
+import { getFittedFontSize } from './getFittedFontSize';
+
+const DIRECTION_ICONS = { lent: ArrowUpRight, borrowed: ArrowDownLeft };
+const MAX_FONT_SIZE = 26;
+/** The gutter, the card's padding and half of the gap between the two cards. */
+const HORIZONTAL_INSET = 48;
+
+interface TotalCardProps {
+  direction: Borrowing['direction'];
+  totals: BorrowingTotals;
+}
+
+export default function TotalCard({
+  direction,
+  totals,
+}: TotalCardProps): ReactElement {
+  const { locale } = usePlatform();
+  const { width, fontScale } = useWindowDimensions();
+  const isLargeText = useIsLargeText();
+
+  const parts = totals.amounts.map(({ amountMinor, currency }) =>
+    formatAmount(amountMinor, currency, locale.getNumberSeparators()),
+  );
+  if (totals.itemCount > 0) {
+    parts.push(formatCount(totals.itemCount, 'item'));
+  }
+  const [mainTotal = 'Nothing', ...otherTotals] = parts;
+  const label = DIRECTION_LABELS[direction];
+  const tone = DIRECTION_TONES[direction];
+  const textWidth = (isLargeText ? width : width / 2) - HORIZONTAL_INSET;
+
+  return (
+    <Card
+      accessible
+      aria-label={`${label}: ${[mainTotal, ...otherTotals].join(', ')}`}
+      style={[styles.card, isLargeText && styles.wideCard]}
+    >
+      <View style={styles.label}>
+        <Icon icon={DIRECTION_ICONS[direction]} size={16} color={tone} />
+        <AppText variant="footnote" color="textSecondary">
+          {label}
+        </AppText>
+      </View>
+      <AppText
+        variant="largeTitle"
+        color={parts.length > 0 ? tone : 'textSecondary'}
+        style={{
+          fontSize: getFittedFontSize(
+            mainTotal,
+            textWidth / fontScale,
+            MAX_FONT_SIZE,
+          ),
+        }}
+      >
+        {mainTotal}
+      </AppText>
+      {otherTotals.length > 0 && (
+        <AppText variant="footnote" color="textSecondary">
+          {otherTotals.join(' · ')}
+        </AppText>
+      )}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { flexGrow: 1, flexBasis: '40%', gap: 1, paddingVertical: 13 },
+  wideCard: { flexBasis: '100%' },
+  label: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
+});

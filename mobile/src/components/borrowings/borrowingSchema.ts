@@ -1,0 +1,100 @@
+import { z } from 'zod';
+
+import {
+  getAmountErrorMessage,
+  parseAmountMinor,
+} from '../../domain/amountParsing';
+import { formatAmountForEditing } from '../../domain/amountText';
+import { cleanLine, cleanText, formatCount } from '../../domain/text';
+import type { NumberSeparators } from '../../platform/device';
+import type { BorrowingFields } from '../../store/borrowings/borrowingThunks';
+import { LIMITS } from '../../types/api';
+
+const valuesSchema = z.object({
+  friendId: z.string().min(1, 'Choose a friend'),
+  direction: z.enum(['lent', 'borrowed']),
+  kind: z.enum(['money', 'item']),
+  amountText: z.string(),
+  currency: z.string(),
+  itemName: z.string().overwrite(cleanLine),
+  date: z.string(),
+  dueDate: z.string().nullable(),
+  note: z
+    .string()
+    .overwrite(cleanText)
+    .max(
+      LIMITS.noteLength,
+      `Keep it to ${formatCount(LIMITS.noteLength, 'character')}`,
+    ),
+});
+
+/** Holds the inputs of both kinds, so that switching the kind loses nothing. */
+export type BorrowingValues = z.infer<typeof valuesSchema>;
+
+export function createBorrowingSchema(
+  separators: NumberSeparators,
+): typeof valuesSchema {
+  return valuesSchema.superRefine((values, context) => {
+    const { kind, amountText, currency, itemName, date, dueDate } = values;
+    const addError = (field: keyof BorrowingValues, message: string): void =>
+      context.addIssue({ code: 'custom', path: [field], message });
+
+    if (kind === 'money') {
+      const amount = parseAmountMinor(amountText, currency, separators);
+      if (!amount.isValid) {
+        addError('amountText', getAmountErrorMessage(amount.cause, currency));
+      }
+    } else if (itemName === '') {
+      addError('itemName', 'Enter what it is');
+    } else if (itemName.length > LIMITS.shortTextLength) {
+      addError('itemName', `Keep it to ${LIMITS.shortTextLength} characters`);
+    }
+    if (dueDate !== null && dueDate < date) {
+      addError('dueDate', 'It can’t be due back before its date');
+    }
+  });
+}
+
+export function toBorrowingValues(
+  fields: BorrowingFields,
+  defaultCurrency: string,
+  separators: NumberSeparators,
+): BorrowingValues {
+  const { friendId, direction, kind, amountMinor, date, dueDate, note } =
+    fields;
+  const currency = fields.currency ?? defaultCurrency;
+  return {
+    friendId,
+    direction,
+    kind,
+    amountText:
+      amountMinor === null
+        ? ''
+        : formatAmountForEditing(amountMinor, currency, separators),
+    currency,
+    itemName: fields.itemName ?? '',
+    date,
+    dueDate,
+    note,
+  };
+}
+
+/** `values` must have passed the schema. */
+export function toBorrowingFields(
+  { amountText, currency, itemName, ...fields }: BorrowingValues,
+  separators: NumberSeparators,
+): BorrowingFields {
+  if (fields.kind === 'item') {
+    return { ...fields, itemName, amountMinor: null, currency: null };
+  }
+  const amount = parseAmountMinor(amountText, currency, separators);
+  if (!amount.isValid) {
+    throw new Error(`amountText must be valid, received cause ${amount.cause}`);
+  }
+  return {
+    ...fields,
+    itemName: null,
+    amountMinor: amount.amountMinor,
+    currency,
+  };
+}
