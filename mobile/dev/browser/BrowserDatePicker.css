@@ -5,7 +5,7 @@
   flex-direction: column;
   justify-content: flex-end;
   gap: 8px;
-  padding: 10px 10px calc(var(--inset-bottom) + 10px);
+  padding: 10px 10px max(var(--inset-bottom), 10px);
   background: #0007;
 
   > * {
