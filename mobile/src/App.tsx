@@ -10,6 +10,7 @@ import { Provider } from 'react-redux';
 
 import ErrorBoundary from './components/app/ErrorBoundary';
 import ToastHost from './components/common/ToastHost';
+import ReceivedGestureOverlay from './components/gestures/ReceivedGestureOverlay';
 import type { AppServices } from './createAppServices';
 import AppNavigation from './navigation/AppNavigation';
 import { PlatformContext } from './store/hooks';
@@ -36,6 +37,7 @@ export default function App({ services }: AppProps): ReactElement {
               <StatusBar barStyle={isDark ? 'light-content' : 'dark-content'} />
               <ErrorBoundary crashReporter={services.platform.crashReporter}>
                 <AppNavigation onRetryStart={() => services.start()} />
+                <ReceivedGestureOverlay />
                 <ToastHost />
               </ErrorBoundary>
             </KeyboardProvider>
