@@ -44,10 +44,7 @@ export function useFriendDeletion(
 
   function openDeleteDialog(): Promise<void> {
     Keyboard.dismiss();
-    return dispatch(loadDeletionSummary(friend.id)).then(
-      setSummary,
-      handleError,
-    );
+    return dispatch(loadDeletionSummary(friend)).then(setSummary, handleError);
   }
 
   function handleDelete(): Promise<void> {

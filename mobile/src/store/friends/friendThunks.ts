@@ -2,7 +2,7 @@ import countBy from 'es-toolkit/compat/countBy';
 
 import { readDeletionCascade } from '../../sync/friendDeletion';
 import type { Friend } from '../../types/api';
-import type { WritableEntity } from '../../types/records';
+import { isLiveChange, type Entity } from '../../types/records';
 import { selectToday } from '../device/deviceSelectors';
 import { createRecord, updateRecord } from '../records/recordThunks';
 import { requireUser } from '../session/sessionSelectors';
@@ -14,7 +14,7 @@ export type FriendDetails = Pick<
 >;
 
 export interface DeletionSummary {
-  deletedCountByEntity: Partial<Record<WritableEntity, number>>;
+  deletedCountByEntity: Partial<Record<Entity, number>>;
   /** The number of shared copies, which outlive the friend. */
   unlinkedCount: number;
 }
@@ -52,20 +52,20 @@ export function setFriendArchived(
     );
 }
 
-export function loadDeletionSummary(
-  friendId: string,
-): AppThunk<DeletionSummary> {
-  return async (_dispatch, getState, { database }) => {
+/** Previews the deletion of `friend`, and changes nothing. */
+export function loadDeletionSummary(friend: Friend): AppThunk<DeletionSummary> {
+  return async (_dispatch, getState, { database, platform }) => {
     const userId = requireUser(getState()).id;
-    const cascade = await database.runQuery(connection =>
-      readDeletionCascade(connection, userId, friendId),
+    const deletedAt = platform.clock.getNow().toISOString();
+    const { changes } = await database.runQuery(connection =>
+      readDeletionCascade(connection, userId, friend, deletedAt),
     );
     return {
       deletedCountByEntity: countBy(
-        cascade.deletedChildren,
-        child => child.entity,
+        changes.filter(change => !isLiveChange(change)),
+        change => change.entity,
       ),
-      unlinkedCount: cascade.unlinkedChildren.length,
+      unlinkedCount: changes.filter(isLiveChange).length,
     };
   };
 }
