@@ -112,11 +112,11 @@ export function readRecordsById<Name extends Entity>(
 export function readListedRecordsOfFriend(
   connection: SqliteConnection,
   friendId: string,
-): Promise<LiveChange<'specialDate' | 'borrowing' | 'loveRec'>[]> {
+): Promise<LiveChange<ListedEntity>[]> {
   return selectJsonItems(
     connection,
     `SELECT json_object('entity', entity, 'record', json(data)) AS item FROM records
-      WHERE entity IN ('specialDate', 'borrowing', 'loveRec') AND data ->> 'friendId' = ?`,
+      WHERE data ->> 'friendId' = ?`,
     [friendId],
   );
 }

@@ -5,10 +5,11 @@ import {
   type WrittenChanges,
 } from '../database/records';
 import type { SqliteConnection } from '../platform/sqlite';
-import type {
-  RecordChange,
-  RecordEdit,
-  WritableEntity,
+import {
+  isLiveChange,
+  type RecordChange,
+  type RecordEdit,
+  type WritableEntity,
 } from '../types/records';
 import {
   addGroupedFields,
@@ -58,26 +59,27 @@ async function readEditedRecords(
   return changesById;
 }
 
-function getChangedValues(current: Change, patch: FieldValues): FieldValues {
-  const definedFields = getWritableFields(current.entity, patch).filter(
+function getChangedValues(
+  entity: WritableEntity,
+  current: FieldValues,
+  patch: FieldValues,
+): FieldValues {
+  const definedFields = getWritableFields(entity, patch).filter(
     field => patch[field] !== undefined,
   );
   const changedValues = pickFields(
     patch,
-    filterDifferingFields(definedFields, patch, current.record),
+    filterDifferingFields(definedFields, patch, current),
   );
   // A new interval ends a snooze, unless the same patch sets one.
-  const isSnoozed =
-    'dueDateOverride' in current.record &&
-    current.record.dueDateOverride !== null;
-  return isSnoozed && 'intervalDays' in changedValues
+  return current.dueDateOverride && 'intervalDays' in changedValues
     ? { dueDateOverride: null, ...changedValues }
     : changedValues;
 }
 
 function createQueuedEdit(
   edit: RecordEdit,
-  current: Change | undefined,
+  current: RecordChange | undefined,
   { editedAtMs, clockOffsetMs }: EditContext,
 ): QueuedEdit | null {
   const { entity, id } = edit;
@@ -102,7 +104,7 @@ function createQueuedEdit(
   if (!isStored) {
     throw new RecordNotFoundError(entity, id);
   }
-  const changedValues = getChangedValues(current, edit.patch);
+  const changedValues = getChangedValues(entity, current.record, edit.patch);
   const changedFields = addGroupedFields(entity, Object.keys(changedValues));
   return changedFields.length === 0
     ? null
@@ -110,47 +112,6 @@ function createQueuedEdit(
         ...toQueuedEdit({ ...current.record, ...changedValues }),
         changedFields,
       };
-}
-
-/** Deletes the children of a friend whose deletion is queued. Returns the additional edits to queue. */
-async function cascadeFriendDeletion(
-  connection: SqliteConnection,
-  context: EditContext,
-  {
-    friendTombstone,
-    friendName,
-  }: { friendTombstone: Change; friendName: string },
-): Promise<{ changes: Change[]; queuedEdits: QueuedEdit[] }> {
-  const { unlinkedChildren, deletedChildren, unsentIds } =
-    await readDeletionCascade(
-      connection,
-      context.userId,
-      friendTombstone.record.id,
-    );
-  const deletions = deletedChildren.flatMap(
-    child =>
-      createQueuedEdit(
-        { type: 'delete', entity: child.entity, id: child.record.id },
-        child,
-        context,
-      ) ?? [],
-  );
-  const name = unlinkedChildren.length > 0 ? friendName : undefined;
-  return {
-    changes: [
-      {
-        entity: 'friend',
-        record: { ...friendTombstone.record, name },
-      } as Change,
-      ...unlinkedChildren,
-      ...deletions.map(deletion => deletion.change),
-    ],
-    // The server deletes the other children itself. These need their own
-    // tombstones, or their queued edits would be reported as failed.
-    queuedEdits: deletions.filter(({ change }) =>
-      unsentIds.has(change.record.id),
-    ),
-  };
 }
 
 /**
@@ -163,7 +124,7 @@ export async function saveEdits(
   edits: readonly RecordEdit[],
 ): Promise<SavedEdits> {
   const storedById = await readEditedRecords(connection, edits);
-  const editedById = new Map<string, Change>();
+  const editedById = new Map<string, RecordChange>();
   const queuedEdits: QueuedEdit[] = [];
 
   for (const edit of edits) {
@@ -174,15 +135,23 @@ export async function saveEdits(
     }
     queuedEdits.push(queuedEdit);
     editedById.set(edit.id, queuedEdit.change);
-    if (edit.type === 'delete' && current?.entity === 'friend') {
-      const cascade = await cascadeFriendDeletion(connection, context, {
-        friendTombstone: queuedEdit.change,
-        friendName: current.record.name ?? '',
-      });
-      cascade.changes.forEach(change =>
-        editedById.set(change.record.id, change),
+    if (
+      edit.type === 'delete' &&
+      current?.entity === 'friend' &&
+      isLiveChange(current)
+    ) {
+      const cascade = await readDeletionCascade(
+        connection,
+        context.userId,
+        current.record,
+        queuedEdit.change.record.updatedAt,
       );
-      queuedEdits.push(...cascade.queuedEdits);
+      for (const change of cascade.changes) {
+        editedById.set(change.record.id, change);
+      }
+      for (const change of cascade.unsentChildDeletions) {
+        queuedEdits.push({ ...queuedEdit, change });
+      }
     }
   }
 

@@ -6,9 +6,11 @@ import { selectIncomingProposals } from '../../src/store/inbox/inboxSelectors';
 import {
   selectBorrowings,
   selectFriends,
+  selectGestures,
   selectSpecialDates,
 } from '../../src/store/records/recordSelectors';
 import {
+  createRecordId,
   deleteRecord,
   loadAllRecords,
   updateRecord,
@@ -163,6 +165,26 @@ describe('deleting a friend', () => {
       borrowing: [],
       loveRec: [],
     });
+  });
+
+  test('removes its gestures at once, offline', async () => {
+    const {
+      first,
+      second,
+      firstFriendId: friendId,
+      secondFriendId,
+    } = await createLinkedPair();
+    await first.dispatch(
+      runOnlineAction(api =>
+        api.sendGesture({ id: createRecordId(), friendId, kind: 'hug' }),
+      ),
+    );
+    await second.sync();
+    second.goOffline();
+
+    await second.dispatch(deleteRecord('friend', secondFriendId));
+
+    expect(second.select(selectGestures)).toEqual([]);
   });
 
   test('does not report its unsent contacts as failed', async () => {
