@@ -1,4 +1,8 @@
-import axios, { AxiosError, type AxiosRequestConfig } from 'axios';
+import axios, {
+  AxiosError,
+  HttpStatusCode,
+  type AxiosRequestConfig,
+} from 'axios';
 
 import type { Schemas } from '../types/api';
 import { ApiError } from './ApiError';
@@ -81,7 +85,7 @@ export function createHttpClient(options: HttpClientOptions): HttpClient {
           ? toApiError(error)
           : new ApiError('offline');
         if (
-          apiError.code === 'unauthorized' &&
+          apiError.status === HttpStatusCode.Unauthorized &&
           !config.url.startsWith('/auth/')
         ) {
           options.onUnauthorized();

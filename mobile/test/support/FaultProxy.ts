@@ -59,8 +59,12 @@ export class FaultProxy {
     return `http://127.0.0.1:${(this.server.address() as AddressInfo).port}`;
   }
 
-  async close(): Promise<void> {
+  dropConnections(): void {
     this.sockets.forEach(socket => socket.destroy());
+  }
+
+  async close(): Promise<void> {
+    this.dropConnections();
     await once(this.server.close(), 'close');
   }
 

@@ -29,6 +29,21 @@ const getSyncPaths = (device: TestDevice) =>
     .map(({ path }) => path)
     .filter(path => path.startsWith('/sync'));
 
+async function holdPullOfIntervalChange() {
+  const { first, second, friendId } = await createDevicePair();
+  await first.dispatch(updateRecord('friend', friendId, { intervalDays: 7 }));
+  await first.sync();
+  const pull = second.network.holdNextResponse('/sync/pull');
+  const sync = second.dispatch(syncNow());
+  await pull.arrived;
+  second.goOffline();
+  const finishPull = () => {
+    pull.release();
+    return sync;
+  };
+  return { second, friendId, finishPull };
+}
+
 test('a sync pushes, then pulls', async () => {
   const { device, friendId } = await createDeviceWithFriend();
 
@@ -55,17 +70,10 @@ test('requests during a running sync share one later sync', async () => {
 });
 
 test('a queued edit stays on top of a record that is pulled meanwhile', async () => {
-  const { first, second, friendId } = await createDevicePair();
-  await first.dispatch(updateRecord('friend', friendId, { intervalDays: 7 }));
-  await first.sync();
-  const pull = second.network.holdNextResponse('/sync/pull');
-  const sync = second.dispatch(syncNow());
-  await pull.arrived;
-  second.goOffline();
+  const { second, friendId, finishPull } = await holdPullOfIntervalChange();
 
   await second.dispatch(updateRecord('friend', friendId, { name: 'Maya Lin' }));
-  pull.release();
-  await sync;
+  await finishPull();
 
   expect(second.select(selectFriendById, friendId)).toMatchObject({
     name: 'Maya Lin',
@@ -74,17 +82,10 @@ test('a queued edit stays on top of a record that is pulled meanwhile', async ()
 });
 
 test('a queued deletion is not undone by a record that is pulled meanwhile', async () => {
-  const { first, second, friendId } = await createDevicePair();
-  await first.dispatch(updateRecord('friend', friendId, { intervalDays: 7 }));
-  await first.sync();
-  const pull = second.network.holdNextResponse('/sync/pull');
-  const sync = second.dispatch(syncNow());
-  await pull.arrived;
-  second.goOffline();
+  const { second, friendId, finishPull } = await holdPullOfIntervalChange();
 
   await second.dispatch(deleteRecord('friend', friendId));
-  pull.release();
-  await sync;
+  await finishPull();
 
   expect(second.select(selectFriends)).toEqual([]);
 });
