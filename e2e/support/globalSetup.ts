@@ -114,20 +114,28 @@ async function startPreview(
     'dev/vite.config.mts',
     '--outDir',
     outputDirectory,
-    '--logLevel',
-    'error',
   ];
-  execFileSync(process.execPath, [VITE_PATH, 'build', ...viteOptions], {
-    cwd: MOBILE_DIRECTORY,
-    env: { ...process.env, ...cacheEnvironment },
-    stdio: 'inherit',
-  });
+  execFileSync(
+    process.execPath,
+    [VITE_PATH, 'build', ...viteOptions, '--logLevel=error'],
+    {
+      cwd: MOBILE_DIRECTORY,
+      env: { ...process.env, ...cacheEnvironment },
+      stdio: 'inherit',
+    },
+  );
 
   const port = await findFreePort();
   const previewUrl = `http://127.0.0.1:${port}`;
   await startServer(
     {
-      nodeArguments: [VITE_PATH, 'preview', ...viteOptions],
+      // Silent, because Vite logs a proxy error for each page that closes with an open socket.
+      nodeArguments: [
+        VITE_PATH,
+        'preview',
+        ...viteOptions,
+        '--logLevel=silent',
+      ],
       directory: MOBILE_DIRECTORY,
       environment: { ...cacheEnvironment, API_URL: apiUrl, PREVIEW_PORT: port },
       readinessUrl: previewUrl,
