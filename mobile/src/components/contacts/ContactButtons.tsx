@@ -1,7 +1,7 @@
 import Check from 'lucide-react-native/icons/check';
 import Clock from 'lucide-react-native/icons/clock';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, useWindowDimensions } from 'react-native';
 
 import { formatPhone } from '../../domain/phone';
 import type { LogPrompt } from '../../store/contacts/logPromptSlice';
@@ -20,12 +20,16 @@ interface ContactButtonsProps {
   onSnooze?: () => void;
 }
 
+/** Below this width, three icon buttons leave no room for the full label. */
+const MIN_FULL_LABEL_WIDTH = 360;
+
 export default function ContactButtons({
   friend,
   onLog,
   onSnooze,
 }: ContactButtonsProps): ReactElement {
   const dispatch = useAppDispatch();
+  const { width, fontScale } = useWindowDimensions();
   const { id: friendId, name, phone } = friend;
 
   function openExternalApp(
@@ -41,10 +45,16 @@ export default function ContactButtons({
     );
   }
 
+  const isCompact =
+    phone !== null &&
+    onSnooze !== undefined &&
+    width / fontScale < MIN_FULL_LABEL_WIDTH;
+
   return (
     <View style={styles.row}>
       <Button
-        label="Log contact"
+        label={isCompact ? 'Log' : 'Log contact'}
+        accessibilityLabel="Log contact"
         icon={Check}
         size="medium"
         onPress={onLog}

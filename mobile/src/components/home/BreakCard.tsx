@@ -30,7 +30,7 @@ export default function BreakCard({ endDate }: BreakCardProps): ReactElement {
       icon={Moon}
       tone="accent"
       title="You’re on a break"
-      message={`Reach-out reminders return on ${formatLongDate(endDate, today)}. You’ll still hear about special dates.`}
+      message={`No nudges to reach out until ${formatLongDate(endDate, today)}. Date reminders continue.`}
     >
       <Button
         label="End break"

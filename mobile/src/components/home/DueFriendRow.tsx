@@ -8,12 +8,14 @@ import { spacing } from '../../theme/metrics';
 import Avatar from '../common/Avatar';
 import IconButton from '../common/IconButton';
 import ListRow from '../common/ListRow';
+import DueStatusText from '../friends/DueStatusText';
 import DueSummaryText from './DueSummaryText';
 import type { ReachOutActions } from './useReachOutActions';
 
 interface DueFriendRowProps {
   summary: FriendSummary;
   actions: ReachOutActions;
+  /** The button takes the room of the interval text. */
   hasSnoozeButton?: boolean;
 }
 
@@ -25,7 +27,13 @@ export default memo(function DueFriendRow({
   return (
     <ListRow
       title={friend.name}
-      subtitle={<DueSummaryText friend={friend} dueState={dueState} />}
+      subtitle={
+        hasSnoozeButton ? (
+          <DueStatusText dueState={dueState} />
+        ) : (
+          <DueSummaryText friend={friend} dueState={dueState} />
+        )
+      }
       subtitleLineCount={2}
       leading={<Avatar id={friend.id} name={friend.name} />}
       onPress={() => actions.openFriend(friend)}

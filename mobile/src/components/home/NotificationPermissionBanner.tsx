@@ -36,16 +36,20 @@ export default function NotificationPermissionBanner(): ReactElement | null {
     );
   }
 
+  // The header has a button named Settings too.
+  const settingsAction = {
+    label: 'Settings',
+    accessibilityLabel: 'Notification settings',
+    onPress: () => localNotifications.openSettings().catch(showFailure),
+  };
+
   return (
     <Banner
       icon={BellOff}
       tone="warning"
       title="Notifications are off"
       message="Reminders still show up here."
-      action={{
-        label: 'Settings',
-        onPress: () => localNotifications.openSettings().catch(showFailure),
-      }}
+      action={settingsAction}
     />
   );
 }

@@ -19,6 +19,7 @@ export const logPromptSlice = createSlice({
   extraReducers: builder =>
     builder
       .addCase(signedOut, () => null)
+      // Logging a contact answers the prompt, and so does a snooze or another edit of that friend.
       .addCase(editsSaved, (prompt, { payload }) =>
         prompt && payload.contactLogFriendIds.includes(prompt.friendId)
           ? null
