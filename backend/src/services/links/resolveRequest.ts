@@ -8,9 +8,9 @@ import { hashPhone } from '../../core/hashing.js';
 import { isLive, type RecordKey } from '../../db/records.js';
 import { friends, linkRequests } from '../../db/schema/records.js';
 import type { WriteTransaction } from '../../db/writeTransaction.js';
-import { LIMITS } from '../../schemas/limits.js';
 import type { LinkAcceptance } from '../../schemas/links.js';
 import { runWrite, type WriteScope } from '../runWrite.js';
+import { checkAccountLimits } from '../sync/applyChange.js';
 import { cancelLinkRequests } from '../sync/cancelLinkRequests.js';
 import { type FriendRecord, readFriend } from './linkedFriends.js';
 import { findLinkOffer, linkMembers } from './linkMembers.js';
@@ -84,13 +84,7 @@ async function findOrBuildFriend(
   if (friend) {
     return friend;
   }
-  const { friendCount, recordCount } = write.getUser(ownerId);
-  if (friendCount >= LIMITS.friendCount || recordCount >= LIMITS.recordCount) {
-    throw new ApiError(
-      'account_limit_reached',
-      `An account holds at most ${LIMITS.friendCount} friends and ${LIMITS.recordCount} records`,
-    );
-  }
+  checkAccountLimits(write, ownerId, 'friend');
   return {
     ownerId,
     id: randomUUID(),
