@@ -3,12 +3,11 @@ import path from 'node:path';
 import type { Page } from '@playwright/test';
 
 const OUTPUT_DIRECTORY = path.join(import.meta.dirname, '../../screenshots');
-// The default colour scheme and viewport come last, so that the page ends as it began.
+// The default colour scheme comes last, so that the page ends as it began.
 const COLOR_SCHEMES = ['light', 'dark'] as const;
-const VIEWPORTS = [
-  { width: 320, height: 568 },
-  { width: 390, height: 844 },
-];
+const DEFAULT_VIEWPORT = { width: 390, height: 844 };
+// The default viewport comes first, because an open sheet does not fully adapt to a resize.
+const VIEWPORTS = [DEFAULT_VIEWPORT, { width: 320, height: 568 }];
 const IDLE_DURATION_MS = 200;
 const IDLE_TIMEOUT_MS = 3_000;
 
@@ -47,4 +46,5 @@ export async function captureScreen(page: Page, name: string): Promise<void> {
       });
     }
   }
+  await page.setViewportSize(DEFAULT_VIEWPORT);
 }

@@ -18,6 +18,12 @@ type ParamList = RootStackParamList & TabParamList;
 // The screens wait for a real server.
 configure({ asyncUtilTimeout: 10_000 });
 
+// Real sockets and timers update the app between test steps, where no `act` can wrap them.
+// `render`, `fireEvent` and `act` still enable the flag while they run.
+beforeEach(() => {
+  Object.assign(globalThis, { IS_REACT_ACT_ENVIRONMENT: false });
+});
+
 function FakeDatePicker(props: DatePickerProps): ReactElement | null {
   return props.isVisible ? <View testID="datePicker" {...props} /> : null;
 }
