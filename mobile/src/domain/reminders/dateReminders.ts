@@ -2,6 +2,7 @@ import type { ScheduledNotification } from '../../platform/notifications';
 import { addDays, type CalendarDate, getDateParts } from '../calendarDate';
 import { formatMonthDay } from '../dateText';
 import {
+  getNextOccurrence,
   getOccurrenceInYear,
   getVisibleDates,
   LEAD_DAYS_OPTIONS,
@@ -19,7 +20,7 @@ import {
   getTriggerAtMs,
 } from './triggers';
 
-const DATE_REMINDER_HOUR = 9;
+export const DATE_REMINDER_HOUR = 9;
 const MAX_LEAD_DAYS = Math.max(...LEAD_DAYS_OPTIONS);
 
 /** Every occurrence that can have one of the nearest reminders. `dates` must not be empty. */
@@ -44,6 +45,15 @@ function getNearestOccurrences(
       return occurrences.filter(({ date }) => date <= lastDate);
     }
   }
+}
+
+/** The lead date, or the occurrence's own date when the lead date is earlier than `firstDate`. */
+function getFirstReminderDate(
+  { date, visibleDate }: Occurrence,
+  firstDate: CalendarDate,
+): CalendarDate {
+  const leadDate = addDays(date, -visibleDate.leadDays);
+  return leadDate >= firstDate ? leadDate : date;
 }
 
 function createReminder(
@@ -71,10 +81,21 @@ export function getDateReminders(
     return [];
   }
   const firstDate = getFirstTriggerDate(now, DATE_REMINDER_HOUR);
-  return getNearestOccurrences(dates, firstDate).flatMap(occurrence => {
-    const leadDate = addDays(occurrence.date, -occurrence.visibleDate.leadDays);
-    return Array.from(new Set([leadDate, occurrence.date]))
-      .filter(triggerDate => triggerDate >= firstDate)
-      .map(triggerDate => createReminder(occurrence, triggerDate));
-  });
+  return getNearestOccurrences(dates, firstDate).flatMap(occurrence =>
+    Array.from(
+      new Set([getFirstReminderDate(occurrence, firstDate), occurrence.date]),
+      triggerDate => createReminder(occurrence, triggerDate),
+    ),
+  );
+}
+
+export function getNextReminderDate(
+  visibleDate: VisibleDate,
+  now: Date,
+): CalendarDate {
+  const firstDate = getFirstTriggerDate(now, DATE_REMINDER_HOUR);
+  return getFirstReminderDate(
+    getNextOccurrence(visibleDate, firstDate),
+    firstDate,
+  );
 }
