@@ -1,0 +1,56 @@
+import { useNavigation } from '@react-navigation/native';
+import { memo, type ReactElement } from 'react';
+
+import {
+  formatLoveRecSource,
+  getLoveRecSharing,
+  type LoveRecSharing,
+} from '../../domain/loveRecs';
+import type { LoveRec } from '../../types/api';
+import { useFirstName } from '../borrowings/useFirstName';
+import Badge from '../common/Badge';
+import IconTile from '../common/IconTile';
+import ListRow from '../common/ListRow';
+import { CATEGORY_ICONS, STATUS_ICONS } from './loveRecOptions';
+
+const SHARING_LABELS: Record<LoveRecSharing, string | null> = {
+  private: null,
+  unsent: 'not sent yet',
+  sent: 'shared',
+  received: 'shared',
+  unlinked: 'unlinked',
+};
+
+interface LoveRecRowProps {
+  loveRec: LoveRec;
+}
+
+function LoveRecRow({ loveRec }: LoveRecRowProps): ReactElement {
+  const navigation = useNavigation();
+  const firstName = useFirstName(loveRec.friendId);
+
+  const { id, title, category, status } = loveRec;
+  const subtitle = [
+    formatLoveRecSource(loveRec, firstName),
+    SHARING_LABELS[getLoveRecSharing(loveRec)],
+  ]
+    .filter(Boolean)
+    .join(' · ');
+  // The default status means little on the member's own love or recommendation.
+  const hasBadge = status !== 'new' || loveRec.direction === 'received';
+
+  return (
+    <ListRow
+      title={title}
+      titleLineCount={2}
+      subtitle={subtitle}
+      subtitleLineCount={2}
+      accessibilityLabel={`${title}, ${category}, ${subtitle}, ${status}`}
+      leading={<IconTile {...CATEGORY_ICONS[category]} />}
+      trailing={hasBadge && <Badge label={status} {...STATUS_ICONS[status]} />}
+      onPress={() => navigation.navigate('LoveRecEdit', { loveRecId: id })}
+    />
+  );
+}
+
+export default memo(LoveRecRow);
