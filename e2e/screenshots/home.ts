@@ -180,6 +180,7 @@ test('unsynced changes', async ({ api, openDevice }) => {
   });
   await device.setOnline(true);
   await expect(page.getByText('2 changes didn’t sync')).toBeVisible();
+  await expect(page.getByText('Snoozed until')).toBeHidden();
   await captureScreen(page, 'home/syncIssuesBanner');
 
   await page.getByRole('button', { name: 'Review' }).click();

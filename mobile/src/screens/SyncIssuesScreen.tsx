@@ -44,6 +44,8 @@ export default function SyncIssuesScreen({
     >
       <FlatList
         {...listProps}
+        // Android cannot select text in a list that clips its subviews.
+        removeClippedSubviews={false}
         data={failedChanges}
         keyExtractor={({ id }) => String(id)}
         renderItem={({ item }) => (

@@ -3,11 +3,11 @@ import {
   getFailedDetails,
 } from '../../src/domain/failedChangeText';
 import type { FailedChange } from '../../src/types/records';
-import { buildBorrowing, buildFriend } from './builders';
+import { buildBorrowing, buildFriend, US_SEPARATORS } from './builders';
 
 const context = {
   today: '2027-01-11',
-  separators: { decimalSeparator: '.', groupingSeparator: ',' },
+  separators: US_SEPARATORS,
   getFriendName: () => 'Maya Okafor',
 };
 

@@ -60,38 +60,35 @@ export default function ContactButtons({
         onPress={onLog}
         style={styles.logButton}
       />
-      <View style={styles.iconButtons}>
-        {phone !== null && (
-          <>
-            <IconButton
-              icon={CONTACT_TYPE_ICONS.call}
-              label={`Call ${name}`}
-              variant="filled"
-              onPress={() => openExternalApp('call', phone)}
-            />
-            <IconButton
-              icon={CONTACT_TYPE_ICONS.message}
-              label={`Message ${name}`}
-              variant="filled"
-              onPress={() => openExternalApp('message', phone)}
-            />
-          </>
-        )}
-        {onSnooze && (
+      {phone !== null && (
+        <>
           <IconButton
-            icon={Clock}
-            label={`Snooze ${name}`}
+            icon={CONTACT_TYPE_ICONS.call}
+            label={`Call ${name}`}
             variant="filled"
-            onPress={onSnooze}
+            onPress={() => openExternalApp('call', phone)}
           />
-        )}
-      </View>
+          <IconButton
+            icon={CONTACT_TYPE_ICONS.message}
+            label={`Message ${name}`}
+            variant="filled"
+            onPress={() => openExternalApp('message', phone)}
+          />
+        </>
+      )}
+      {onSnooze && (
+        <IconButton
+          icon={Clock}
+          label={`Snooze ${name}`}
+          variant="filled"
+          onPress={onSnooze}
+        />
+      )}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
-  logButton: { flexGrow: 1, maxWidth: '100%' },
-  iconButtons: { flexDirection: 'row', gap: spacing.sm },
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  logButton: { flex: 1 },
 });
