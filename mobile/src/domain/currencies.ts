@@ -1,3 +1,4 @@
+import { currencies as namedCurrencies } from 'countries-list/currencies';
 import { data as isoCurrencies } from 'currency-codes';
 import memoize from 'es-toolkit/compat/memoize';
 
@@ -23,13 +24,17 @@ const CARIBBEAN_GUILDER = {
   exponent: 2,
 };
 const DEFAULT_EXPONENT = 2;
+// ISO 4217 has "Yen" and "Lek", which a search for the country would miss.
+const COMMON_NAME_BY_CODE = new Map(
+  Object.entries(namedCurrencies).map(([code, { name }]) => [code, name]),
+);
 
 /** Sorted by code. */
 export const CURRENCIES: readonly Currency[] = isoCurrencies
   .filter(({ code }) => !NON_CURRENCY_CODES.has(code))
   .map(({ code, currency, digits }) => ({
     code,
-    name: currency,
+    name: COMMON_NAME_BY_CODE.get(code) ?? currency,
     exponent: digits,
   }))
   .concat(CARIBBEAN_GUILDER)
