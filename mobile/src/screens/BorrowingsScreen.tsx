@@ -42,6 +42,8 @@ export default function BorrowingsScreen({
   );
 
   function addBorrowing(): void {
+    // A filter would hide the new borrowing.
+    setFilter(DEFAULT_FILTER);
     navigation.navigate('BorrowingEdit');
   }
 

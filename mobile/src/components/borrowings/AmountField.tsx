@@ -21,6 +21,7 @@ import FieldError from '../common/FieldError';
 import { getFittedFontSize } from './getFittedFontSize';
 
 const MAX_FONT_SIZE = 56;
+const MIN_FONT_SIZE = 15;
 const LINE_HEIGHT = 68;
 const PLACEHOLDER = '0';
 
@@ -52,11 +53,12 @@ export default function AmountField({
 
   const symbol = getCurrencySymbol(currency);
   const visibleText = value || PLACEHOLDER;
-  const fontSize = getFittedFontSize(
+  const fittedFontSize = getFittedFontSize(
     symbol + visibleText,
     width - 4 * spacing.gutter,
     MAX_FONT_SIZE,
   );
+  const fontSize = Math.max(fittedFontSize, MIN_FONT_SIZE);
   const textStyle = [styles.text, { fontSize }];
 
   return (

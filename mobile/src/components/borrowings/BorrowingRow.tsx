@@ -23,6 +23,10 @@ import {
 } from './borrowingDisplay';
 import { SHARING_DISPLAYS } from './sharingDisplay';
 
+/** Keeps the day of the month from joining a right-to-left name. */
+const LEFT_TO_RIGHT_MARK = '\u200e';
+const NO_BREAK_SPACE = '\u00a0';
+
 interface BorrowingRowProps {
   borrowing: Borrowing;
   /** The Friend page names the friend already, and mixes open and returned borrowings. */
@@ -61,16 +65,16 @@ function BorrowingRow({
       title={title}
       subtitle={
         <>
-          {`${party} · `}
+          {`${party}${LEFT_TO_RIGHT_MARK} · `}
           <AppText
             variant="footnote"
             color={isPastDue(borrowing, today) ? 'danger' : 'textSecondary'}
           >
-            {dateText}
+            {dateText.replaceAll(' ', NO_BREAK_SPACE)}
           </AppText>
         </>
       }
-      subtitleLineCount={2}
+      subtitleLineCount={3}
       accessibilityLabel={[title, party, dateText, badgeLabel]
         .filter(Boolean)
         .join(', ')}

@@ -30,7 +30,7 @@ function getTexts(
     },
     confirmed: {
       title: `Confirmed with ${name}`,
-      message: 'A change by either of you reaches both lists.',
+      message: 'Changes reach both your lists.',
     },
     declined: {
       title: `${name} declined this`,

@@ -18,6 +18,8 @@ import { getFittedFontSize } from './getFittedFontSize';
 
 const DIRECTION_ICONS = { lent: ArrowUpRight, borrowed: ArrowDownLeft };
 const MAX_FONT_SIZE = 26;
+/** A total that would be smaller than this gets a card of the full width. */
+const MIN_FONT_SIZE = 17;
 /** The gutter, the card's padding and half of the gap between the two cards. */
 const HORIZONTAL_INSET = 48;
 
@@ -43,13 +45,19 @@ export default function TotalCard({
   const [mainTotal = 'Nothing', ...otherTotals] = parts;
   const label = DIRECTION_LABELS[direction];
   const tone = DIRECTION_TONES[direction];
-  const textWidth = (isLargeText ? width : width / 2) - HORIZONTAL_INSET;
+  const getFontSize = (outerWidth: number): number =>
+    getFittedFontSize(
+      mainTotal,
+      (outerWidth - HORIZONTAL_INSET) / fontScale,
+      MAX_FONT_SIZE,
+    );
+  const isWide = isLargeText || getFontSize(width / 2) < MIN_FONT_SIZE;
 
   return (
     <Card
       accessible
       aria-label={`${label}: ${[mainTotal, ...otherTotals].join(', ')}`}
-      style={[styles.card, isLargeText && styles.wideCard]}
+      style={[styles.card, isWide && styles.wideCard]}
     >
       <View style={styles.label}>
         <Icon icon={DIRECTION_ICONS[direction]} size={16} color={tone} />
@@ -61,11 +69,7 @@ export default function TotalCard({
         variant="largeTitle"
         color={parts.length > 0 ? tone : 'textSecondary'}
         style={{
-          fontSize: getFittedFontSize(
-            mainTotal,
-            textWidth / fontScale,
-            MAX_FONT_SIZE,
-          ),
+          fontSize: getFontSize(isWide ? width : width / 2),
         }}
       >
         {mainTotal}

@@ -1,6 +1,5 @@
 /** The advance width of a digit in Inter Bold, as a fraction of the font size. */
 const DIGIT_WIDTH_EM = 0.64;
-const MIN_FONT_SIZE = 15;
 
 /** The largest font size, up to `maxFontSize`, at which an amount fits in `width`. */
 export function getFittedFontSize(
@@ -9,5 +8,5 @@ export function getFittedFontSize(
   maxFontSize: number,
 ): number {
   const fontSize = Math.floor(width / (text.length * DIGIT_WIDTH_EM));
-  return Math.max(MIN_FONT_SIZE, Math.min(maxFontSize, fontSize));
+  return Math.min(maxFontSize, fontSize);
 }

@@ -1,4 +1,5 @@
 import type { UseFormReturn } from 'react-hook-form';
+import { Keyboard } from 'react-native';
 
 import { addBorrowing } from '../../store/borrowings/borrowingThunks';
 import { selectFriendById } from '../../store/friends/friendSelectors';
@@ -52,6 +53,8 @@ export function useBorrowingSubmit(
   }
 
   return async patch => {
+    // The keyboard would cover the error of a row. An invalid input takes the focus again.
+    Keyboard.dismiss();
     let isSaved = false;
     await form.handleSubmit(async values => {
       isSaved = await saveValues(values, patch);

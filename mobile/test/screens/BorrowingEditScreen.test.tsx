@@ -1,0 +1,280 @@
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+
+import { updatePreferences } from '../../src/store/preferences/preferenceThunks';
+import { selectLastUsedCurrency } from '../../src/store/preferences/preferenceSelectors';
+import { selectBorrowings } from '../../src/store/records/recordSelectors';
+import {
+  deleteRecord,
+  updateRecord,
+} from '../../src/store/records/recordThunks';
+import { getCurrentRoute, pickDate, renderApp } from '../support/renderApp';
+import { seedBorrowing, seedFriend } from '../support/seedRecords';
+import { getBorrowing } from '../support/sharedBorrowings';
+import { createSignedInDevice } from '../support/testDevice';
+
+async function createDeviceWithFriend() {
+  const device = await createSignedInDevice({ now: new Date(2027, 0, 11, 12) });
+  device.goOffline();
+  return { device, friendId: await seedFriend(device, { name: 'Maya Chen' }) };
+}
+
+async function renderNewBorrowing() {
+  const { device, friendId } = await createDeviceWithFriend();
+  await renderApp(device, 'BorrowingEdit', { friendId });
+  return { device, friendId };
+}
+
+async function renderStoredBorrowing(
+  fields?: Parameters<typeof seedBorrowing>[2],
+) {
+  const { device, friendId } = await createDeviceWithFriend();
+  const borrowingId = await seedBorrowing(device, friendId, fields);
+  await renderApp(device, 'BorrowingEdit', { borrowingId });
+  return { device, borrowingId };
+}
+
+async function pressButton(name: string | RegExp) {
+  const button = await screen.findByRole('button', { name });
+  await act(async () => {
+    fireEvent.press(button);
+  });
+}
+
+async function enterText(label: string, text: string) {
+  await act(async () =>
+    fireEvent.changeText(screen.getByLabelText(label), text),
+  );
+}
+
+async function selectOption(name: string) {
+  await act(async () => fireEvent.press(screen.getByRole('radio', { name })));
+}
+
+function waitUntilClosed() {
+  return waitFor(() => expect(getCurrentRoute().name).toBe('Home'));
+}
+
+async function saveForm() {
+  await pressButton('Save');
+  await waitUntilClosed();
+}
+
+describe('a new borrowing', () => {
+  test('saves an amount with a decimal comma as minor units', async () => {
+    const { device } = await renderNewBorrowing();
+    await enterText('Amount', '86,40');
+
+    await saveForm();
+
+    expect(getBorrowing(device)).toMatchObject({
+      amountMinor: 8_640,
+      currency: 'USD',
+      itemName: null,
+      date: '2027-01-11',
+      sharedWithUserId: null,
+    });
+  });
+
+  test('saves a borrowed item without the amount that was typed before', async () => {
+    const { device } = await renderNewBorrowing();
+    await enterText('Amount', '0');
+    await selectOption('I borrowed');
+    await selectOption('Item');
+    await enterText('What is it?', '  Camping   stove ');
+
+    await saveForm();
+
+    expect(getBorrowing(device)).toMatchObject({
+      direction: 'borrowed',
+      itemName: 'Camping stove',
+      amountMinor: null,
+      currency: null,
+    });
+  });
+
+  test.each([
+    ['', 'Enter an amount'],
+    ['0', 'Enter an amount above 0'],
+    ['10.555', 'USD has only 2 decimals'],
+  ])('refuses the amount "%s"', async (amountText, expectedMessage) => {
+    const { device } = await renderNewBorrowing();
+    await enterText('Amount', amountText);
+
+    await pressButton('Save');
+
+    expect(await screen.findByText(expectedMessage)).toBeOnTheScreen();
+    expect(device.select(selectBorrowings)).toEqual([]);
+  });
+
+  test.each([
+    ['blank', ' ', 'Enter what it is'],
+    ['too long', 'x'.repeat(121), 'Keep it to 120 characters'],
+  ])(
+    'refuses an item name that is %s',
+    async (_, itemName, expectedMessage) => {
+      await renderNewBorrowing();
+      await selectOption('Item');
+      await enterText('What is it?', itemName);
+
+      await pressButton('Save');
+
+      expect(await screen.findByText(expectedMessage)).toBeOnTheScreen();
+    },
+  );
+
+  test('refuses a date later than the due date', async () => {
+    await renderNewBorrowing();
+    await pressButton(/^Due back/);
+    await pickDate('2027-01-15');
+    await pressButton(/^Date/);
+    await pickDate('2027-01-20');
+
+    await pressButton('Save');
+
+    expect(
+      await screen.findByText('It can’t be due back before its date'),
+    ).toBeOnTheScreen();
+  });
+
+  test('refuses a friend who was deleted while the form was open', async () => {
+    const { device, friendId } = await renderNewBorrowing();
+    await enterText('Amount', '5');
+    await act(() => device.dispatch(deleteRecord('friend', friendId)));
+
+    await pressButton('Save');
+
+    expect(
+      await screen.findByText('This friend was deleted. Choose another.'),
+    ).toBeOnTheScreen();
+  });
+
+  test('starts with the last used currency', async () => {
+    const { device, friendId } = await createDeviceWithFriend();
+    await device.dispatch(updatePreferences({ lastUsedCurrency: 'EUR' }));
+
+    await renderApp(device, 'BorrowingEdit', { friendId });
+
+    expect(
+      screen.getByRole('button', { name: 'Currency, EUR' }),
+    ).toBeOnTheScreen();
+  });
+
+  test('remembers a currency that was found by search', async () => {
+    const { device } = await renderNewBorrowing();
+    await enterText('Amount', '1500');
+    await pressButton(/^Currency/);
+    await enterText('Search by name or code', 'japan');
+    await pressButton('Japanese Yen, JPY');
+
+    await saveForm();
+
+    expect(device.select(selectLastUsedCurrency)).toBe('JPY');
+  });
+});
+
+describe('a stored borrowing', () => {
+  test('Mark returned also saves the edits in the form', async () => {
+    const { device } = await renderStoredBorrowing();
+    await enterText('Note', 'Came back with a bookmark');
+
+    await pressButton('Mark returned');
+
+    await waitUntilClosed();
+    expect(getBorrowing(device)).toMatchObject({
+      status: 'returned',
+      note: 'Came back with a bookmark',
+    });
+  });
+
+  test('Undo reverts Mark returned', async () => {
+    const { device } = await renderStoredBorrowing();
+    await pressButton('Mark returned');
+
+    await pressButton('Undo');
+
+    await waitFor(() => expect(getBorrowing(device).status).toBe('open'));
+  });
+
+  test('Reopen opens a returned borrowing', async () => {
+    const { device } = await renderStoredBorrowing({ status: 'returned' });
+
+    await pressButton('Reopen');
+
+    await waitUntilClosed();
+    expect(getBorrowing(device).status).toBe('open');
+  });
+
+  test('removes the due date', async () => {
+    const { device } = await renderStoredBorrowing({ dueDate: '2027-01-31' });
+    await pressButton('Remove due back');
+
+    await saveForm();
+
+    expect(getBorrowing(device).dueDate).toBeNull();
+  });
+
+  test('is deleted after a confirmation', async () => {
+    const { device } = await renderStoredBorrowing();
+    await pressButton('Delete borrowing');
+
+    await pressButton('Delete');
+
+    await screen.findByText('Borrowing deleted');
+    expect(device.select(selectBorrowings)).toEqual([]);
+  });
+
+  test('merges the form with an edit that arrived while it was open', async () => {
+    const { device, borrowingId } = await renderStoredBorrowing();
+    await enterText('Note', 'Signed copy');
+    await act(() =>
+      device.dispatch(
+        updateRecord('borrowing', borrowingId, {
+          itemName: 'Circe',
+          dueDate: '2027-02-01',
+        }),
+      ),
+    );
+
+    await saveForm();
+
+    expect(getBorrowing(device)).toMatchObject({
+      note: 'Signed copy',
+      itemName: 'Circe',
+      dueDate: '2027-02-01',
+    });
+  });
+
+  test('asks before discarding typed text, also after another edit arrived', async () => {
+    const { device, borrowingId } = await renderStoredBorrowing();
+    await enterText('Note', 'Signed copy');
+    await act(() =>
+      device.dispatch(
+        updateRecord('borrowing', borrowingId, { itemName: 'Circe' }),
+      ),
+    );
+
+    await pressButton('Close');
+
+    expect(
+      await screen.findByRole('button', { name: 'Keep editing' }),
+    ).toBeOnTheScreen();
+  });
+
+  test('keeps typed text but offers no Save after a deletion elsewhere', async () => {
+    const { device, borrowingId } = await renderStoredBorrowing();
+    await enterText('Note', 'Signed copy');
+
+    await act(() => device.dispatch(deleteRecord('borrowing', borrowingId)));
+
+    expect(screen.getByLabelText('Note')).toHaveDisplayValue('Signed copy');
+    expect(screen.queryByRole('button', { name: 'Save' })).toBeNull();
+  });
+});
+
+test('explains that a borrowing no longer exists', async () => {
+  const { device } = await createDeviceWithFriend();
+
+  await renderApp(device, 'BorrowingEdit', { borrowingId: 'deleted-id' });
+
+  expect(screen.getByText('No longer here')).toBeOnTheScreen();
+});

@@ -1,0 +1,175 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+
+import { declineProposal } from '../../src/store/borrowings/borrowingThunks';
+import { selectBorrowings } from '../../src/store/records/recordSelectors';
+import {
+  deleteRecord,
+  updateRecord,
+} from '../../src/store/records/recordThunks';
+import { selectFailedChanges } from '../../src/store/sync/syncSelectors';
+import { renderApp } from '../support/renderApp';
+import { seedBorrowing } from '../support/seedRecords';
+import {
+  createConfirmedBorrowing,
+  createLinkedDevices,
+  createProposal,
+  getBorrowing,
+} from '../support/sharedBorrowings';
+
+function pressButton(name: string) {
+  fireEvent.press(screen.getByRole('button', { name }));
+}
+
+describe('the creator', () => {
+  test('reads who will be asked to confirm, and who gets the note', async () => {
+    const { ada, friendId } = await createLinkedDevices();
+
+    await renderApp(ada, 'BorrowingEdit', { friendId });
+
+    expect(
+      screen.getByText('You’re linked, so Ben will be asked to confirm.'),
+    ).toBeOnTheScreen();
+    expect(screen.getByLabelText('Note, shared with Ben')).toBeOnTheScreen();
+  });
+
+  test('cannot change the friend of a shared borrowing', async () => {
+    const { ada, borrowingId } = await createProposal();
+
+    await renderApp(ada, 'BorrowingEdit', { borrowingId });
+
+    expect(screen.getByText('Ben Cole')).toBeOnTheScreen();
+    expect(screen.queryByRole('button', { name: /^Friend,/ })).toBeNull();
+  });
+
+  test('withdraws a proposal', async () => {
+    const { ada, ben, borrowingId } = await createProposal();
+    await renderApp(ada, 'BorrowingEdit', { borrowingId });
+    pressButton('Withdraw borrowing');
+
+    pressButton('Withdraw');
+
+    await screen.findByText('Borrowing withdrawn');
+    await act(() => ada.sync());
+    await ben.sync();
+    expect(ben.select(selectBorrowings)).toEqual([]);
+  });
+
+  test('reads what deleting a confirmed borrowing does to the other copy', async () => {
+    const { ada, borrowingId } = await createConfirmedBorrowing();
+    await renderApp(ada, 'BorrowingEdit', { borrowingId });
+
+    pressButton('Delete borrowing');
+
+    expect(
+      screen.getByText(/Ben keeps theirs, marked unlinked/),
+    ).toBeOnTheScreen();
+  });
+
+  test('shares a declined borrowing again', async () => {
+    const { ada, ben, borrowingId } = await createProposal();
+    await ben.dispatch(declineProposal(getBorrowing(ben)));
+    await ada.sync();
+    // A share that is older than the decline would be stale.
+    ada.platform.clock.setNow(new Date(Date.now() + 60_000));
+    await renderApp(ada, 'BorrowingEdit', { borrowingId });
+
+    pressButton('Share');
+
+    await screen.findByText('Ben will be asked to confirm');
+    await act(() => ada.sync());
+    expect(getBorrowing(ada).syncState).toBe('proposed');
+  });
+
+  test('shares a private borrowing from the Friend page', async () => {
+    const { ada, friendId } = await createLinkedDevices();
+    await seedBorrowing(ada, friendId, { itemName: 'Tent' });
+    await ada.sync();
+    await renderApp(ada, 'Friend', { friendId });
+
+    pressButton('Share Tent');
+
+    expect(await screen.findByText('proposed')).toBeOnTheScreen();
+  });
+
+  test('edits a copy whose friend was deleted', async () => {
+    const { ada, friendId, borrowingId } = await createConfirmedBorrowing();
+    await ada.dispatch(deleteRecord('friend', friendId));
+    await ada.sync();
+    await renderApp(ada, 'BorrowingEdit', { borrowingId });
+
+    pressButton('Mark returned');
+
+    await screen.findByText('Marked returned');
+    await act(() => ada.sync());
+    expect(getBorrowing(ada)).toMatchObject({
+      syncState: 'unlinked',
+      status: 'returned',
+    });
+    expect(ada.select(selectFailedChanges)).toEqual([]);
+  });
+});
+
+describe('the recipient of a proposal', () => {
+  test('gets no inputs', async () => {
+    const { ben, proposalId } = await createProposal();
+
+    await renderApp(ben, 'BorrowingEdit', { borrowingId: proposalId });
+
+    expect(screen.getByText('Ada lent you “Piranesi”')).toBeOnTheScreen();
+    expect(screen.queryByLabelText('What is it?')).toBeNull();
+  });
+
+  test('confirms it from its screen', async () => {
+    const { ben, proposalId } = await createProposal();
+    await renderApp(ben, 'BorrowingEdit', { borrowingId: proposalId });
+
+    pressButton('Confirm');
+
+    await screen.findByRole('tab', { name: 'Home' });
+    expect(getBorrowing(ben).syncState).toBe('confirmed');
+  });
+
+  test.each(['Confirm', 'Decline'])(
+    'needs a connection to %s',
+    async answer => {
+      const { ben } = await createProposal();
+      ben.goOffline();
+      await renderApp(ben, 'Inbox');
+
+      pressButton(answer);
+
+      expect(
+        await screen.findByRole('alert', { name: 'Needs a connection' }),
+      ).toBeOnTheScreen();
+      expect(getBorrowing(ben).syncState).toBe('proposed');
+    },
+  );
+
+  test('is shown the new version instead of confirming a stale one', async () => {
+    const { ada, ben, borrowingId } = await createProposal();
+    await renderApp(ben, 'Inbox');
+    await ada.dispatch(
+      updateRecord('borrowing', borrowingId, { itemName: 'Circe' }),
+    );
+    await ada.sync();
+
+    pressButton('Confirm');
+
+    expect(await screen.findByText(/^Ada just changed this/)).toBeOnTheScreen();
+    expect(screen.getByText('Ada lent you “Circe”')).toBeOnTheScreen();
+    expect(getBorrowing(ben).syncState).toBe('proposed');
+  });
+
+  test('learns that it was withdrawn before the answer', async () => {
+    const { ada, ben, borrowingId } = await createProposal();
+    await renderApp(ben, 'Inbox');
+    await ada.dispatch(deleteRecord('borrowing', borrowingId));
+    await ada.sync();
+
+    pressButton('Confirm');
+
+    expect(
+      await screen.findByText('This borrowing no longer needs an answer'),
+    ).toBeOnTheScreen();
+  });
+});
