@@ -44,8 +44,12 @@ export default function InboxScreen(): ReactElement {
         renderSectionHeader={({ section }) => (
           <SectionHeader title={section.title} action={section.action} />
         )}
-        renderItem={({ item }) => (
-          <InboxItem event={item} readUntilMs={readUntilMs} />
+        renderItem={({ item, index }) => (
+          <InboxItem
+            event={item}
+            isFirst={index === 0}
+            readUntilMs={readUntilMs}
+          />
         )}
         renderSectionFooter={({ section }) =>
           section.footnote ? <Hint text={section.footnote} isCentered /> : null

@@ -2,8 +2,6 @@ import { useEffect, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Easing, useSharedValue, withTiming } from 'react-native-reanimated';
 
-import { toneRoles } from '../../theme/colors';
-import { useTheme } from '../../theme/useTheme';
 import type { GestureKind } from '../../types/api';
 import { GESTURE_APPEARANCES } from './gestureAppearances';
 import { GESTURE_MOTIONS } from './gestureMotions';
@@ -25,7 +23,6 @@ export default function GestureAnimation({
   durationMs,
   children,
 }: GestureAnimationProps): ReactElement {
-  const { colors } = useTheme();
   const progress = useSharedValue(0);
 
   useEffect(() => {
@@ -36,7 +33,7 @@ export default function GestureAnimation({
   }, [durationMs, progress]);
 
   const { iconMotion, particles } = GESTURE_MOTIONS[kind];
-  const color = colors[toneRoles[GESTURE_APPEARANCES[kind].tone].foreground];
+  const [color] = GESTURE_APPEARANCES[kind].gradient;
 
   return (
     <View aria-hidden style={[styles.frame, { width: size, height: size }]}>

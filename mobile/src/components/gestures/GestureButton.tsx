@@ -1,5 +1,6 @@
+import Check from 'lucide-react-native/icons/check';
 import { useState, type ReactElement } from 'react';
-import { AccessibilityInfo, StyleSheet } from 'react-native';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { Pressable } from 'react-native-gesture-handler';
 
 import { OFFLINE_MESSAGE } from '../../api/errorMessages';
@@ -62,8 +63,7 @@ export default function GestureButton({
       color={isOnline ? foreground : 'textSecondary'}
     />
   );
-  const idleColor = isOnline ? 'text' : 'textSecondary';
-  const unsentLabel = isPending ? 'Sending…' : label;
+  const hasStatus = isPending || isSent;
 
   return (
     <Pressable
@@ -89,13 +89,24 @@ export default function GestureButton({
           {glyph}
         </GestureAnimation>
       )}
-      <AppText
-        variant="footnoteMedium"
-        color={isSent ? foreground : idleColor}
-        align="center"
-      >
-        {isSent ? 'Sent' : unsentLabel}
-      </AppText>
+      <View style={styles.caption}>
+        <AppText
+          variant="footnoteMedium"
+          color={isOnline ? 'text' : 'textSecondary'}
+          align="center"
+          style={hasStatus && styles.hidden}
+        >
+          {label}
+        </AppText>
+        {hasStatus && (
+          <View style={styles.status}>
+            {isSent && <Icon icon={Check} size={14} />}
+            <AppText variant="footnoteMedium">
+              {isSent ? 'Sent' : 'Sending…'}
+            </AppText>
+          </View>
+        )}
+      </View>
     </Pressable>
   );
 }
@@ -108,6 +119,18 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.md,
     paddingHorizontal: spacing.xs,
     borderRadius: radii.field,
+  },
+  caption: { alignSelf: 'stretch' },
+  // The label keeps its space under the status, so that the button's height is constant.
+  hidden: { opacity: 0 },
+  status: {
+    position: 'absolute',
+    left: 0,
+    right: 0,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.xs,
   },
   pressed: { opacity: opacities.pressed },
 });

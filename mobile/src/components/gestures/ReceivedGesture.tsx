@@ -1,4 +1,4 @@
-import { useEffect, useId, type ReactElement } from 'react';
+import { useEffect, type ReactElement } from 'react';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import Animated, {
   useAnimatedStyle,
@@ -8,7 +8,6 @@ import Animated, {
   withTiming,
   ReduceMotion,
 } from 'react-native-reanimated';
-import Svg, { Circle, Defs, RadialGradient, Stop } from 'react-native-svg';
 
 import { selectFriendName } from '../../store/friends/friendSelectors';
 import { playbackEnded } from '../../store/gestures/gesturePlaybackSlice';
@@ -24,9 +23,9 @@ import Icon from '../common/Icon';
 import { useEventText } from '../inbox/useEventText';
 import GestureAnimation from './GestureAnimation';
 import { GESTURE_APPEARANCES } from './gestureAppearances';
+import GestureGlow from './GestureGlow';
 
 const CIRCLE_SIZE = 104;
-const GLOW_SIZE = 440;
 const FADE_DURATION_MS = 220;
 const ANIMATION_DURATION_MS = 2200;
 
@@ -41,7 +40,6 @@ export default function ReceivedGesture({
   const styles = useThemedStyles(createStyles);
   const dispatch = useAppDispatch();
   const { haptics } = usePlatform();
-  const glowId = useId();
   const friendName = useAppSelector(state =>
     selectFriendName(state, gesture.friendId),
   );
@@ -80,16 +78,7 @@ export default function ReceivedGesture({
       style={[styles.overlay, fadeStyle]}
     >
       <View style={styles.stage}>
-        <Svg width={GLOW_SIZE} height={GLOW_SIZE} style={styles.glow}>
-          <Defs>
-            <RadialGradient id={glowId}>
-              <Stop offset="0" stopColor={gradient[0]} stopOpacity={0.5} />
-              <Stop offset="0.5" stopColor={gradient[1]} stopOpacity={0.16} />
-              <Stop offset="1" stopColor={gradient[1]} stopOpacity={0} />
-            </RadialGradient>
-          </Defs>
-          <Circle cx="50%" cy="50%" r="50%" fill={`url(#${glowId})`} />
-        </Svg>
+        <GestureGlow gradient={gradient} />
         <GestureAnimation
           kind={gesture.kind}
           size={CIRCLE_SIZE}
@@ -128,7 +117,6 @@ const createStyles = ({ colors }: Theme) =>
       pointerEvents: 'none',
     },
     stage: { alignItems: 'center', justifyContent: 'center' },
-    glow: { position: 'absolute' },
     caption: {
       flexDirection: 'row',
       alignItems: 'center',
@@ -138,7 +126,7 @@ const createStyles = ({ colors }: Theme) =>
       paddingRight: spacing.xl,
       borderWidth: 1,
       borderColor: colors.border,
-      borderRadius: radii.sheet + 3,
+      borderRadius: radii.sheet,
       backgroundColor: colors.floating,
       boxShadow: `0 6px 20px ${colors.shadow}`,
     },

@@ -28,7 +28,7 @@ export default function EmptyInboxState(): ReactElement {
     <EmptyState
       illustration={<Orbit satellites={SATELLITES} />}
       title="All quiet here"
-      message="Hugs, link requests and shared borrowings from your friends arrive here."
+      message="This is where hugs, link requests and shared borrowings arrive."
       action={{
         label: 'See your friends',
         onPress: () => navigation.navigate('Tabs', { screen: 'Friends' }),

@@ -9,23 +9,25 @@ import UpdateRow from './UpdateRow';
 
 interface InboxItemProps {
   event: ReceivedEvent;
+  isFirst: boolean;
   readUntilMs: number;
 }
 
 export default function InboxItem({
   event: { entity, record },
+  isFirst,
   readUntilMs,
 }: InboxItemProps): ReactElement {
   switch (entity) {
     case 'linkRequest':
       return (
-        <View style={styles.card}>
+        <View style={!isFirst && styles.gap}>
           <LinkRequestCard request={record} />
         </View>
       );
     case 'borrowing':
       return (
-        <View style={styles.card}>
+        <View style={!isFirst && styles.gap}>
           <ProposalCard borrowing={record} />
         </View>
       );
@@ -37,5 +39,5 @@ export default function InboxItem({
 }
 
 const styles = StyleSheet.create({
-  card: { marginBottom: 10 },
+  gap: { marginTop: 10 },
 });
