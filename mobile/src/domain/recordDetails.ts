@@ -12,6 +12,7 @@ import type { CalendarDate } from './calendarDate';
 import { CONTACT_TYPE_LABELS, MOOD_LABELS } from './contacts';
 import { formatLongDate, formatMonthDay } from './dateText';
 import { formatInterval } from './intervals';
+import { formatLoveRecSource } from './loveRecs';
 import { getFirstName } from './names';
 import { formatPhone } from './phone';
 import { DATE_KIND_LABELS, formatLeadDays } from './specialDateText';
@@ -159,15 +160,6 @@ function getBorrowingDetails(
     },
     { label: 'Note', fields: ['note'], text: borrowing.note || null },
   ];
-}
-
-function formatLoveRecSource(loveRec: LoveRec, friendName: string): string {
-  if (loveRec.type === 'love') {
-    return loveRec.about === 'me' ? 'You love it' : `${friendName} loves it`;
-  }
-  return loveRec.direction === 'given'
-    ? `You recommended it to ${friendName}`
-    : `${friendName} recommended it`;
 }
 
 function getLoveRecDetails(

@@ -7,6 +7,7 @@ import IconButton from '../components/common/IconButton';
 import LargeHeader from '../components/common/LargeHeader';
 import Screen from '../components/common/Screen';
 import LogPromptBanner from '../components/contacts/LogPromptBanner';
+import UpcomingDatesSection from '../components/dates/UpcomingDatesSection';
 import FirstSyncState from '../components/home/FirstSyncState';
 import FriendTray from '../components/home/FriendTray';
 import NoFriendsState from '../components/home/NoFriendsState';
@@ -80,6 +81,7 @@ export default function HomeScreen({
           <View>
             <FriendTray onFriendPress={actions.openFriend} />
             <ReachOutSection actions={actions} />
+            <UpcomingDatesSection />
           </View>
         )}
       </ScrollView>
