@@ -41,7 +41,9 @@ test('linked friend', async ({ openDevice }) => {
   await openFriend(page, 'Jun Lee');
   await captureScreen(page, 'friends/page');
 
-  await page.mouse.wheel(0, 3_000);
+  await page
+    .getByRole('heading', { name: 'Borrowings' })
+    .evaluate(heading => heading.scrollIntoView());
   await captureScreen(page, 'friends/page-end');
 
   await pressButton(page, 'Edit friend');

@@ -8,10 +8,12 @@ import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { selectToday } from '../../store/device/deviceSelectors';
 import type { FriendSummary } from '../../store/friends/friendSelectors';
 import { useAppSelector } from '../../store/hooks';
-import { spacing } from '../../theme/metrics';
 import type { Theme } from '../../theme/theme';
 import { useThemedStyles } from '../../theme/useThemedStyles';
 import AppText from '../common/AppText';
+
+// A date with a year needs smaller type to fit its column.
+const MAX_HEADING_LENGTH = 9;
 
 interface FriendFiguresProps {
   summary: FriendSummary;
@@ -59,7 +61,12 @@ export default function FriendFigures({
               : [styles.column, index > 0 && styles.divided]
           }
         >
-          <AppText variant="heading" align="center">
+          <AppText
+            variant={
+              value.length > MAX_HEADING_LENGTH ? 'bodyStrong' : 'heading'
+            }
+            align="center"
+          >
             {value}
           </AppText>
           <AppText variant="caption" color="textSecondary" align="center">
@@ -78,7 +85,6 @@ const createStyles = ({ colors }: Theme) =>
       flexGrow: 1,
       flexBasis: 0,
       justifyContent: 'space-between',
-      paddingHorizontal: spacing.xs,
     },
     divided: { borderLeftWidth: 1, borderLeftColor: colors.separator },
     line: {

@@ -12,6 +12,8 @@ import Avatar from '../common/Avatar';
 import LinkBadge from '../links/LinkBadge';
 import DueStatusText from './DueStatusText';
 
+const MAX_TITLE_LENGTH = 32;
+
 interface FriendHeadingProps {
   summary: FriendSummary;
 }
@@ -34,7 +36,10 @@ export default function FriendHeading({
         isOverdue={dueState.status === 'overdue'}
       />
       <View style={styles.texts}>
-        <AppText role="heading" variant="title">
+        <AppText
+          role="heading"
+          variant={friend.name.length > MAX_TITLE_LENGTH ? 'heading' : 'title'}
+        >
           {friend.name}
         </AppText>
         <View style={styles.details}>

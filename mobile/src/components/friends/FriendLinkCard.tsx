@@ -28,7 +28,7 @@ export default function FriendLinkCard({
     <Card style={styles.card}>
       <ListRow
         title={`${getFirstName(friend.name)} is on Fondly`}
-        subtitle="Link to share birthdays, borrowings and hugs."
+        subtitle="Link to share birthdays and hugs."
         subtitleLineCount={3}
         action={<LinkButton friend={friend} />}
       />

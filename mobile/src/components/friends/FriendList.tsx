@@ -137,6 +137,7 @@ export default function FriendList(): ReactElement {
         keyExtractor={summary => summary.friend.id}
         renderItem={renderRow}
         ListEmptyComponent={renderEmptyState()}
+        initialNumToRender={12}
         windowSize={7}
       />
     </>

@@ -7,7 +7,9 @@ import { spacing } from '../../theme/metrics';
 import FriendBorrowingsSection from '../borrowings/FriendBorrowingsSection';
 import ContactActions from '../contacts/ContactActions';
 import LogPromptBanner from '../contacts/LogPromptBanner';
+import FriendDatesSection from '../dates/FriendDatesSection';
 import GestureButtons from '../gestures/GestureButtons';
+import FriendLoveRecsSection from '../loveRecs/FriendLoveRecsSection';
 import FriendFigures from './FriendFigures';
 import FriendHeading from './FriendHeading';
 import FriendLinkCard from './FriendLinkCard';
@@ -43,8 +45,10 @@ export default function FriendProfile({
         <FriendStatusBanner summary={summary} />
         <FriendLinkCard friend={friend} />
       </View>
+      <FriendDatesSection friend={friend} />
       <LatestContactsSection friendId={friend.id} contactLog={contactLog} />
       <FriendBorrowingsSection friend={friend} />
+      <FriendLoveRecsSection friend={friend} />
     </>
   );
 }

@@ -32,6 +32,7 @@ export default memo(function FriendRow({
           <DueStatusText dueState={dueState} />
         )
       }
+      subtitleLineCount={noteMatch ? 2 : 1}
       leading={
         <Avatar
           id={friend.id}
