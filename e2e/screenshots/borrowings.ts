@@ -131,3 +131,40 @@ test('proposal and Friend page', async ({ api, openDevice }) => {
   await expect(page.getByText('Is this right?')).toBeVisible();
   await captureScreen(page, 'borrowings/proposal');
 });
+
+test('offline', async ({ api, openDevice }) => {
+  const member = await api.createMember();
+  const other = await api.createMember({ displayName: 'Sam Ortiz' });
+  const { friendId, otherFriendId } = await member.linkWith(other);
+  const borrowingId = await member.addBorrowing(friendId, {
+    itemName: 'Tent',
+    note: 'Two poles. '.repeat(180),
+  });
+  await other.addBorrowing(otherFriendId, {
+    amountMinor: 1_800,
+    currency: 'EUR',
+    sharedWithUserId: member.id,
+  });
+  const device = await openDevice({ phone: member.phone });
+  const { page } = device;
+  await device.setOnline(false);
+  await device.navigate('BorrowingEdit', { borrowingId });
+  await expect(page.getByText('Only on your list')).toBeVisible();
+  await captureScreen(page, 'borrowings/private');
+
+  await page.getByRole('button', { name: 'Share', exact: true }).click();
+  await page.getByRole('tab', { name: 'Borrowings' }).click();
+  await expect(page.getByRole('button', { name: /, unsent$/ })).toBeVisible();
+  await captureScreen(page, 'borrowings/unsent');
+
+  await page.getByRole('button', { name: 'Review' }).click();
+  await expect(page.getByRole('button', { name: 'Confirm' })).toBeVisible();
+  await captureScreen(page, 'borrowings/inbox-offline');
+});
+
+test('not found', async ({ api, openDevice }) => {
+  const device = await openDevice({ phone: (await api.createMember()).phone });
+  await device.navigate('BorrowingEdit', { borrowingId: crypto.randomUUID() });
+  await expect(device.page.getByText('No longer here')).toBeVisible();
+  await captureScreen(device.page, 'borrowings/not-found');
+});

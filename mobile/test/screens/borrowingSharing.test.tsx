@@ -70,7 +70,7 @@ describe('the creator', () => {
     await ben.dispatch(declineProposal(getBorrowing(ben)));
     await ada.sync();
     // A share that is older than the decline would be stale.
-    ada.platform.clock.setNow(new Date(Date.now() + 60_000));
+    ada.platform.clock.advanceBy(60_000);
     await renderApp(ada, 'BorrowingEdit', { borrowingId });
 
     pressButton('Share');

@@ -18,7 +18,7 @@ function getTexts(
   const texts = {
     local: {
       title: 'Only on your list',
-      message: `Share it, and ${name} will be asked to confirm.`,
+      message: `Share it, with its note, for ${name} to confirm.`,
     },
     unsent: {
       title: 'Not sent yet',
