@@ -1,5 +1,11 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
-import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import {
+  StyleSheet,
+  View,
+  type ScrollViewProps,
+  type StyleProp,
+  type ViewStyle,
+} from 'react-native';
 import {
   KeyboardAwareScrollView,
   KeyboardStickyView,
@@ -19,6 +25,7 @@ interface ScreenProps {
   /** Pass false when the child is a list, and give that list `useListProps()`. */
   isScrollable?: boolean;
   contentStyle?: StyleProp<ViewStyle>;
+  onScroll?: ScrollViewProps['onScroll'];
   children: ReactNode;
 }
 
@@ -28,6 +35,7 @@ export default function Screen({
   backdrop,
   isScrollable = true,
   contentStyle,
+  onScroll,
   children,
 }: ScreenProps): ReactElement {
   const styles = useThemedStyles(createStyles);
@@ -60,6 +68,7 @@ export default function Screen({
         {isScrollable ? (
           <KeyboardAwareScrollView
             bottomOffset={heightAboveKeyboard + sizes.field}
+            onScroll={onScroll}
             keyboardDismissMode="interactive"
             keyboardShouldPersistTaps="handled"
             style={styles.fill}
