@@ -24,11 +24,19 @@ export interface EventTextContext {
 
 const UNKNOWN_FRIEND_NAME = 'A friend';
 
+const RIGHT_TO_LEFT_PATTERN = /[\u0590-\u08ff]/;
+const LEFT_TO_RIGHT_MARK = '\u200e';
+
 const GESTURE_PHRASES: Record<GestureKind, string> = {
   hug: 'sent you a hug',
   love_surge: 'sent a love surge',
   thinking_of_you: 'is thinking of you',
 };
+
+/** A sentence takes its direction from its first letter, so a right-to-left name would reverse it. */
+function formatLeadingName(name: string): string {
+  return RIGHT_TO_LEFT_PATTERN.test(name) ? LEFT_TO_RIGHT_MARK + name : name;
+}
 
 function formatDates(terms: BorrowingTerms, today: CalendarDate): string {
   const date = formatShortDate(terms.date, today);
@@ -126,12 +134,14 @@ export function describeEvent(
 ): EventText {
   if (entity === 'linkRequest') {
     return {
-      title: `${record.fromDisplayName} wants to link`,
+      title: `${formatLeadingName(record.fromDisplayName)} wants to link`,
       body: formatPhone(record.fromPhone),
     };
   }
   const friendName = context.getFriendName(record.friendId);
-  const name = friendName ? getFirstName(friendName) : UNKNOWN_FRIEND_NAME;
+  const name = friendName
+    ? formatLeadingName(getFirstName(friendName))
+    : UNKNOWN_FRIEND_NAME;
   switch (entity) {
     case 'gesture':
       return {

@@ -52,6 +52,14 @@ describe('describeEvent', () => {
     ).toBe(expected);
   });
 
+  test('a title that starts with a right-to-left name stays left-to-right', () => {
+    const record = buildLinkRequest({ fromDisplayName: 'ليلى' });
+
+    expect(
+      describeEvent({ entity: 'linkRequest', record }, CONTEXT).title,
+    ).toBe('\u200eليلى wants to link');
+  });
+
   test('an unknown sender is "A friend"', () => {
     expect(
       describeEvent(
