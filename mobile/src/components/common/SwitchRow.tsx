@@ -1,6 +1,7 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement } from 'react';
 import { StyleSheet, Switch, View } from 'react-native';
+import { opacities } from '../../theme/metrics';
 import { useTheme } from '../../theme/useTheme';
 import GroupRowContent from './GroupRowContent';
 import Touchable from './Touchable';
@@ -10,6 +11,8 @@ interface SwitchRowProps {
   label: string;
   description?: string;
   value: boolean;
+  /** Dims the switch and ignores presses while a change is being saved. */
+  isBusy?: boolean;
   onChange: (value: boolean) => void;
 }
 
@@ -19,6 +22,7 @@ export default function SwitchRow({
   label,
   description,
   value,
+  isBusy = false,
   onChange,
 }: SwitchRowProps): ReactElement {
   const { colors } = useTheme();
@@ -28,7 +32,9 @@ export default function SwitchRow({
       role="switch"
       aria-label={label}
       aria-checked={value}
+      aria-busy={isBusy}
       accessibilityHint={description}
+      disabled={isBusy}
       onPress={() => onChange(!value)}
     >
       <GroupRowContent
@@ -36,7 +42,7 @@ export default function SwitchRow({
         label={label}
         description={description}
         trailing={
-          <View aria-hidden style={styles.indicator}>
+          <View aria-hidden style={[styles.indicator, isBusy && styles.busy]}>
             <Switch
               value={value}
               thumbColor={colors.onAccent}
@@ -52,4 +58,5 @@ export default function SwitchRow({
 
 const styles = StyleSheet.create({
   indicator: { pointerEvents: 'none' },
+  busy: { opacity: opacities.disabled },
 });
