@@ -26,7 +26,7 @@ export type RootStackParamList = {
   DueFriends: undefined;
   Dates: undefined;
   DateEdit: {
-    friendId: string;
+    friendId?: string;
     specialDateId?: string;
     kind?: SpecialDate['kind'];
   };
