@@ -1,6 +1,21 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 
-export default function DateEditScreen(): ReactElement {
-  return <View testID="DateEditScreen" />;
+import DateForm from '../components/dates/DateForm';
+import RecordNotFound from '../components/records/RecordNotFound';
+import { useLastRecord } from '../components/records/useLastRecord';
+import type { RootStackScreenProps } from '../types/navigation';
+
+export default function DateEditScreen({
+  route,
+}: RootStackScreenProps<'DateEdit'>): ReactElement {
+  const { specialDateId, ...initialValues } = route.params;
+  const { record, isDeleted } = useLastRecord('specialDate', specialDateId);
+
+  if (!specialDateId) {
+    return <DateForm initialValues={initialValues} />;
+  }
+  if (!record) {
+    return <RecordNotFound />;
+  }
+  return <DateForm specialDate={record} isDeleted={isDeleted} />;
 }

@@ -1,6 +1,81 @@
+import Cake from 'lucide-react-native/icons/cake';
+import Plus from 'lucide-react-native/icons/plus';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { SectionList, type SectionListRenderItem } from 'react-native';
 
-export default function DatesScreen(): ReactElement {
-  return <View testID="DatesScreen" />;
+import EmptyState from '../components/common/EmptyState';
+import IconButton from '../components/common/IconButton';
+import LoadingState from '../components/common/LoadingState';
+import NavigationHeader from '../components/common/NavigationHeader';
+import Screen from '../components/common/Screen';
+import SectionHeader from '../components/common/SectionHeader';
+import OccurrenceRow from '../components/dates/OccurrenceRow';
+import type { MonthSection, Occurrence } from '../domain/specialDates';
+import { useListProps } from '../hooks/useListProps';
+import { selectMonthSections } from '../store/dates/dateSelectors';
+import { useAppSelector } from '../store/hooks';
+import { selectIsFirstSyncComplete } from '../store/sync/syncSelectors';
+import type { RootStackScreenProps } from '../types/navigation';
+
+// A section's header and footer each count as one item.
+const INITIAL_ITEM_COUNT = 24;
+
+const renderOccurrence: SectionListRenderItem<Occurrence, MonthSection> = ({
+  item,
+}) => <OccurrenceRow occurrence={item} />;
+
+function renderMonth({ section }: { section: MonthSection }): ReactElement {
+  return <SectionHeader title={section.title} />;
+}
+
+export default function DatesScreen({
+  navigation,
+}: RootStackScreenProps<'Dates'>): ReactElement {
+  const listProps = useListProps();
+  const sections = useAppSelector(selectMonthSections);
+  const isFirstSyncComplete = useAppSelector(selectIsFirstSyncComplete);
+
+  const addAction = {
+    label: 'Add date',
+    onPress: () => navigation.navigate('DateEdit', {}),
+  };
+
+  const header = (
+    <NavigationHeader
+      title="All dates"
+      actions={sections.length > 0 && <IconButton icon={Plus} {...addAction} />}
+    />
+  );
+
+  if (sections.length === 0) {
+    return (
+      <Screen header={header}>
+        {isFirstSyncComplete ? (
+          <EmptyState
+            icon={Cake}
+            tone="warning"
+            title="Days worth remembering"
+            message="Add a birthday or a friendiversary, and we’ll remind you in good time."
+            action={addAction}
+          />
+        ) : (
+          <LoadingState message="Getting your dates" />
+        )}
+      </Screen>
+    );
+  }
+
+  return (
+    <Screen header={header} isScrollable={false}>
+      <SectionList
+        {...listProps}
+        sections={sections}
+        keyExtractor={({ visibleDate }) => visibleDate.id}
+        renderItem={renderOccurrence}
+        renderSectionHeader={renderMonth}
+        stickySectionHeadersEnabled={false}
+        initialNumToRender={INITIAL_ITEM_COUNT}
+      />
+    </Screen>
+  );
 }

@@ -1,6 +1,107 @@
-import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import BookHeart from 'lucide-react-native/icons/book-heart';
+import Plus from 'lucide-react-native/icons/plus';
+import SearchX from 'lucide-react-native/icons/search-x';
+import { useMemo, useState, type ReactElement } from 'react';
+import { FlatList, type ListRenderItem } from 'react-native';
 
-export default function LoveRecsScreen(): ReactElement {
-  return <View testID="LoveRecsScreen" />;
+import EmptyState from '../components/common/EmptyState';
+import IconButton from '../components/common/IconButton';
+import LoadingState from '../components/common/LoadingState';
+import NavigationHeader from '../components/common/NavigationHeader';
+import Screen from '../components/common/Screen';
+import LoveRecFilters from '../components/loveRecs/LoveRecFilters';
+import LoveRecRow from '../components/loveRecs/LoveRecRow';
+import { EMPTY_FILTER, filterLoveRecs } from '../domain/loveRecs';
+import { getFirstName } from '../domain/names';
+import { useListProps } from '../hooks/useListProps';
+import { selectFriendName } from '../store/friends/friendSelectors';
+import { useAppSelector } from '../store/hooks';
+import { selectLoveRecHistory } from '../store/loveRecs/loveRecSelectors';
+import { selectIsFirstSyncComplete } from '../store/sync/syncSelectors';
+import type { LoveRec } from '../types/api';
+import type { RootStackScreenProps } from '../types/navigation';
+
+const renderLoveRec: ListRenderItem<LoveRec> = ({ item }) => (
+  <LoveRecRow loveRec={item} />
+);
+
+export default function LoveRecsScreen({
+  route,
+  navigation,
+}: RootStackScreenProps<'LoveRecs'>): ReactElement {
+  const friendId = route.params?.friendId;
+  const listProps = useListProps();
+  const loveRecs = useAppSelector(state =>
+    selectLoveRecHistory(state, friendId),
+  );
+  const friendName = useAppSelector(
+    state => friendId && selectFriendName(state, friendId),
+  );
+  const isFirstSyncComplete = useAppSelector(selectIsFirstSyncComplete);
+  const [filter, setFilter] = useState(EMPTY_FILTER);
+  const matches = useMemo(
+    () => filterLoveRecs(loveRecs, filter),
+    [loveRecs, filter],
+  );
+
+  const addAction = {
+    label: 'Add love or rec',
+    onPress: () => navigation.navigate('LoveRecEdit', { friendId }),
+  };
+
+  const header = (
+    <NavigationHeader
+      title={
+        friendName ? `You and ${getFirstName(friendName)}` : 'Loves & recs'
+      }
+      actions={loveRecs.length > 0 && <IconButton icon={Plus} {...addAction} />}
+    />
+  );
+
+  if (loveRecs.length === 0) {
+    return (
+      <Screen header={header}>
+        {isFirstSyncComplete ? (
+          <EmptyState
+            icon={BookHeart}
+            title="“You’d love this”"
+            message="Keep the books, films, music and places you tell each other about."
+            action={addAction}
+          />
+        ) : (
+          <LoadingState message="Getting your loves and recs" />
+        )}
+      </Screen>
+    );
+  }
+
+  return (
+    <Screen header={header} isScrollable={false}>
+      <FlatList
+        {...listProps}
+        data={matches}
+        keyExtractor={({ id }) => id}
+        renderItem={renderLoveRec}
+        ListHeaderComponent={
+          <LoveRecFilters
+            loveRecs={loveRecs}
+            filter={filter}
+            onChange={setFilter}
+          />
+        }
+        ListEmptyComponent={
+          <EmptyState
+            icon={SearchX}
+            tone="neutral"
+            title="Nothing matches"
+            message="No love or recommendation fits these filters."
+            action={{
+              label: 'Clear filters',
+              onPress: () => setFilter(EMPTY_FILTER),
+            }}
+          />
+        }
+      />
+    </Screen>
+  );
 }

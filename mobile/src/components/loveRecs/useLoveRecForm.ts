@@ -1,0 +1,61 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { z } from 'zod';
+
+import { useAppDispatch, useAppStore } from '../../store/hooks';
+import {
+  saveLoveRec,
+  type LoveRecValues,
+} from '../../store/loveRecs/saveLoveRec';
+import type { LoveRec } from '../../types/api';
+import {
+  createFriendIdSchema,
+  noteSchema,
+  shortTextSchema,
+} from '../records/fieldSchemas';
+import { useRecordForm, type RecordForm } from '../records/useRecordForm';
+
+const contentSchema = z.object({
+  type: z.enum(['love', 'rec']),
+  direction: z.enum(['given', 'received']),
+  title: shortTextSchema.min(1, 'Enter a title'),
+  category: z.enum(['book', 'film', 'music', 'place', 'other']),
+  note: noteSchema,
+  status: z.enum(['new', 'tried', 'liked']),
+  isShared: z.boolean(),
+});
+
+const DEFAULT_CONTENT: z.infer<typeof contentSchema> = {
+  type: 'rec',
+  direction: 'given',
+  title: '',
+  category: 'book',
+  note: '',
+  status: 'new',
+  isShared: false,
+};
+
+function toLoveRecValues(loveRec: LoveRec): LoveRecValues {
+  const { friendId, type, direction, title, category, note, status } = loveRec;
+  const isShared = loveRec.sharedWithUserId !== null;
+  return { friendId, type, direction, title, category, note, status, isShared };
+}
+
+export function useLoveRecForm(
+  loveRec: LoveRec | undefined,
+  initialFriendId = '',
+): RecordForm<LoveRecValues> {
+  const dispatch = useAppDispatch();
+  const { getState } = useAppStore();
+
+  return useRecordForm({
+    resolver: zodResolver(
+      contentSchema.extend({
+        friendId: createFriendIdSchema(getState, loveRec?.friendId),
+      }),
+    ),
+    values: loveRec
+      ? toLoveRecValues(loveRec)
+      : { ...DEFAULT_CONTENT, friendId: initialFriendId },
+    saveValues: values => dispatch(saveLoveRec(values, loveRec?.id)),
+  });
+}

@@ -1,0 +1,63 @@
+import Trash2 from 'lucide-react-native/icons/trash-2';
+import { useState, type ReactElement } from 'react';
+
+import { capitalizeText } from '../../domain/text';
+import { useAppDispatch, usePlatform } from '../../store/hooks';
+import { deleteRecord } from '../../store/records/recordThunks';
+import type { WritableEntity } from '../../types/records';
+import ConfirmDialog from '../common/ConfirmDialog';
+import IconButton from '../common/IconButton';
+import { showErrorToast, showToast } from '../common/showToast';
+
+interface DeleteRecordButtonProps {
+  entity: WritableEntity;
+  id: string;
+  /** The record's name on screen, such as "date". */
+  noun: string;
+  message: string;
+  /** Called before the deletion, so that the screen never shows its record as deleted elsewhere. */
+  onConfirmed: () => void;
+}
+
+export default function DeleteRecordButton({
+  entity,
+  id,
+  noun,
+  message,
+  onConfirmed,
+}: DeleteRecordButtonProps): ReactElement {
+  const dispatch = useAppDispatch();
+  const { crashReporter } = usePlatform();
+  const [isDialogVisible, setIsDialogVisible] = useState(false);
+
+  async function handleConfirm(): Promise<void> {
+    setIsDialogVisible(false);
+    onConfirmed();
+    try {
+      await dispatch(deleteRecord(entity, id));
+      showToast(`${capitalizeText(noun)} deleted`);
+    } catch (error) {
+      crashReporter.reportError(error, 'deleteRecord');
+      showErrorToast('Couldn’t delete that. Try again.');
+    }
+  }
+
+  return (
+    <>
+      <IconButton
+        icon={Trash2}
+        label={`Delete ${noun}`}
+        onPress={() => setIsDialogVisible(true)}
+      />
+      <ConfirmDialog
+        isVisible={isDialogVisible}
+        title={`Delete this ${noun}?`}
+        message={message}
+        confirmLabel="Delete"
+        isDestructive
+        onConfirm={handleConfirm}
+        onCancel={() => setIsDialogVisible(false)}
+      />
+    </>
+  );
+}

@@ -1,0 +1,32 @@
+import { useNavigation } from '@react-navigation/native';
+import SearchX from 'lucide-react-native/icons/search-x';
+import type { ReactElement } from 'react';
+
+import { useAppSelector } from '../../store/hooks';
+import { selectIsFirstSyncComplete } from '../../store/sync/syncSelectors';
+import EmptyState from '../common/EmptyState';
+import LoadingState from '../common/LoadingState';
+import NavigationHeader from '../common/NavigationHeader';
+import Screen from '../common/Screen';
+
+/** Replaces an edit screen whose record is not in the store. */
+export default function RecordNotFound(): ReactElement {
+  const navigation = useNavigation();
+  const isFirstSyncComplete = useAppSelector(selectIsFirstSyncComplete);
+
+  return (
+    <Screen header={<NavigationHeader variant="close" />}>
+      {isFirstSyncComplete ? (
+        <EmptyState
+          icon={SearchX}
+          tone="neutral"
+          title="No longer here"
+          message="It was deleted, perhaps on another of your devices."
+          action={{ label: 'Go back', onPress: () => navigation.goBack() }}
+        />
+      ) : (
+        <LoadingState />
+      )}
+    </Screen>
+  );
+}
