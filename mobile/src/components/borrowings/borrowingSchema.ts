@@ -5,13 +5,15 @@ import {
   parseAmountMinor,
 } from '../../domain/amountParsing';
 import { formatAmountForEditing } from '../../domain/amountText';
-import { cleanLine, cleanText, formatCount } from '../../domain/text';
+import { cleanLine } from '../../domain/text';
 import type { NumberSeparators } from '../../platform/device';
 import type { BorrowingFields } from '../../store/borrowings/borrowingThunks';
-import { LIMITS } from '../../types/api';
+import { noteSchema, shortTextSchema } from '../records/fieldSchemas';
+
+const itemNameSchema = shortTextSchema.min(1, 'Enter what it is');
 
 const valuesSchema = z.object({
-  friendId: z.string().min(1, 'Choose a friend'),
+  friendId: z.string(),
   direction: z.enum(['lent', 'borrowed']),
   kind: z.enum(['money', 'item']),
   amountText: z.string(),
@@ -19,40 +21,36 @@ const valuesSchema = z.object({
   itemName: z.string().overwrite(cleanLine),
   date: z.string(),
   dueDate: z.string().nullable(),
-  note: z
-    .string()
-    .overwrite(cleanText)
-    .max(
-      LIMITS.noteLength,
-      `Keep it to ${formatCount(LIMITS.noteLength, 'character')}`,
-    ),
+  note: noteSchema,
 });
 
 /** Holds the inputs of both kinds, so that switching the kind loses nothing. */
 export type BorrowingValues = z.infer<typeof valuesSchema>;
 
 export function createBorrowingSchema(
+  friendIdSchema: z.ZodType<string, string>,
   separators: NumberSeparators,
-): typeof valuesSchema {
-  return valuesSchema.superRefine((values, context) => {
-    const { kind, amountText, currency, itemName, date, dueDate } = values;
-    const addError = (field: keyof BorrowingValues, message: string): void =>
-      context.addIssue({ code: 'custom', path: [field], message });
+): z.ZodType<BorrowingValues, BorrowingValues> {
+  return valuesSchema
+    .extend({ friendId: friendIdSchema })
+    .superRefine((values, context) => {
+      const { kind, amountText, currency, itemName, date, dueDate } = values;
+      const addError = (field: keyof BorrowingValues, message: string): void =>
+        context.addIssue({ code: 'custom', path: [field], message });
 
-    if (kind === 'money') {
-      const amount = parseAmountMinor(amountText, currency, separators);
-      if (!amount.isValid) {
-        addError('amountText', getAmountErrorMessage(amount.cause, currency));
+      if (kind === 'money') {
+        const amount = parseAmountMinor(amountText, currency, separators);
+        if (!amount.isValid) {
+          addError('amountText', getAmountErrorMessage(amount.cause, currency));
+        }
+      } else {
+        const { error } = itemNameSchema.safeParse(itemName);
+        error?.issues.forEach(({ message }) => addError('itemName', message));
       }
-    } else if (itemName === '') {
-      addError('itemName', 'Enter what it is');
-    } else if (itemName.length > LIMITS.shortTextLength) {
-      addError('itemName', `Keep it to ${LIMITS.shortTextLength} characters`);
-    }
-    if (dueDate !== null && dueDate < date) {
-      addError('dueDate', 'It can’t be due back before its date');
-    }
-  });
+      if (dueDate !== null && dueDate < date) {
+        addError('dueDate', 'It can’t be due back before its date');
+      }
+    });
 }
 
 export function toBorrowingValues(

@@ -3,9 +3,10 @@ import { useForm, type UseFormReturn } from 'react-hook-form';
 
 import type { BorrowingFields } from '../../store/borrowings/borrowingThunks';
 import { selectToday } from '../../store/device/deviceSelectors';
-import { useAppSelector, usePlatform } from '../../store/hooks';
+import { useAppSelector, useAppStore, usePlatform } from '../../store/hooks';
 import { selectLastUsedCurrency } from '../../store/preferences/preferenceSelectors';
 import type { Borrowing } from '../../types/api';
+import { createFriendIdSchema } from '../records/fieldSchemas';
 import {
   createBorrowingSchema,
   toBorrowingValues,
@@ -20,6 +21,7 @@ export function useBorrowingForm(
   borrowing: Borrowing | undefined,
   initialFriendId = '',
 ): UseFormReturn<BorrowingValues> {
+  const store = useAppStore();
   const { locale } = usePlatform();
   const today = useAppSelector(selectToday);
   const defaultCurrency =
@@ -39,7 +41,12 @@ export function useBorrowingForm(
   };
 
   return useForm({
-    resolver: zodResolver(createBorrowingSchema(separators)),
+    resolver: zodResolver(
+      createBorrowingSchema(
+        createFriendIdSchema(store.getState, borrowing?.friendId),
+        separators,
+      ),
+    ),
     values: toBorrowingValues(fields, defaultCurrency, separators),
     resetOptions: {
       keepDirtyValues: true,

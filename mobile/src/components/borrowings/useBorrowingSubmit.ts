@@ -2,8 +2,7 @@ import type { UseFormReturn } from 'react-hook-form';
 import { Keyboard } from 'react-native';
 
 import { addBorrowing } from '../../store/borrowings/borrowingThunks';
-import { selectFriendById } from '../../store/friends/friendSelectors';
-import { useAppDispatch, useAppStore, usePlatform } from '../../store/hooks';
+import { useAppDispatch, usePlatform } from '../../store/hooks';
 import { updateRecord } from '../../store/records/recordThunks';
 import type { Borrowing } from '../../types/api';
 import { toBorrowingFields, type BorrowingValues } from './borrowingSchema';
@@ -20,21 +19,12 @@ export function useBorrowingSubmit(
   onSaved: () => void,
 ): SubmitBorrowing {
   const dispatch = useAppDispatch();
-  const store = useAppStore();
   const { crashReporter, haptics, locale } = usePlatform();
 
   async function saveValues(
     values: BorrowingValues,
     patch?: ActionPatch,
   ): Promise<boolean> {
-    // A shared copy may outlive its friend, but no borrowing can move to a deleted one.
-    const isNewFriend = values.friendId !== borrowing?.friendId;
-    if (isNewFriend && !selectFriendById(store.getState(), values.friendId)) {
-      form.setError('friendId', {
-        message: 'This friend was deleted. Choose another.',
-      });
-      return false;
-    }
     try {
       const fields = toBorrowingFields(values, locale.getNumberSeparators());
       await dispatch(
