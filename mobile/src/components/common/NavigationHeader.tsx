@@ -48,7 +48,9 @@ export default function NavigationHeader({
           {title}
         </AppText>
       )}
-      <View style={[styles.side, styles.actions]}>{actions}</View>
+      <View style={[styles.side, Boolean(actions) && styles.actions]}>
+        {actions}
+      </View>
     </View>
   );
 }
@@ -60,7 +62,17 @@ const styles = StyleSheet.create({
     minHeight: sizes.header,
     paddingHorizontal: spacing.sm,
   },
-  side: { flex: 1, flexDirection: 'row', alignItems: 'center' },
-  actions: { justifyContent: 'flex-end', gap: spacing.xs },
-  title: { maxWidth: '64%' },
+  side: {
+    flex: 1,
+    minWidth: sizes.touchTarget,
+    flexDirection: 'row',
+    alignItems: 'center',
+  },
+  // Reserves room for two buttons beside a long title.
+  actions: {
+    minWidth: 2 * sizes.touchTarget + spacing.xs,
+    justifyContent: 'flex-end',
+    gap: spacing.xs,
+  },
+  title: { flexShrink: 1, maxWidth: '64%' },
 });
