@@ -1,5 +1,5 @@
 import Pencil from 'lucide-react-native/icons/pencil';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 
 import IconButton from '../components/common/IconButton';
 import NavigationHeader from '../components/common/NavigationHeader';
@@ -8,9 +8,12 @@ import FriendGlow from '../components/friends/FriendGlow';
 import FriendMenu from '../components/friends/FriendMenu';
 import FriendNotFound from '../components/friends/FriendNotFound';
 import FriendProfile from '../components/friends/FriendProfile';
+import { getFirstName } from '../domain/names';
 import { selectFriendSummary } from '../store/friends/friendSelectors';
 import { useAppSelector } from '../store/hooks';
 import type { RootStackScreenProps } from '../types/navigation';
+
+const NAME_BOTTOM_OFFSET = 48;
 
 export default function FriendScreen({
   navigation,
@@ -18,6 +21,7 @@ export default function FriendScreen({
 }: RootStackScreenProps<'Friend'>): ReactElement {
   const { friendId } = route.params;
   const summary = useAppSelector(state => selectFriendSummary(state, friendId));
+  const [isNameScrolledOut, setIsNameScrolledOut] = useState(false);
 
   if (!summary) {
     return <FriendNotFound />;
@@ -26,9 +30,15 @@ export default function FriendScreen({
   return (
     <Screen
       key={friendId}
+      onScroll={({ nativeEvent }) =>
+        setIsNameScrolledOut(nativeEvent.contentOffset.y > NAME_BOTTOM_OFFSET)
+      }
       backdrop={<FriendGlow friendId={friendId} />}
       header={
         <NavigationHeader
+          title={
+            isNameScrolledOut ? getFirstName(summary.friend.name) : undefined
+          }
           actions={
             <>
               <IconButton

@@ -67,6 +67,18 @@ describe('a new friend', () => {
     ).toBeOnTheScreen();
   });
 
+  test('returns to the form that asked for a friend', async () => {
+    await renderApp(await createOfflineDevice(), 'BorrowingEdit');
+    await pressControl('button', 'Friend, Add a friend');
+    await enterText('Name', 'Maya Chen');
+
+    await saveForm();
+
+    expect(
+      await screen.findByRole('button', { name: 'Friend, Maya Chen' }),
+    ).toBeOnTheScreen();
+  });
+
   test.each([
     ['a blank name', ' \u200b ', 'Enter a name'],
     ['a name over the limit', 'a'.repeat(121), 'Keep it to 120 characters'],

@@ -45,6 +45,16 @@ test('lists only the latest two contacts', async () => {
   ]);
 });
 
+test('the header names the friend once the page has scrolled', async () => {
+  await renderFriend({ name: 'Jun Lee' });
+
+  fireEvent.scroll(screen.getByText('Contact log'), {
+    nativeEvent: { contentOffset: { y: 300 } },
+  });
+
+  expect(screen.getByRole('heading', { name: 'Jun' })).toBeOnTheScreen();
+});
+
 test('states in words that a friend is overdue', async () => {
   await renderFriend({ intervalDays: 7 }, ['2026-06-05']);
 

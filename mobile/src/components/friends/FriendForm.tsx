@@ -1,5 +1,9 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { StackActions, useNavigation } from '@react-navigation/native';
+import {
+  StackActions,
+  useNavigation,
+  useNavigationState,
+} from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { FormProvider, useForm } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
@@ -36,6 +40,9 @@ interface FriendFormProps {
 
 export default function FriendForm({ friend }: FriendFormProps): ReactElement {
   const navigation = useNavigation();
+  const isOpenedFromTab = useNavigationState(
+    ({ routes, index }) => routes[index - 1]?.name === 'Tabs',
+  );
   const dispatch = useAppDispatch();
   const { crashReporter, locale } = usePlatform();
   const ownPhone = useAppSelector(selectUser)?.phone;
@@ -76,12 +83,12 @@ export default function FriendForm({ friend }: FriendFormProps): ReactElement {
       return;
     }
     disableGuard();
-    // A new friend's page is where a birthday or the last contact is added.
-    navigation.dispatch(
-      initialFriend
-        ? StackActions.pop()
-        : StackActions.replace('Friend', { friendId }),
-    );
+    // A new friend's page comes next, unless another form is waiting for that friend.
+    if (!initialFriend && isOpenedFromTab) {
+      navigation.dispatch(StackActions.replace('Friend', { friendId }));
+    } else {
+      navigation.goBack();
+    }
   }
 
   return (
