@@ -1,0 +1,52 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useForm, type UseFormReturn } from 'react-hook-form';
+import { z } from 'zod';
+
+import {
+  getPhoneCountry,
+  parsePhone,
+  PHONE_ERROR_MESSAGES,
+  toCountryCode,
+} from '../../domain/phone';
+import { usePlatform } from '../../store/hooks';
+import type { PhoneFieldValue } from '../common/PhoneField';
+
+interface PhoneChangeInput {
+  phone: PhoneFieldValue;
+}
+
+export interface PhoneChangeValues {
+  /** E.164. */
+  phone: string;
+}
+
+function createPhoneChangeSchema(
+  currentPhone: string,
+): z.ZodType<PhoneChangeValues, PhoneChangeInput> {
+  return z.object({
+    phone: z
+      .custom<PhoneFieldValue>()
+      .transform(({ text, country }, context) => {
+        const result = parsePhone(text, country);
+        if (!result.isValid) {
+          context.addIssue(PHONE_ERROR_MESSAGES[result.cause]);
+          return z.NEVER;
+        }
+        return result.phone;
+      })
+      .refine(phone => phone !== currentPhone, 'That’s already your number'),
+  });
+}
+
+export function usePhoneChangeForm(
+  currentPhone: string,
+): UseFormReturn<PhoneChangeInput, unknown, PhoneChangeValues> {
+  const { locale } = usePlatform();
+  const country =
+    getPhoneCountry(currentPhone) ?? toCountryCode(locale.getCountryCode());
+
+  return useForm({
+    resolver: zodResolver(createPhoneChangeSchema(currentPhone)),
+    defaultValues: { phone: { country, text: '' } },
+  });
+}
