@@ -2,13 +2,11 @@ import Moon from 'lucide-react-native/icons/moon';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { getErrorMessage } from '../../api/errorMessages';
 import { formatLongDate } from '../../domain/dateText';
 import { selectToday } from '../../store/device/deviceSelectors';
-import { useAppDispatch, useAppSelector } from '../../store/hooks';
-import { updateAccount } from '../../store/session/sessionThunks';
+import { useAppSelector } from '../../store/hooks';
 import Button from '../common/Button';
-import { showErrorToast } from '../common/showToast';
+import { useAccountUpdate } from '../settings/useAccountUpdate';
 import StatusCard from './StatusCard';
 
 interface BreakCardProps {
@@ -16,14 +14,8 @@ interface BreakCardProps {
 }
 
 export default function BreakCard({ endDate }: BreakCardProps): ReactElement {
-  const dispatch = useAppDispatch();
   const today = useAppSelector(selectToday);
-
-  function endBreak(): Promise<unknown> {
-    return dispatch(updateAccount({ remindersPausedUntil: null })).catch(
-      error => showErrorToast(getErrorMessage(error)),
-    );
-  }
+  const { saveUpdate } = useAccountUpdate();
 
   return (
     <StatusCard
@@ -36,7 +28,7 @@ export default function BreakCard({ endDate }: BreakCardProps): ReactElement {
         label="End break"
         variant="secondary"
         size="medium"
-        onPress={endBreak}
+        onPress={() => saveUpdate({ remindersPausedUntil: null })}
         style={styles.button}
       />
     </StatusCard>

@@ -48,7 +48,7 @@ export default function NotificationPermissionBanner(): ReactElement | null {
       icon={BellOff}
       tone="warning"
       title="Notifications are off"
-      message="Reminders still show up here."
+      message="Reminders still show up on Home."
       action={settingsAction}
     />
   );
