@@ -67,9 +67,10 @@ export default function GestureButton({
 
   return (
     <Pressable
-      role="button"
-      aria-label={label}
-      aria-busy={isPending}
+      // This Pressable passes its props straight to a native view, without View's mapping of aria props.
+      accessibilityRole="button"
+      accessibilityLabel={label}
+      accessibilityState={{ busy: isPending }}
       onPress={isOnline ? handlePress : () => showErrorToast(OFFLINE_MESSAGE)}
       style={({ pressed }) => [
         styles.button,

@@ -11,7 +11,7 @@ interface GestureGlowProps {
   gradient: Gradient;
 }
 
-/** Fades out the content behind a received gesture, and leaves the screen's edges readable. */
+/** Dims the content behind a received gesture. Its controls still take touches, so they must stay legible. */
 export default function GestureGlow({
   gradient,
 }: GestureGlowProps): ReactElement {
@@ -23,7 +23,7 @@ export default function GestureGlow({
     <Svg aria-hidden width={SIZE} height={SIZE} style={styles.glow}>
       <Defs>
         <RadialGradient id={scrimId}>
-          <Stop offset="0.5" stopColor={colors.background} stopOpacity={0.92} />
+          <Stop offset="0.5" stopColor={colors.background} stopOpacity={0.72} />
           <Stop offset="1" stopColor={colors.background} stopOpacity={0} />
         </RadialGradient>
         <RadialGradient id={glowId}>

@@ -19,7 +19,7 @@ interface EventRowProps {
   readUntilMs: number;
   icon: LucideIcon;
   tone: Tone;
-  onPress?: () => void;
+  onPress: () => void;
 }
 
 export default function EventRow({

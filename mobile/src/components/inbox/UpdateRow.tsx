@@ -49,9 +49,6 @@ export default memo(function UpdateRow({
   const loveRec = useAppSelector(state =>
     selectRecord(state, 'loveRec', recordId),
   );
-  const friend = useAppSelector(state =>
-    selectRecord(state, 'friend', friendId),
-  );
   const { title, body } = useEventText({
     entity: 'inboxNotification',
     record: notification,
@@ -76,7 +73,7 @@ export default memo(function UpdateRow({
       detail={kind === 'borrowing_edited' ? body : undefined}
       dateTime={createdAt}
       readUntilMs={readUntilMs}
-      onPress={borrowing || loveRec || friend ? handlePress : undefined}
+      onPress={handlePress}
     />
   );
 });

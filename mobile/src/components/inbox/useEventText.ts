@@ -1,7 +1,7 @@
 import type { ReceivedEvent } from '../../domain/receivedEvents';
 import { describeEvent, type EventText } from '../../domain/receivedEventText';
 import { selectToday } from '../../store/device/deviceSelectors';
-import { selectFriendName } from '../../store/friends/friendSelectors';
+import { selectFriendById } from '../../store/friends/friendSelectors';
 import { useAppSelector, usePlatform } from '../../store/hooks';
 
 /** The same words as in the event's phone notification. */
@@ -11,7 +11,7 @@ export function useEventText(event: ReceivedEvent): EventText {
   const friendName = useAppSelector(state =>
     event.entity === 'linkRequest'
       ? undefined
-      : selectFriendName(state, event.record.friendId),
+      : selectFriendById(state, event.record.friendId)?.name,
   );
 
   return describeEvent(event, {

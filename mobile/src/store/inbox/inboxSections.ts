@@ -3,7 +3,10 @@ import { createSelector } from '@reduxjs/toolkit';
 import { compareStrings } from '../../domain/collections';
 import type { ReceivedEvent } from '../../domain/receivedEvents';
 import { selectGesturesLatestFirst } from '../gestures/gestureSelectors';
-import { selectInboxNotifications } from '../records/recordSelectors';
+import {
+  selectFriends,
+  selectInboxNotifications,
+} from '../records/recordSelectors';
 import {
   selectIncomingLinkRequests,
   selectIncomingProposals,
@@ -22,15 +25,25 @@ export const selectWaitingEvents = createSelector(
   ],
 );
 
+// The server deletes a friend's gestures and updates with the friend. Until that sync they are hidden.
+const selectFriendIds = createSelector(
+  [selectFriends],
+  friends => new Set(friends.map(friend => friend.id)),
+);
+
 export const selectGestureEvents = createSelector(
-  [selectGesturesLatestFirst],
-  gestures => gestures.map(record => ({ entity: 'gesture' as const, record })),
+  [selectGesturesLatestFirst, selectFriendIds],
+  (gestures, friendIds) =>
+    gestures
+      .filter(({ friendId }) => friendIds.has(friendId))
+      .map(record => ({ entity: 'gesture' as const, record })),
 );
 
 export const selectUpdateEvents = createSelector(
-  [selectInboxNotifications],
-  (notifications): ReceivedEvent[] =>
-    [...notifications]
+  [selectInboxNotifications, selectFriendIds],
+  (notifications, friendIds): ReceivedEvent[] =>
+    notifications
+      .filter(({ friendId }) => friendIds.has(friendId))
       .sort((left, right) => compareStrings(right.createdAt, left.createdAt))
       .map(record => ({ entity: 'inboxNotification', record })),
 );

@@ -1,0 +1,102 @@
+import { act, screen } from '@testing-library/react-native';
+
+import { blockMember } from '../../src/store/links/linkThunks';
+import { updateAccount } from '../../src/store/session/sessionThunks';
+import {
+  createLinkedDevices,
+  createRequestedDevices,
+  createUnlinkedDevices,
+} from '../support/linkedDevices';
+import { pressButton } from '../support/reachOut';
+import { renderApp } from '../support/renderApp';
+
+describe('the Link button', () => {
+  test('returns when the request has expired', async () => {
+    const { sender } = await createRequestedDevices();
+    sender.platform.clock.setNow(new Date(Date.now() + 31 * 86_400_000));
+    await sender.sync();
+
+    await renderApp(sender, 'Friends');
+
+    expect(
+      await screen.findByRole('button', { name: 'Link with Ada Park' }),
+    ).toBeOnTheScreen();
+  });
+
+  test('disappears with the badge when the member is no longer discoverable', async () => {
+    const { sender, recipient } = await createUnlinkedDevices();
+    await recipient.dispatch(updateAccount({ isDiscoverable: false }));
+    await renderApp(sender, 'Friends');
+
+    await pressButton('Link with Ada Park');
+
+    await screen.findByText('We can’t find them on Fondly right now.');
+    expect(screen.queryByText('on the app')).toBeNull();
+  });
+});
+
+describe('the friend’s menu', () => {
+  test('keeps the link when the Unlink dialog is cancelled', async () => {
+    const { sender, friendId } = await createLinkedDevices();
+    await renderApp(sender, 'Friend', { friendId });
+    await pressButton('More');
+    await pressButton('Unlink');
+    await screen.findByText('Unlink from Ada?');
+
+    await pressButton('Cancel');
+
+    expect(sender.network.getRequests(`/friends/${friendId}/link`)).toEqual([]);
+  });
+
+  test('says that Unlink needs a connection when offline', async () => {
+    const { sender, friendId } = await createLinkedDevices();
+    sender.goOffline();
+    await renderApp(sender, 'Friend', { friendId });
+
+    await pressButton('More');
+
+    expect(
+      await screen.findByRole('button', { name: /Unlink/ }),
+    ).toHaveTextContent(/Needs a connection/);
+  });
+});
+
+describe('blocked members', () => {
+  async function createBlockingDevice() {
+    const { sender, recipient } = await createRequestedDevices();
+    await recipient.dispatch(blockMember(sender.userId));
+    return { device: recipient, blockedUserId: sender.userId };
+  }
+
+  test('loads the list after a failure and "Try again"', async () => {
+    const { device } = await createBlockingDevice();
+    device.network.failNext('/blocks', { status: 500 });
+    await renderApp(device, 'BlockedMembers');
+
+    await pressButton('Try again');
+
+    expect(await screen.findByText('Noor Haddad')).toBeOnTheScreen();
+  });
+
+  test('loads the list when the connection returns', async () => {
+    const { device } = await createBlockingDevice();
+    device.goOffline();
+    await renderApp(device, 'BlockedMembers');
+    await screen.findByText('Needs a connection');
+
+    await act(() => device.goOnline());
+
+    expect(await screen.findByText('Noor Haddad')).toBeOnTheScreen();
+  });
+
+  test('keeps the member listed when Unblock fails', async () => {
+    const { device, blockedUserId } = await createBlockingDevice();
+    device.network.failNext(`/blocks/${blockedUserId}`, { status: 500 });
+    await renderApp(device, 'BlockedMembers');
+
+    await pressButton('Unblock Noor Haddad');
+
+    await screen.findByText('Something went wrong. Try again.');
+    expect(screen.getByText('Noor Haddad')).toBeOnTheScreen();
+  });
+});
