@@ -6,8 +6,8 @@ import NavigationHeader from '../components/common/NavigationHeader';
 import Screen from '../components/common/Screen';
 import FriendForm from '../components/friends/FriendForm';
 import FriendNotFound from '../components/friends/FriendNotFound';
+import { useLastRecord } from '../components/records/useLastRecord';
 import { formatCount } from '../domain/text';
-import { selectFriendById } from '../store/friends/friendSelectors';
 import { useAppSelector } from '../store/hooks';
 import { selectFriends } from '../store/records/recordSelectors';
 import { LIMITS } from '../types/api';
@@ -18,7 +18,7 @@ export default function FriendEditScreen({
   route,
 }: RootStackScreenProps<'FriendEdit'>): ReactElement {
   const friendId = route.params?.friendId;
-  const friend = useAppSelector(state => selectFriendById(state, friendId));
+  const { record: friend, isDeleted } = useLastRecord('friend', friendId);
   const friendCount = useAppSelector(state => selectFriends(state).length);
   // Fixed at mount, so that reaching the limit never removes a form that is in use.
   const [isListFull] = useState(friendCount >= LIMITS.friendCount);
@@ -42,5 +42,11 @@ export default function FriendEditScreen({
       </Screen>
     );
   }
-  return <FriendForm key={friendId} friend={friend} />;
+  return (
+    <FriendForm
+      key={friendId}
+      friend={friend}
+      isDeleted={friend !== undefined && isDeleted}
+    />
+  );
 }

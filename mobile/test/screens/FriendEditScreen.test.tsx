@@ -286,12 +286,13 @@ describe('an existing friend', () => {
     });
   });
 
-  test('is reported when deleted while the form is open', async () => {
+  test('cannot be saved after a deletion while the form is open', async () => {
     const { device, friendId } = await renderExistingFriend();
 
     await act(() => device.dispatch(deleteRecord('friend', friendId)));
 
-    expect(screen.getByText('No longer on your list')).toBeOnTheScreen();
+    expect(screen.getByText('This friend was deleted')).toBeOnTheScreen();
+    expect(screen.queryByRole('button', { name: 'Save' })).toBeNull();
   });
 
   test('has a Delete dialog that counts the records', async () => {

@@ -20,10 +20,9 @@ import { createRecordId, updateRecord } from '../../store/records/recordThunks';
 import { selectUser } from '../../store/session/sessionSelectors';
 import { spacing } from '../../theme/metrics';
 import type { Friend } from '../../types/api';
-import Button from '../common/Button';
-import FieldError from '../common/FieldError';
 import NavigationHeader from '../common/NavigationHeader';
 import Screen from '../common/Screen';
+import SaveFooter from '../records/SaveFooter';
 import DeleteFriendRow from './DeleteFriendRow';
 import {
   createFriendSchema,
@@ -36,15 +35,20 @@ import FriendReminderFields from './FriendReminderFields';
 interface FriendFormProps {
   /** Undefined for a new friend. */
   friend: Friend | undefined;
+  /** True when a sync deleted `friend` while the form was open. */
+  isDeleted: boolean;
 }
 
-export default function FriendForm({ friend }: FriendFormProps): ReactElement {
+export default function FriendForm({
+  friend,
+  isDeleted,
+}: FriendFormProps): ReactElement {
   const navigation = useNavigation();
   const isOpenedFromTab = useNavigationState(
     ({ routes, index }) => routes[index - 1]?.name === 'Tabs',
   );
   const dispatch = useAppDispatch();
-  const { crashReporter, locale } = usePlatform();
+  const { crashReporter, haptics, locale } = usePlatform();
   const ownPhone = useAppSelector(selectUser)?.phone;
   const friends = useAppSelector(selectFriends);
   const [initialFriend] = useState(friend);
@@ -64,7 +68,9 @@ export default function FriendForm({ friend }: FriendFormProps): ReactElement {
     defaultValues: getInitialValues(initialFriend, defaultCountry),
   });
   const { isDirty, errors } = form.formState;
-  const { discardDialog, disableGuard } = useDiscardGuard(isDirty);
+  const { discardDialog, disableGuard } = useDiscardGuard(
+    isDirty && !isDeleted,
+  );
 
   async function handleSave(details: FriendDetails): Promise<void> {
     try {
@@ -82,6 +88,7 @@ export default function FriendForm({ friend }: FriendFormProps): ReactElement {
       form.setError('root', { message: 'Couldn’t save. Try again.' });
       return;
     }
+    haptics.trigger('success');
     disableGuard();
     // A new friend's page comes next, unless another form is waiting for that friend.
     if (!initialFriend && isOpenedFromTab) {
@@ -100,10 +107,12 @@ export default function FriendForm({ friend }: FriendFormProps): ReactElement {
         />
       }
       footer={
-        <>
-          <FieldError message={errors.root?.message} isCentered />
-          <Button label="Save" onPress={form.handleSubmit(handleSave)} />
-        </>
+        <SaveFooter
+          noun="friend"
+          isDeleted={isDeleted}
+          error={errors.root?.message}
+          onSave={form.handleSubmit(handleSave)}
+        />
       }
       contentStyle={styles.content}
     >
@@ -115,7 +124,7 @@ export default function FriendForm({ friend }: FriendFormProps): ReactElement {
         />
         <FriendReminderFields otherFriends={otherFriends} />
       </FormProvider>
-      {friend && (
+      {friend && !isDeleted && (
         <DeleteFriendRow friend={friend} onBeforeDelete={disableGuard} />
       )}
       {discardDialog}

@@ -8,10 +8,10 @@ import {
   PHONE_ERROR_MESSAGES,
   type CountryCode,
 } from '../../domain/phone';
-import { cleanLine } from '../../domain/text';
 import type { FriendDetails } from '../../store/friends/friendThunks';
-import { LIMITS, type Friend } from '../../types/api';
+import type { Friend } from '../../types/api';
 import type { PhoneFieldValue } from '../common/phoneInput';
+import { shortTextSchema } from '../records/fieldSchemas';
 import { intervalSchema } from './intervalSchema';
 
 export interface FriendFormValues extends Omit<FriendDetails, 'phone'> {
@@ -61,14 +61,7 @@ export function createFriendSchema(
   context: PhoneContext,
 ): z.ZodType<FriendDetails, FriendFormValues> {
   return z.object({
-    name: z
-      .string()
-      .overwrite(cleanLine)
-      .min(1, 'Enter a name')
-      .max(
-        LIMITS.shortTextLength,
-        `Keep it to ${LIMITS.shortTextLength} characters`,
-      ),
+    name: shortTextSchema.min(1, 'Enter a name'),
     phone: z.custom<PhoneFieldValue>().transform((value, refinement) => {
       const message = getPhoneError(value, context);
       if (message) {
