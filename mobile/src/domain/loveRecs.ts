@@ -1,5 +1,6 @@
 import type { LoveRec } from '../types/api';
 import { compareStrings } from './collections';
+import { formatLeadingName } from './names';
 
 /** `unsent` is a share that the server has not received yet. */
 export type LoveRecSharing =
@@ -56,7 +57,9 @@ export function formatLoveRecSource(
   firstName: string,
 ): string {
   if (type === 'love') {
-    return direction === 'given' ? 'You love it' : `${firstName} loves it`;
+    return direction === 'given'
+      ? 'You love it'
+      : `${formatLeadingName(firstName)} loves it`;
   }
   return `Recommended ${direction === 'given' ? 'to' : 'by'} ${firstName}`;
 }

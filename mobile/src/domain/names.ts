@@ -6,6 +6,8 @@ const GRAPHEME_PATTERN =
   /\p{Regional_Indicator}{2}|\S(?:\p{Grapheme_Extend}|\p{Emoji_Modifier}|\u200d\S)*/u;
 const ARABIC_PATTERN = /\p{Script=Arabic}/u;
 const ZERO_WIDTH_NON_JOINER = '\u200c';
+const RIGHT_TO_LEFT_PATTERN = /[\u0590-\u08ff]/;
+const LEFT_TO_RIGHT_MARK = '\u200e';
 const TITLE_PATTERN = /^(?:dr|mr|mrs|ms|mx|prof)\.?$/i;
 const MAX_LISTED_NAME_COUNT = 3;
 
@@ -43,6 +45,11 @@ export function getInitials(name: string): string {
 
 export function getFirstName(name: string): string {
   return getNameWords(name)[0] ?? name.trim();
+}
+
+/** A sentence takes its direction from its first letter, so a right-to-left name would reverse it. */
+export function formatLeadingName(name: string): string {
+  return RIGHT_TO_LEFT_PATTERN.test(name) ? LEFT_TO_RIGHT_MARK + name : name;
 }
 
 export function compareNames(left: string, right: string): number {

@@ -7,7 +7,7 @@ import type {
 import { formatBorrowingSubject } from './borrowings';
 import type { CalendarDate } from './calendarDate';
 import { formatShortDate } from './dateText';
-import { getFirstName } from './names';
+import { formatLeadingName, getFirstName } from './names';
 import { formatPhone } from './phone';
 import type { ReceivedEvent } from './receivedEvents';
 
@@ -24,19 +24,11 @@ export interface EventTextContext {
 
 const UNKNOWN_FRIEND_NAME = 'A friend';
 
-const RIGHT_TO_LEFT_PATTERN = /[\u0590-\u08ff]/;
-const LEFT_TO_RIGHT_MARK = '\u200e';
-
 const GESTURE_PHRASES: Record<GestureKind, string> = {
   hug: 'sent you a hug',
   love_surge: 'sent a love surge',
   thinking_of_you: 'is thinking of you',
 };
-
-/** A sentence takes its direction from its first letter, so a right-to-left name would reverse it. */
-function formatLeadingName(name: string): string {
-  return RIGHT_TO_LEFT_PATTERN.test(name) ? LEFT_TO_RIGHT_MARK + name : name;
-}
 
 function formatDates(terms: BorrowingTerms, today: CalendarDate): string {
   const date = formatShortDate(terms.date, today);

@@ -1,7 +1,7 @@
 import type { LeadDays, SpecialDate } from '../types/api';
 import { type CalendarDate, getDaysBetween } from './calendarDate';
 import { formatDayOffset } from './dateText';
-import { getFirstName } from './names';
+import { formatLeadingName, getFirstName } from './names';
 import { isUnlabelledBirthday, type Occurrence } from './specialDates';
 import { formatCount } from './text';
 
@@ -40,7 +40,7 @@ export function formatOccurrenceLabel({
 /** For lists of several friends: "Jun turns 32", "10 years with Sam", "Maya: Name day". */
 export function formatOccurrenceTitle(occurrence: Occurrence): string {
   const { visibleDate, yearCount } = occurrence;
-  const firstName = getFirstName(visibleDate.friend.name);
+  const firstName = formatLeadingName(getFirstName(visibleDate.friend.name));
   if (visibleDate.kind === 'friendiversary') {
     return yearCount === null
       ? `Friendiversary with ${firstName}`
