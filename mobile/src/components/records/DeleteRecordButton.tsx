@@ -9,11 +9,14 @@ import ConfirmDialog from '../common/ConfirmDialog';
 import IconButton from '../common/IconButton';
 import { showErrorToast, showToast } from '../common/showToast';
 
+const PARTICIPLES = { Delete: 'deleted', Withdraw: 'withdrawn' };
+
 interface DeleteRecordButtonProps {
   entity: WritableEntity;
   id: string;
   /** The record's name on screen, such as "date". */
   noun: string;
+  verb?: keyof typeof PARTICIPLES;
   message: string;
   /** Called before the deletion, so that the screen never shows its record as deleted elsewhere. */
   onConfirmed: () => void;
@@ -23,6 +26,7 @@ export default function DeleteRecordButton({
   entity,
   id,
   noun,
+  verb = 'Delete',
   message,
   onConfirmed,
 }: DeleteRecordButtonProps): ReactElement {
@@ -35,7 +39,7 @@ export default function DeleteRecordButton({
     onConfirmed();
     try {
       await dispatch(deleteRecord(entity, id));
-      showToast(`${capitalizeText(noun)} deleted`);
+      showToast(`${capitalizeText(noun)} ${PARTICIPLES[verb]}`);
     } catch (error) {
       crashReporter.reportError(error, 'deleteRecord');
       showErrorToast('Couldn’t delete that. Try again.');
@@ -46,14 +50,14 @@ export default function DeleteRecordButton({
     <>
       <IconButton
         icon={Trash2}
-        label={`Delete ${noun}`}
+        label={`${verb} ${noun}`}
         onPress={() => setIsDialogVisible(true)}
       />
       <ConfirmDialog
         isVisible={isDialogVisible}
-        title={`Delete this ${noun}?`}
+        title={`${verb} this ${noun}?`}
         message={message}
-        confirmLabel="Delete"
+        confirmLabel={verb}
         isDestructive
         onConfirm={handleConfirm}
         onCancel={() => setIsDialogVisible(false)}

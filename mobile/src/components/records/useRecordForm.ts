@@ -6,22 +6,25 @@ import {
   type Resolver,
   type UseFormReturn,
 } from 'react-hook-form';
+import { Keyboard } from 'react-native';
 
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import { usePlatform } from '../../store/hooks';
+
+type SaveValues<Values> = (values: Values) => Promise<unknown>;
 
 interface RecordFormOptions<Values extends FieldValues> {
   resolver: Resolver<Values>;
   /** An input that the member has not changed follows these, so a save does not revert another device's edit. */
   values: Values;
-  saveValues: (values: Values) => Promise<unknown>;
+  saveValues: SaveValues<Values>;
 }
 
 export interface RecordForm<Values extends FieldValues> {
   form: UseFormReturn<Values>;
   discardDialog: ReactNode;
-  /** Validates, saves and closes the screen. A failed save becomes the form's root error. */
-  submitForm: () => Promise<void>;
+  /** Validates, calls `save` (by default `saveValues`) and closes the screen. A failed save becomes the form's root error. */
+  submitForm: (save?: SaveValues<Values>) => Promise<void>;
   /** Leaves without the discard dialog. */
   closeScreen: () => void;
 }
@@ -52,17 +55,21 @@ export function useRecordForm<Values extends FieldValues>({
     navigation.goBack();
   }
 
-  const submitForm = form.handleSubmit(async validValues => {
-    try {
-      await saveValues(validValues);
-    } catch (error) {
-      crashReporter.reportError(error, 'saveRecord');
-      form.setError('root', { message: 'Couldn’t save. Try again.' });
-      return;
-    }
-    haptics.trigger('success');
-    closeScreen();
-  });
+  function submitForm(save = saveValues): Promise<void> {
+    // The keyboard can cover the error of a row.
+    Keyboard.dismiss();
+    return form.handleSubmit(async validValues => {
+      try {
+        await save(validValues);
+      } catch (error) {
+        crashReporter.reportError(error, 'saveRecord');
+        form.setError('root', { message: 'Couldn’t save. Try again.' });
+        return;
+      }
+      haptics.trigger('success');
+      closeScreen();
+    })();
+  }
 
-  return { form, discardDialog, submitForm: () => submitForm(), closeScreen };
+  return { form, discardDialog, submitForm, closeScreen };
 }
