@@ -1,6 +1,4 @@
-import { useNavigation } from '@react-navigation/native';
 import Link2 from 'lucide-react-native/icons/link-2';
-import Trash2 from 'lucide-react-native/icons/trash-2';
 import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
@@ -10,29 +8,36 @@ import {
   getSharingState,
   isShared,
 } from '../../domain/borrowingSharing';
-import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import { selectFriendById } from '../../store/friends/friendSelectors';
 import { useAppSelector } from '../../store/hooks';
+import { updateRecord } from '../../store/records/recordThunks';
 import { spacing } from '../../theme/metrics';
 import type { Borrowing } from '../../types/api';
-import Banner from '../common/Banner';
-import Button from '../common/Button';
-import FieldError from '../common/FieldError';
 import Hint from '../common/Hint';
 import NavigationHeader from '../common/NavigationHeader';
 import Screen from '../common/Screen';
 import { showToast } from '../common/showToast';
+import type { Action } from '../common/types';
+import { useUndoAction } from '../contacts/useUndoAction';
+import SaveFooter from '../records/SaveFooter';
 import DeleteBorrowingButton from './DeleteBorrowingButton';
 import DetailRows from './DetailRows';
 import NoteField from './NoteField';
 import SharingBanner from './SharingBanner';
-import StatusButton from './StatusButton';
 import SubjectFields from './SubjectFields';
 import { useBorrowingForm } from './useBorrowingForm';
-import { useBorrowingSubmit } from './useBorrowingSubmit';
 import { useFirstName } from './useFirstName';
 
 const TITLE_BY_STATUS = { open: 'Borrowing', returned: 'Settled borrowing' };
+
+const STATUS_CHANGES = {
+  open: {
+    label: 'Mark returned',
+    nextStatus: 'returned',
+    message: 'Marked returned',
+  },
+  returned: { label: 'Reopen', nextStatus: 'open', message: 'Reopened' },
+} as const;
 
 interface BorrowingFormProps {
   /** Without it, the form adds a borrowing. */
@@ -47,24 +52,32 @@ export default function BorrowingForm({
   initialFriendId,
   isDeleted = false,
 }: BorrowingFormProps): ReactElement {
-  const navigation = useNavigation();
-  const form = useBorrowingForm(borrowing, initialFriendId);
+  const { form, discardDialog, submitForm, submitAction, closeScreen } =
+    useBorrowingForm(borrowing, initialFriendId);
   const { control, formState } = form;
   const friendId = useWatch({ control, name: 'friendId' });
   const friend = useAppSelector(state => selectFriendById(state, friendId));
   const firstName = useFirstName(friendId);
-  const { discardDialog, disableGuard } = useDiscardGuard(formState.isDirty);
-  const submitBorrowing = useBorrowingSubmit(form, borrowing, closeScreen);
+  const createUndoAction = useUndoAction();
 
-  function closeScreen(): void {
-    disableGuard();
-    navigation.goBack();
+  function shareBorrowing(): Promise<void> {
+    return submitAction({ sharedWithUserId: friend?.linkedUserId }, () =>
+      showToast(`${firstName} will be asked to confirm`),
+    );
   }
 
-  async function shareBorrowing(): Promise<void> {
-    if (await submitBorrowing({ sharedWithUserId: friend?.linkedUserId })) {
-      showToast(`${firstName} will be asked to confirm`);
-    }
+  function createStatusAction({ id, status }: Borrowing): Action {
+    const { label, nextStatus, message } = STATUS_CHANGES[status];
+    const undoAction = createUndoAction(
+      updateRecord('borrowing', id, { status }),
+    );
+    return {
+      label,
+      onPress: () =>
+        submitAction({ status: nextStatus }, () =>
+          showToast(message, [undoAction]),
+        ),
+    };
   }
 
   const storedBorrowing = isDeleted ? undefined : borrowing;
@@ -87,31 +100,14 @@ export default function BorrowingForm({
     />
   );
 
-  const footer = isDeleted ? (
-    <Banner
-      icon={Trash2}
-      tone="danger"
-      title="This borrowing was deleted"
-      message="That happened on another device, so it can’t be saved."
+  const footer = (
+    <SaveFooter
+      noun="borrowing"
+      isDeleted={isDeleted}
+      error={formState.errors.root?.message}
+      secondaryAction={borrowing && createStatusAction(borrowing)}
+      onSave={submitForm}
     />
-  ) : (
-    <>
-      <FieldError message={formState.errors.root?.message} isCentered />
-      <View style={styles.buttons}>
-        {borrowing && (
-          <StatusButton
-            borrowing={borrowing}
-            style={styles.button}
-            onChange={status => submitBorrowing({ status })}
-          />
-        )}
-        <Button
-          label="Save"
-          style={styles.button}
-          onPress={() => submitBorrowing()}
-        />
-      </View>
-    </>
   );
 
   return (
@@ -160,6 +156,4 @@ const styles = StyleSheet.create({
   content: { gap: spacing.md, paddingTop: spacing.sm },
   details: { marginBottom: spacing.xs },
   hint: { marginTop: 6 },
-  buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
-  button: { flexGrow: 1 },
 });

@@ -1,26 +1,41 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useForm, type UseFormReturn } from 'react-hook-form';
 
-import type { BorrowingFields } from '../../store/borrowings/borrowingThunks';
+import {
+  addBorrowing,
+  type BorrowingFields,
+} from '../../store/borrowings/borrowingThunks';
 import { selectToday } from '../../store/device/deviceSelectors';
-import { useAppSelector, useAppStore, usePlatform } from '../../store/hooks';
+import {
+  useAppDispatch,
+  useAppSelector,
+  useAppStore,
+  usePlatform,
+} from '../../store/hooks';
 import { selectLastUsedCurrency } from '../../store/preferences/preferenceSelectors';
+import { updateRecord } from '../../store/records/recordThunks';
 import type { Borrowing } from '../../types/api';
 import { createFriendIdSchema } from '../records/fieldSchemas';
+import { useRecordForm, type RecordForm } from '../records/useRecordForm';
 import {
   createBorrowingSchema,
+  toBorrowingFields,
   toBorrowingValues,
   type BorrowingValues,
 } from './borrowingSchema';
 
-/**
- * An input that the member has not changed follows `borrowing`, so an edit
- * that arrives while the form is open is shown, and a save does not revert it.
- */
+/** What Mark returned, Reopen or Share changes. */
+type ActionPatch = Partial<Pick<Borrowing, 'status' | 'sharedWithUserId'>>;
+
+interface BorrowingForm extends RecordForm<BorrowingValues> {
+  /** Like `submitForm`, and saves `patch` in the same edit. */
+  submitAction: (patch: ActionPatch, onSaved: () => void) => Promise<void>;
+}
+
 export function useBorrowingForm(
   borrowing: Borrowing | undefined,
   initialFriendId = '',
-): UseFormReturn<BorrowingValues> {
+): BorrowingForm {
+  const dispatch = useAppDispatch();
   const store = useAppStore();
   const { locale } = usePlatform();
   const today = useAppSelector(selectToday);
@@ -28,7 +43,11 @@ export function useBorrowingForm(
     useAppSelector(selectLastUsedCurrency) ?? locale.getCurrencyCode();
 
   const separators = locale.getNumberSeparators();
-  const fields: BorrowingFields = borrowing ?? {
+  const friendIdSchema = createFriendIdSchema(
+    store.getState,
+    borrowing?.friendId,
+  );
+  const initialFields: BorrowingFields = borrowing ?? {
     friendId: initialFriendId,
     direction: 'lent',
     kind: 'money',
@@ -39,19 +58,27 @@ export function useBorrowingForm(
     dueDate: null,
     note: '',
   };
-
-  return useForm({
-    resolver: zodResolver(
-      createBorrowingSchema(
-        createFriendIdSchema(store.getState, borrowing?.friendId),
-        separators,
-      ),
-    ),
-    values: toBorrowingValues(fields, defaultCurrency, separators),
-    resetOptions: {
-      keepDirtyValues: true,
-      keepErrors: true,
-      keepIsSubmitted: true,
-    },
+  const recordForm = useRecordForm({
+    resolver: zodResolver(createBorrowingSchema(friendIdSchema, separators)),
+    values: toBorrowingValues(initialFields, defaultCurrency, separators),
+    saveValues,
   });
+
+  function saveValues(
+    values: BorrowingValues,
+    patch?: ActionPatch,
+  ): Promise<void> {
+    const fields = toBorrowingFields(values, separators);
+    return dispatch(
+      borrowing
+        ? updateRecord('borrowing', borrowing.id, { ...fields, ...patch })
+        : addBorrowing(fields),
+    );
+  }
+
+  return {
+    ...recordForm,
+    submitAction: (patch, onSaved) =>
+      recordForm.submitForm(values => saveValues(values, patch).then(onSaved)),
+  };
 }
