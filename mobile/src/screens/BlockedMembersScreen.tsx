@@ -11,14 +11,20 @@ import NavigationHeader from '../components/common/NavigationHeader';
 import Screen from '../components/common/Screen';
 import BlockedMemberRow from '../components/links/BlockedMemberRow';
 import { useListProps } from '../hooks/useListProps';
-import { useBlocks } from '../store/links/useBlocks';
+import { fetchBlocks } from '../store/links/linkThunks';
+import { useServerList } from '../store/useServerList';
 import type { RootStackScreenProps } from '../types/navigation';
 
 export default function BlockedMembersScreen({
   navigation,
 }: RootStackScreenProps<'BlockedMembers'>): ReactElement {
   const listProps = useListProps();
-  const { blocks, error, reload, removeBlock } = useBlocks();
+  const {
+    items: blocks,
+    error,
+    reload,
+    removeItems,
+  } = useServerList(fetchBlocks);
 
   function renderEmptyList(): ReactElement {
     if (blocks) {
@@ -49,7 +55,12 @@ export default function BlockedMembersScreen({
         data={blocks}
         keyExtractor={block => block.userId}
         renderItem={({ item }) => (
-          <BlockedMemberRow block={item} onUnblocked={removeBlock} />
+          <BlockedMemberRow
+            block={item}
+            onUnblocked={() =>
+              removeItems(block => block.userId === item.userId)
+            }
+          />
         )}
         ListEmptyComponent={renderEmptyList()}
         ListFooterComponent={

@@ -14,7 +14,7 @@ import { runLinkAction } from './runLinkAction';
 
 interface BlockedMemberRowProps {
   block: Block;
-  onUnblocked: (userId: string) => void;
+  onUnblocked: () => void;
 }
 
 export default function BlockedMemberRow({
@@ -27,7 +27,7 @@ export default function BlockedMemberRow({
   function handleUnblock(): Promise<void> {
     return runLinkAction(async () => {
       await dispatch(unblockMember(userId));
-      onUnblocked(userId);
+      onUnblocked();
       return `${getFirstName(displayName)} can ask to link again`;
     });
   }
