@@ -76,11 +76,10 @@ const styles = StyleSheet.create({
   dismissible: { paddingRight: spacing.xs },
   texts: {
     flex: 1,
-    alignItems: 'flex-start',
     gap: 1,
     marginLeft: spacing.md,
     marginRight: spacing.sm,
   },
-  stackedAction: { marginVertical: -spacing.sm },
+  stackedAction: { alignItems: 'flex-start', marginVertical: -spacing.sm },
   controls: { flexDirection: 'row', alignItems: 'center' },
 });
