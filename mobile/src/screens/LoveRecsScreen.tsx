@@ -94,7 +94,7 @@ export default function LoveRecsScreen({
             icon={SearchX}
             tone="neutral"
             title="Nothing matches"
-            message="No love or recommendation fits these filters."
+            message="Try fewer filters to see more."
             action={{
               label: 'Clear filters',
               onPress: () => setFilter(EMPTY_FILTER),

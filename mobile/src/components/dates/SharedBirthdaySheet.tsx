@@ -3,7 +3,7 @@ import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { formatMonthDay } from '../../domain/dateText';
-import { getFirstName } from '../../domain/names';
+import { formatLeadingName, getFirstName } from '../../domain/names';
 import type { VisibleDate } from '../../domain/specialDates';
 import { useAppDispatch, usePlatform } from '../../store/hooks';
 import { updateRecord } from '../../store/records/recordThunks';
@@ -52,7 +52,7 @@ export default function SharedBirthdaySheet({
   return (
     <Sheet
       isVisible={isVisible}
-      title={`${firstName}’s birthday`}
+      title={`${formatLeadingName(firstName)}’s birthday`}
       onClose={onClose}
     >
       <View style={styles.content}>

@@ -50,7 +50,7 @@ export default function ZodiacCard({
       <Banner
         icon={MoonStar}
         title="Zodiac sign"
-        message="It takes a birthday."
+        message="Needs their birthday."
         action={{
           label: 'Add birthday',
           onPress: () =>

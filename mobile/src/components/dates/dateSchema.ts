@@ -65,7 +65,7 @@ export function getCalendarIssue(fields: DateFields): DateIssue | null {
   if (!isValidMonthDay(fields, year)) {
     return {
       path: ['yearText'],
-      message: `${year} isn’t a leap year, so it has no 29 February`,
+      message: `${year} has no 29 February`,
     };
   }
   return null;

@@ -36,7 +36,7 @@ export default function FriendLoveRecsSection({
         }}
       />
       {loveRecs.length === 0 ? (
-        <Hint text="The books, films, music and places you tell each other about." />
+        <Hint text="Books, films, music and places worth passing on." />
       ) : (
         <>
           <LoveRecGroup

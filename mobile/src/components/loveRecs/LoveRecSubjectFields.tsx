@@ -1,7 +1,10 @@
 import type { ReactElement } from 'react';
-import { useController, type Control } from 'react-hook-form';
+import { useController, useWatch, type Control } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 
+import { formatLeadingName, getFirstName } from '../../domain/names';
+import { selectFriendById } from '../../store/friends/friendSelectors';
+import { useAppSelector } from '../../store/hooks';
 import type { LoveRecValues } from '../../store/loveRecs/saveLoveRec';
 import { spacing } from '../../theme/metrics';
 import type { LoveRec } from '../../types/api';
@@ -11,19 +14,26 @@ import TextField from '../common/TextField';
 import type { Option } from '../common/types';
 import { TYPE_OPTIONS } from './loveRecOptions';
 
-const DIRECTION_OPTIONS: Record<
-  LoveRec['type'],
-  Option<LoveRec['direction']>[]
-> = {
-  rec: [
-    { value: 'given', label: 'From me' },
-    { value: 'received', label: 'From them' },
-  ],
-  love: [
+function getDirectionOptions(
+  type: LoveRec['type'],
+  firstName: string | undefined,
+): Option<LoveRec['direction']>[] {
+  if (type === 'rec') {
+    return [
+      { value: 'given', label: 'From me' },
+      { value: 'received', label: `From ${firstName ?? 'them'}` },
+    ];
+  }
+  return [
     { value: 'given', label: 'I love it' },
-    { value: 'received', label: 'They love it' },
-  ],
-};
+    {
+      value: 'received',
+      label: firstName
+        ? `${formatLeadingName(firstName)} loves it`
+        : 'They love it',
+    },
+  ];
+}
 
 interface LoveRecSubjectFieldsProps {
   control: Control<LoveRecValues>;
@@ -36,6 +46,8 @@ export default function LoveRecSubjectFields({
   const type = useController({ control, name: 'type' }).field;
   const direction = useController({ control, name: 'direction' }).field;
   const title = useController({ control, name: 'title' });
+  const friendId = useWatch({ control, name: 'friendId' });
+  const friend = useAppSelector(state => selectFriendById(state, friendId));
 
   return (
     <>
@@ -49,7 +61,10 @@ export default function LoveRecSubjectFields({
         />
         <SegmentedControl
           label={type.value === 'love' ? 'Who loves it' : 'Who recommended it'}
-          options={DIRECTION_OPTIONS[type.value]}
+          options={getDirectionOptions(
+            type.value,
+            friend && getFirstName(friend.name),
+          )}
           value={direction.value}
           onChange={direction.onChange}
         />

@@ -70,8 +70,15 @@ export default function ReceivedLoveRec({
     />
   );
 
+  const footer = (
+    <View>
+      <StatusField value={loveRec.status} onChange={saveStatus} />
+      <FieldError message={errorMessage} />
+    </View>
+  );
+
   return (
-    <Screen header={header} contentStyle={styles.content}>
+    <Screen header={header} footer={footer} contentStyle={styles.content}>
       <View style={styles.heading}>
         <IconTile {...CATEGORY_ICONS[category]} size={76} />
         <AppText
@@ -101,10 +108,6 @@ export default function ReceivedLoveRec({
           )}
         </Card>
         <Hint icon={Lock} text={`Only ${firstName} can change the details.`} />
-      </View>
-      <View>
-        <StatusField value={loveRec.status} onChange={saveStatus} />
-        <FieldError message={errorMessage} />
       </View>
     </Screen>
   );

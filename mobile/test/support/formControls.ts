@@ -1,0 +1,43 @@
+import { Picker } from '@react-native-picker/picker';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+
+import { pressButton } from './reachOut';
+import { getCurrentRoute } from './renderApp';
+
+export function enterText(label: string, text: string): Promise<void> {
+  return act(async () =>
+    fireEvent.changeText(screen.getByLabelText(label), text),
+  );
+}
+
+export async function pressControl(
+  role: string,
+  name: string | RegExp,
+): Promise<void> {
+  const control = await screen.findByRole(role, { name });
+  await act(async () => fireEvent.press(control));
+}
+
+/** Opens the wheel of the `PickerRow` labelled `label`, selects the option at `index`, and closes it. */
+export async function selectPickerIndex(
+  label: string,
+  index: number,
+): Promise<void> {
+  await pressButton(new RegExp(`^${label},`));
+  const picker = await waitFor(() => screen.UNSAFE_getByType(Picker));
+  await act(async () => fireEvent(picker, 'valueChange', undefined, index));
+  await pressButton('Done');
+  await waitUntilSheetCloses();
+}
+
+/** Also keeps the sheet's exit timer from outliving the test. */
+export async function waitUntilSheetCloses(): Promise<void> {
+  await waitFor(() => expect(screen.queryByText('Done')).not.toBeOnTheScreen());
+}
+
+/** Presses Save and waits until the form's screen has closed. */
+export async function saveAndClose(): Promise<void> {
+  const formRouteName = getCurrentRoute().name;
+  await pressButton('Save');
+  await waitFor(() => expect(getCurrentRoute().name).not.toBe(formRouteName));
+}
