@@ -1,19 +1,6 @@
-import type { Page } from '@playwright/test';
-
-import { createPhone, type Api } from './support/Api';
+import { createPhone } from './support/Api';
 import { expect, test } from './support/fixtures';
-
-async function signInThroughScreens(
-  page: Page,
-  api: Api,
-  phone: string,
-): Promise<void> {
-  await page.getByLabel('Your phone number').fill(phone);
-  await page.getByRole('button', { name: 'Send me a code' }).click();
-  const codeInput = page.getByLabel('6-digit code');
-  await expect(codeInput).toBeFocused();
-  await codeInput.pressSequentially(await api.getLastCode(phone));
-}
+import { signInThroughScreens } from './support/signIn';
 
 test('acceptance 1: a new account goes through Profile setup to an empty Home', async ({
   api,

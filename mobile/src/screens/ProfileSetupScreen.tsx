@@ -1,5 +1,4 @@
 import BellRing from 'lucide-react-native/icons/bell-ring';
-import UserRound from 'lucide-react-native/icons/user-round';
 import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
@@ -7,6 +6,7 @@ import { StyleSheet } from 'react-native';
 import { getErrorMessage } from '../api/errorMessages';
 import AuthHeading from '../components/auth/AuthHeading';
 
+import MemberAvatar from '../components/auth/MemberAvatar';
 import ProfileFields from '../components/auth/ProfileFields';
 import {
   useProfileForm,
@@ -15,18 +15,14 @@ import {
 import Banner from '../components/common/Banner';
 import Button from '../components/common/Button';
 import FieldError from '../components/common/FieldError';
-import GradientCircle from '../components/common/GradientCircle';
-import Icon from '../components/common/Icon';
 import NavigationHeader from '../components/common/NavigationHeader';
 import Screen from '../components/common/Screen';
-import { getInitials } from '../domain/names';
 import { cleanLine } from '../domain/text';
 import { selectNotificationPermission } from '../store/device/deviceSelectors';
 import { requestNotificationPermission } from '../store/device/deviceThunks';
 import { useAppDispatch, useAppSelector } from '../store/hooks';
 import { selectUser } from '../store/session/sessionSelectors';
 import { forceSignOut, updateAccount } from '../store/session/sessionThunks';
-import { gradients } from '../theme/gradients';
 import { spacing } from '../theme/metrics';
 
 export default function ProfileSetupScreen(): ReactElement {
@@ -61,15 +57,7 @@ export default function ProfileSetupScreen(): ReactElement {
       }
     >
       <AuthHeading
-        illustration={
-          <GradientCircle gradient={gradients.brand} size={76}>
-            {displayName ? (
-              getInitials(displayName)
-            ) : (
-              <Icon icon={UserRound} size={34} color="onAccent" />
-            )}
-          </GradientCircle>
-        }
+        illustration={<MemberAvatar name={displayName} size={76} />}
         title="Nice to meet you"
         message="Friends see your name when you ask to link with them."
       />
