@@ -168,3 +168,30 @@ test('not found', async ({ api, openDevice }) => {
   await expect(device.page.getByText('No longer here')).toBeVisible();
   await captureScreen(device.page, 'borrowings/not-found');
 });
+
+test('version conflict', async ({ api, openDevice }) => {
+  const member = await api.createMember();
+  const other = await api.createMember({ displayName: 'Sam Ortiz' });
+  const { otherFriendId } = await member.linkWith(other);
+  const fields = { currency: 'EUR', sharedWithUserId: member.id };
+  const id = await other.addBorrowing(otherFriendId, {
+    ...fields,
+    amountMinor: 1_800,
+  });
+  const device = await openDevice({ phone: member.phone });
+  const { page } = device;
+  // Without a socket the device does not learn of the edit until it confirms.
+  await page.routeWebSocket(/socket\.io/, () => undefined);
+  const pulled = page.waitForResponse('**/sync/pull*');
+  await device.launch();
+  await pulled;
+  await page.getByRole('tab', { name: 'Inbox' }).click();
+  await other.addBorrowing(otherFriendId, {
+    ...fields,
+    id,
+    amountMinor: 2_400,
+  });
+  await page.getByRole('button', { name: 'Confirm' }).click();
+  await expect(page.getByText(/just changed this/)).toBeVisible();
+  await captureScreen(page, 'borrowings/version-conflict');
+});

@@ -8,6 +8,7 @@ import {
   getSharingState,
   isShared,
 } from '../../domain/borrowingSharing';
+import { formatLeadingName } from '../../domain/names';
 import { selectFriendById } from '../../store/friends/friendSelectors';
 import { useAppSelector } from '../../store/hooks';
 import { updateRecord } from '../../store/records/recordThunks';
@@ -62,7 +63,7 @@ export default function BorrowingForm({
 
   function shareBorrowing(): Promise<void> {
     return submitAction({ sharedWithUserId: friend?.linkedUserId }, () =>
-      showToast(`${firstName} will be asked to confirm`),
+      showToast(`${formatLeadingName(firstName)} will be asked to confirm`),
     );
   }
 

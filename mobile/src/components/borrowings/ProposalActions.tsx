@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { getErrorCode } from '../../api/ApiError';
 import { getErrorMessage } from '../../api/errorMessages';
+import { formatLeadingName } from '../../domain/names';
 import {
   confirmProposal,
   declineProposal,
@@ -75,7 +76,7 @@ export default function ProposalActions({
           <Hint
             icon={RefreshCw}
             iconColor="warning"
-            text={`${firstName} just changed this. Check the new details, then confirm.`}
+            text={`${formatLeadingName(firstName)} just changed this. Check the new details, then confirm.`}
           />
         </View>
       )}

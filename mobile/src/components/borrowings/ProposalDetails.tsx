@@ -8,7 +8,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { formatDay } from '../../domain/dateText';
-import { getFirstName } from '../../domain/names';
+import { formatLeadingName, getFirstName } from '../../domain/names';
 import { selectToday } from '../../store/device/deviceSelectors';
 import { selectFriendName } from '../../store/friends/friendSelectors';
 import { useAppSelector } from '../../store/hooks';
@@ -90,7 +90,9 @@ export default function ProposalDetails({
       </View>
       {note !== '' && (
         <View>
-          <FieldLabel label={`${getFirstName(friendName)}’s note`} />
+          <FieldLabel
+            label={`${formatLeadingName(getFirstName(friendName))}’s note`}
+          />
           <Card>
             <AppText selectable>{note}</AppText>
           </Card>

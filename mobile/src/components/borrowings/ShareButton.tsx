@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { formatBorrowingTitle } from '../../domain/borrowings';
-import { getFirstName } from '../../domain/names';
+import { formatLeadingName, getFirstName } from '../../domain/names';
 import { useAppDispatch, usePlatform } from '../../store/hooks';
 import { updateRecord } from '../../store/records/recordThunks';
 import type { Borrowing, Friend } from '../../types/api';
@@ -27,7 +27,9 @@ export default function ShareButton({
           sharedWithUserId: friend.linkedUserId,
         }),
       );
-      showToast(`${getFirstName(friend.name)} will be asked to confirm`);
+      showToast(
+        `${formatLeadingName(getFirstName(friend.name))} will be asked to confirm`,
+      );
     } catch (error) {
       crashReporter.reportError(error, 'shareBorrowing');
       showErrorToast('Couldn’t share that. Try again.');

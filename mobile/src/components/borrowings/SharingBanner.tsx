@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 
 import type { SharingState } from '../../domain/borrowingSharing';
+import { formatLeadingName } from '../../domain/names';
 import Banner from '../common/Banner';
 import { SHARING_DISPLAYS } from './sharingDisplay';
 
@@ -22,7 +23,7 @@ function getTexts(
     },
     unsent: {
       title: 'Not sent yet',
-      message: `${name} will be asked to confirm as soon as you’re online.`,
+      message: `${formatLeadingName(name)} will be asked to confirm as soon as you’re online.`,
     },
     proposed: {
       title: `Waiting for ${name}`,
@@ -33,7 +34,7 @@ function getTexts(
       message: 'Changes reach both your lists.',
     },
     declined: {
-      title: `${name} declined this`,
+      title: `${formatLeadingName(name)} declined this`,
       message: 'It stays on your list only.',
     },
     unlinked: {
