@@ -17,7 +17,7 @@ import NavigationHeader from '../components/common/NavigationHeader';
 import RowGroup from '../components/common/RowGroup';
 import Screen from '../components/common/Screen';
 import { showToast } from '../components/common/showToast';
-import InfoCard, { type InfoItem } from '../components/settings/InfoCard';
+import InfoCard from '../components/settings/InfoCard';
 import OfflineBanner from '../components/settings/OfflineBanner';
 import { formatPhone } from '../domain/phone';
 import { useAppDispatch, useAppSelector } from '../store/hooks';
@@ -25,21 +25,6 @@ import { selectUser } from '../store/session/sessionSelectors';
 import { deleteAccount } from '../store/session/sessionThunks';
 import { spacing } from '../theme/metrics';
 import type { RootStackScreenProps } from '../types/navigation';
-
-const CONSEQUENCES: InfoItem[] = [
-  {
-    icon: Eraser,
-    tone: 'danger',
-    title: 'What’s erased',
-    text: 'Your profile, friends, contact log, dates, borrowings, loves and recs, and the gestures and requests you sent. Every device is signed out.',
-  },
-  {
-    icon: UsersRound,
-    tone: 'neutral',
-    title: 'What stays with friends',
-    text: 'Their copies of confirmed borrowings and shared loves and recs, marked “unlinked”. The name and number they saved for you stay on their list.',
-  },
-];
 
 export default function AccountDeletionScreen({
   navigation,
@@ -114,7 +99,18 @@ export default function AccountDeletionScreen({
       />
       <View style={styles.details}>
         <OfflineBanner />
-        <InfoCard items={CONSEQUENCES} />
+        <InfoCard
+          icon={Eraser}
+          tone="danger"
+          title="What’s erased"
+          text="Your profile, friends, contact log, dates, borrowings, loves and recs, and the gestures and requests you sent. Every device is signed out."
+        />
+        <InfoCard
+          icon={UsersRound}
+          tone="neutral"
+          title="What stays with friends"
+          text="Their copies of confirmed borrowings and shared loves and recs, marked “unlinked”. The name and number they saved for you stay on their list."
+        />
         <RowGroup>
           <GroupRow
             icon={Download}

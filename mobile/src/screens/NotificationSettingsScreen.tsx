@@ -13,18 +13,11 @@ import NavigationHeader from '../components/common/NavigationHeader';
 import RowGroup from '../components/common/RowGroup';
 import Screen from '../components/common/Screen';
 import NotificationPermissionBanner from '../components/home/NotificationPermissionBanner';
-import InfoCard, { type InfoItem } from '../components/settings/InfoCard';
+import InfoCard from '../components/settings/InfoCard';
 import NotificationSwitchRow from '../components/settings/NotificationSwitchRow';
 import { selectNotificationPermission } from '../store/device/deviceSelectors';
 import { useAppSelector } from '../store/hooks';
 import { spacing } from '../theme/metrics';
-
-const DELIVERY_INFO: InfoItem = {
-  icon: Clock,
-  tone: 'neutral',
-  title: 'When Fondly is closed',
-  text: 'Reminders still arrive. News from friends waits until your phone lets Fondly check, which can take from 15 minutes to hours, or until you next open it.',
-};
 
 export default function NotificationSettingsScreen(): ReactElement {
   const permission = useAppSelector(selectNotificationPermission);
@@ -49,34 +42,39 @@ export default function NotificationSettingsScreen(): ReactElement {
           category="reachOuts"
           icon={MessageCircle}
           label="Time to reach out"
-          description="At 10:00, when a friend is due"
+          description="At 10:00 on the due day"
         />
         <NotificationSwitchRow
           category="dates"
           icon={Cake}
           label="Special dates"
-          description="At 9:00, before and on the day"
+          description="At 9:00, ahead and on the day"
         />
         <NotificationSwitchRow
           category="borrowings"
           icon={ArrowLeftRight}
           label="Borrowings"
-          description="Due dates and shared updates"
+          description="Due dates and updates"
         />
         <NotificationSwitchRow
           category="gestures"
           icon={HeartHandshake}
           label="Gestures"
-          description="And shared loves and recs"
+          description="Hugs, loves and recs"
         />
         <NotificationSwitchRow
           category="requests"
           icon={Link}
           label="Link requests"
-          description="When someone asks or accepts"
+          description="New and accepted"
         />
       </RowGroup>
-      <InfoCard items={[DELIVERY_INFO]} />
+      <InfoCard
+        icon={Clock}
+        tone="neutral"
+        title="When Fondly is closed"
+        text="Reminders still arrive. News from friends waits until your phone lets Fondly check, which can take from 15 minutes to hours, or until you next open it."
+      />
     </Screen>
   );
 }

@@ -30,7 +30,7 @@ export default function AccountCard({
             {displayName}
           </AppText>
           <AppText variant="footnote" color="textSecondary">
-            Edit your name and birthday
+            Name and birthday
           </AppText>
         </View>
         <Icon icon={ChevronRight} size={18} color="textSecondary" />

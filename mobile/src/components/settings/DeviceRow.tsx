@@ -1,13 +1,16 @@
 import Smartphone from 'lucide-react-native/icons/smartphone';
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { getDaysBetween, getLocalDate } from '../../domain/calendarDate';
 import { formatDayOffset, formatShortDate } from '../../domain/dateText';
 import { selectToday } from '../../store/device/deviceSelectors';
 import { useAppSelector } from '../../store/hooks';
+import { spacing } from '../../theme/metrics';
 import type { Session } from '../../types/api';
 import AppText from '../common/AppText';
 import Button from '../common/Button';
+import Card from '../common/Card';
 import IconTile from '../common/IconTile';
 import ListRow from '../common/ListRow';
 import OnlineButton from '../common/OnlineButton';
@@ -34,34 +37,43 @@ export default function DeviceRow({
   const SignOutButton = isCurrent ? Button : OnlineButton;
 
   return (
-    <ListRow
-      title={deviceName}
-      titleLineCount={2}
-      subtitle={
-        <>
-          {isCurrent ? (
-            <AppText variant="footnoteMedium" color="success">
-              This device
-            </AppText>
-          ) : (
-            formatLastUse(lastUsedAt, today)
-          )}
-          {`\nSigned in ${formatShortDate(signInDate, today)}`}
-        </>
-      }
-      subtitleLineCount={3}
-      leading={
-        <IconTile icon={Smartphone} tone={isCurrent ? 'success' : 'neutral'} />
-      }
-      action={
-        <SignOutButton
-          label="Sign out"
-          accessibilityLabel={`Sign out ${isCurrent ? 'this device' : deviceName}`}
-          variant="secondary"
-          size="small"
-          onPress={onSignOut}
-        />
-      }
-    />
+    <Card style={styles.card}>
+      <ListRow
+        title={deviceName}
+        titleLineCount={2}
+        subtitle={
+          <>
+            {isCurrent ? (
+              <AppText variant="footnoteMedium" color="success">
+                This device
+              </AppText>
+            ) : (
+              formatLastUse(lastUsedAt, today)
+            )}
+            {`\nSigned in ${formatShortDate(signInDate, today)}`}
+          </>
+        }
+        subtitleLineCount={3}
+        leading={
+          <IconTile
+            icon={Smartphone}
+            tone={isCurrent ? 'success' : 'neutral'}
+          />
+        }
+        action={
+          <SignOutButton
+            label="Sign out"
+            accessibilityLabel={`Sign out ${isCurrent ? 'this device' : deviceName}`}
+            variant="secondary"
+            size="small"
+            onPress={onSignOut}
+          />
+        }
+      />
+    </Card>
   );
 }
+
+const styles = StyleSheet.create({
+  card: { marginBottom: spacing.sm, paddingVertical: spacing.xs },
+});

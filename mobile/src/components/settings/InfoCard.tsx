@@ -8,37 +8,34 @@ import AppText from '../common/AppText';
 import Card from '../common/Card';
 import IconTile from '../common/IconTile';
 
-export interface InfoItem {
+interface InfoCardProps {
   icon: LucideIcon;
   tone?: Tone;
   title: string;
   text: string;
 }
 
-interface InfoCardProps {
-  items: readonly InfoItem[];
-}
-
-export default function InfoCard({ items }: InfoCardProps): ReactElement {
+export default function InfoCard({
+  icon,
+  tone,
+  title,
+  text,
+}: InfoCardProps): ReactElement {
   return (
     <Card style={styles.card}>
-      {items.map(({ icon, tone, title, text }) => (
-        <View key={title} accessible style={styles.item}>
-          <IconTile icon={icon} tone={tone} size={40} />
-          <View style={styles.texts}>
-            <AppText variant="bodyStrong">{title}</AppText>
-            <AppText variant="footnote" color="textSecondary">
-              {text}
-            </AppText>
-          </View>
-        </View>
-      ))}
+      <View style={styles.heading}>
+        <IconTile icon={icon} tone={tone} size={36} />
+        <AppText role="heading" variant="bodyStrong" style={styles.title}>
+          {title}
+        </AppText>
+      </View>
+      <AppText color="textSecondary">{text}</AppText>
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { gap: spacing.lg, padding: spacing.lg },
-  item: { flexDirection: 'row', gap: spacing.md },
-  texts: { flex: 1, gap: 2 },
+  card: { gap: spacing.sm, paddingHorizontal: spacing.lg },
+  heading: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  title: { flex: 1 },
 });

@@ -45,7 +45,7 @@ export default function RevokeSessionDialog({
       isVisible={isVisible}
       title={`Sign out ${session.deviceName}?`}
       message="It loses access now. Your friends and notes are removed from it when it next connects."
-      confirmLabel="Sign out"
+      confirmLabel="Sign it out"
       isDestructive
       error={errorMessage}
       onConfirm={handleConfirm}
