@@ -20,7 +20,9 @@ type BorrowingSubject = Pick<
   'amountMinor' | 'currency' | 'itemName'
 >;
 
-export function isIncomingProposal(borrowing: Borrowing): boolean {
+export function isIncomingProposal(
+  borrowing: Pick<Borrowing, 'isIncoming' | 'syncState'>,
+): boolean {
   return borrowing.isIncoming && borrowing.syncState === 'proposed';
 }
 
