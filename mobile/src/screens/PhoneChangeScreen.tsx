@@ -71,7 +71,10 @@ export default function PhoneChangeScreen({
     }
     showToast('Your number is changed');
     disableGuard();
-    navigation.goBack();
+    // The member may have left while the request was pending.
+    if (navigation.isFocused()) {
+      navigation.goBack();
+    }
   }
 
   if (sentCode) {

@@ -28,7 +28,7 @@ export default function PrivacyScreen(): ReactElement {
         <InfoCard
           icon={Cloud}
           title="What we store"
-          text="Everything you save about friends, their numbers and your notes included, is stored on our server so your devices can sync. So are your profile and device names. It’s encrypted in transit, not end to end."
+          text="Everything you save about friends, their numbers and your notes included, is stored on our server so your devices can sync. So are your profile and device names. All of it is encrypted in transit, but not end to end."
         />
         <InfoCard
           icon={Link}

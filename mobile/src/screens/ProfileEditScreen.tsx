@@ -53,7 +53,10 @@ export default function ProfileEditScreen({
     }
     showToast('Profile saved');
     disableGuard();
-    navigation.goBack();
+    // The member may have left while the request was pending.
+    if (navigation.isFocused()) {
+      navigation.goBack();
+    }
   }
 
   return (

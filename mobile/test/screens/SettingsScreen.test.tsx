@@ -37,7 +37,7 @@ test.each([
   ['Blocked members', 'BlockedMembers'],
   ['Privacy', 'Privacy'],
   ['Choose from contacts', 'ContactImport'],
-  ['Export and restore', 'Backup'],
+  ['Backup', 'Backup'],
 ])('the row "%s" opens %s', async (rowName, routeName) => {
   await renderSettings();
 

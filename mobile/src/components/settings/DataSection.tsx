@@ -24,7 +24,8 @@ export default function DataSection(): ReactElement {
       />
       <GroupRow
         icon={Download}
-        label="Export and restore"
+        label="Backup"
+        description="Export and restore"
         onPress={() => navigation.navigate('Backup')}
       />
       <SyncRow />
