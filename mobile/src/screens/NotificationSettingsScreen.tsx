@@ -35,7 +35,7 @@ export default function NotificationSettingsScreen(): ReactElement {
           message="Choose which ones you get."
         />
       ) : (
-        <NotificationPermissionBanner />
+        <NotificationPermissionBanner deniedMessage="None of these can arrive." />
       )}
       <RowGroup label="On this phone">
         <NotificationSwitchRow
@@ -73,7 +73,7 @@ export default function NotificationSettingsScreen(): ReactElement {
         icon={Clock}
         tone="neutral"
         title="When Fondly is closed"
-        text="Reminders still arrive. News from friends waits until your phone lets Fondly check, which can take from 15 minutes to hours, or until you next open it."
+        text="The reminders you allow still arrive. News from friends waits until your phone lets Fondly check, which can take from 15 minutes to hours, or until you next open it."
       />
     </Screen>
   );

@@ -22,7 +22,7 @@ export default function PrivacyScreen(): ReactElement {
       <AuthHeading
         illustration={<IconTile icon={ShieldCheck} tone="success" size={64} />}
         title="Your privacy"
-        message="No ads. No feed. Your data is never sold."
+        message={'No ads. No feed.\nYour data is never sold.'}
       />
       <View style={styles.cards}>
         <InfoCard

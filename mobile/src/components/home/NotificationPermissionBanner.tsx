@@ -8,7 +8,13 @@ import { useAppDispatch, useAppSelector, usePlatform } from '../../store/hooks';
 import Banner from '../common/Banner';
 import { showErrorToast } from '../common/showToast';
 
-export default function NotificationPermissionBanner(): ReactElement | null {
+interface NotificationPermissionBannerProps {
+  deniedMessage?: string;
+}
+
+export default function NotificationPermissionBanner({
+  deniedMessage = 'Reminders still show up here.',
+}: NotificationPermissionBannerProps): ReactElement | null {
   const dispatch = useAppDispatch();
   const { localNotifications } = usePlatform();
   const permission = useAppSelector(selectNotificationPermission);
@@ -48,7 +54,7 @@ export default function NotificationPermissionBanner(): ReactElement | null {
       icon={BellOff}
       tone="warning"
       title="Notifications are off"
-      message="Reminders still show up on Home."
+      message={deniedMessage}
       action={settingsAction}
     />
   );
