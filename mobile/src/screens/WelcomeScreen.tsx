@@ -133,7 +133,7 @@ export default function WelcomeScreen({
           icon={LogOut}
           tone="warning"
           title="You were signed out"
-          message="Sign in again. Nothing is lost."
+          message="Sign in again to continue."
         />
       )}
     </Screen>
