@@ -1,0 +1,52 @@
+import type { ReactElement } from 'react';
+
+import { formatCount, groupDigits } from '../../domain/text';
+import { useAppSelector } from '../../store/hooks';
+import { selectFriends } from '../../store/records/recordSelectors';
+import { LIMITS } from '../../types/api';
+import AppText from '../common/AppText';
+import Button from '../common/Button';
+import FieldError from '../common/FieldError';
+
+interface SelectionFooterProps {
+  selectedCount: number;
+  onContinue: () => void;
+}
+
+function formatLimitMessage(availableCount: number): string {
+  const limitText = `Fondly holds ${formatCount(LIMITS.friendCount, 'friend')}`;
+  return availableCount > 0
+    ? `${limitText}, so choose ${groupDigits(String(availableCount))} at most.`
+    : `${limitText}, and your list is full. Delete someone to make room.`;
+}
+
+export default function SelectionFooter({
+  selectedCount,
+  onContinue,
+}: SelectionFooterProps): ReactElement {
+  const friendCount = useAppSelector(state => selectFriends(state).length);
+
+  const availableCount = LIMITS.friendCount - friendCount;
+  const isOverLimit = Math.max(selectedCount, 1) > availableCount;
+
+  return (
+    <>
+      {isOverLimit ? (
+        <FieldError message={formatLimitMessage(availableCount)} isCentered />
+      ) : (
+        <AppText variant="footnote" color="textSecondary" align="center">
+          Only the people you choose leave your phone.
+        </AppText>
+      )}
+      <Button
+        label={
+          selectedCount > 0
+            ? `Continue with ${formatCount(selectedCount, 'person', 'people')}`
+            : 'Continue'
+        }
+        isDisabled={selectedCount === 0 || isOverLimit}
+        onPress={onContinue}
+      />
+    </>
+  );
+}

@@ -1,0 +1,46 @@
+import { LIMITS } from '../../types/api';
+import type { RecordsByEntity } from '../../types/records';
+import type { CalendarDate } from '../calendarDate';
+
+export const BACKUP_FORMAT = 'fondly-export';
+export const BACKUP_VERSION = 1;
+
+// A contact takes about 230 bytes and a borrowing about 430, plus their notes.
+const BYTES_PER_RECORD = 1_000;
+export const MAX_BACKUP_BYTES = LIMITS.recordCount * BYTES_PER_RECORD;
+
+/** What a decoder substitutes for bytes that are not UTF-8. */
+export const REPLACEMENT_CHARACTER = '\ufffd';
+
+export function getBackupFileName(today: CalendarDate): string {
+  return `fondly-${today}.json`;
+}
+
+function serializeList([name, items]: [string, readonly object[]]): string {
+  const lines = items.map(item => `\n      ${JSON.stringify(item)}`);
+  return `    "${name}": [${lines.join(',')}\n    ]`;
+}
+
+/** Writes one record per line, which is readable and a quarter smaller than one field per line. */
+export function serializeBackup(
+  records: RecordsByEntity,
+  deletedFriendNames: Record<string, string>,
+  exportedAt: Date,
+): string {
+  const deletedFriend = Object.entries(deletedFriendNames).map(
+    ([id, name]) => ({ id, name }),
+  );
+  const lists = Object.entries({ ...records, deletedFriend });
+  const text = [
+    '{',
+    `  "format": "${BACKUP_FORMAT}",`,
+    `  "version": ${BACKUP_VERSION},`,
+    `  "exportedAt": "${exportedAt.toISOString()}",`,
+    '  "records": {',
+    lists.map(serializeList).join(',\n'),
+    '  }',
+    '}\n',
+  ].join('\n');
+  // parseBackup reads an unescaped U+FFFD as a decoding error.
+  return text.replaceAll(REPLACEMENT_CHARACTER, '\\ufffd');
+}
