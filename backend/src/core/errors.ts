@@ -16,7 +16,6 @@ const STATUS_BY_CODE: Record<ErrorCode, number> = {
   friend_not_found: 404,
   phone_in_use: 409,
   friend_deleted: 409,
-  record_deleted: 409,
   account_limit_reached: 409,
   already_linked: 409,
   not_linked: 409,

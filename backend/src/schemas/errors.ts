@@ -18,7 +18,6 @@ export const errorCodeSchema = z
     'clock_skew',
     'friend_deleted',
     'friend_not_found',
-    'record_deleted',
     'field_not_writable',
     'account_limit_reached',
     'discovery_limit_reached',

@@ -29,7 +29,6 @@ const ENTITY_LABELS: Record<WritableEntity, string> = {
 const REJECTION_REASONS: Partial<Record<ErrorCode, string>> = {
   friend_deleted: 'This friend was deleted on another device.',
   friend_not_found: MISSING_FRIEND_REASON,
-  record_deleted: DELETED_REASON,
   field_not_writable: 'This is shared, and that part isn’t yours to change.',
   account_limit_reached:
     'Your account is full. Delete something you no longer need, then try again.',
