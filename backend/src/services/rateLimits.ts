@@ -20,7 +20,14 @@ export interface RateLimit {
   errorCode?: ErrorCode;
 }
 
-function getCounterKey({ config }: Dependencies, limit: RateLimit): string {
+interface Occurrence extends Pick<RateLimit, 'name' | 'subject' | 'windowMs'> {
+  occurredAt: Date;
+}
+
+function getCounterKey(
+  { config }: Dependencies,
+  limit: Pick<RateLimit, 'name' | 'subject'>,
+): string {
   return computeHmac(config.hmacSecret, `${limit.name}:${limit.subject}`);
 }
 
@@ -97,6 +104,37 @@ export async function consumeRateLimit(
       setWhere: lte(rateLimitEntries.expiresAt, now),
     });
   await assertCountAtMost(dependencies, transaction, limit, limit.maxCount);
+}
+
+/**
+ * Returns when the subject's current window began, or null if `occurrence` begins a new one.
+ * The caller must hold a lock that covers the subject.
+ */
+export async function recordOccurrence(
+  dependencies: Dependencies,
+  transaction: Transaction,
+  occurrence: Occurrence,
+): Promise<Date | null> {
+  const { occurredAt, windowMs } = occurrence;
+  const counterKey = getCounterKey(dependencies, occurrence);
+  const [entry] = await transaction
+    .select({ expiresAt: rateLimitEntries.expiresAt })
+    .from(rateLimitEntries)
+    .where(
+      and(
+        eq(rateLimitEntries.counterKey, counterKey),
+        gt(rateLimitEntries.expiresAt, occurredAt),
+      ),
+    );
+  if (entry) {
+    return addMilliseconds(entry.expiresAt, -windowMs);
+  }
+  await transaction.insert(rateLimitEntries).values({
+    counterKey,
+    itemKey: randomUUID(),
+    expiresAt: addMilliseconds(occurredAt, windowMs),
+  });
+  return null;
 }
 
 export async function deleteExpiredRateLimitEntries({

@@ -1,7 +1,6 @@
 import { describe, expect, it } from 'vitest';
 
 import { DAY_MS } from '../../src/core/clock.js';
-import { pullChanges } from '../support/changes.js';
 import {
   createLinkedUsers,
   createPendingRequest,
@@ -206,75 +205,22 @@ describe('a request is cancelled', () => {
     expect(await pullRecords(recipient, 'linkRequest')).toEqual([]);
   });
 
+  it('by linking the friend to another member', async () => {
+    const { sender, recipient, senderFriendId } =
+      await createPendingRequest(server);
+    const other = await createTestUser(server);
+    const { requestId } = await requestLink(server, other, sender);
+
+    await sender
+      .post(`/links/${requestId}/accept`, { friendId: senderFriendId })
+      .expect(200);
+
+    expect(await pullRecords(recipient, 'linkRequest')).toEqual([]);
+  });
+
   it('only while it is pending', async () => {
     const { sender, requestId } = await createLinkedUsers(server);
 
     expectError(await sender.delete(`/links/${requestId}`), 409, 'not_pending');
-  });
-});
-
-describe('declining a request', () => {
-  async function createDeclinedRequest() {
-    const request = await createPendingRequest(server);
-    await request.recipient
-      .post(`/links/${request.requestId}/decline`)
-      .expect(200);
-    return request;
-  }
-
-  it('changes nothing for the sender', async () => {
-    const { sender, recipient, requestId } = await createPendingRequest(server);
-    const expectedChanges = await pullChanges(sender);
-
-    await recipient.post(`/links/${requestId}/decline`).expect(200);
-
-    expect(await pullChanges(sender)).toEqual(expectedChanges);
-    expect(server.pushSender.getPayloads(sender.pushToken)).toEqual([]);
-  });
-
-  it('can be repeated', async () => {
-    const { recipient, requestId } = await createDeclinedRequest();
-
-    expect((await recipient.post(`/links/${requestId}/decline`)).status).toBe(
-      200,
-    );
-  });
-
-  it('silences a new request within 30 days', async () => {
-    const { sender, recipient, senderFriendId, requestId } =
-      await createDeclinedRequest();
-    await sender.delete(`/links/${requestId}`).expect(200);
-    server.clock.advance(29 * DAY_MS);
-
-    expect(await sendLinkRequest(sender, senderFriendId)).toMatchObject({
-      status: 'pending',
-    });
-
-    expect(await pullRecords(recipient, 'linkRequest')).toMatchObject([
-      { id: requestId, status: 'declined' },
-    ]);
-    expect(server.pushSender.getPayloads(recipient.pushToken)).toHaveLength(1);
-  });
-
-  it('does not silence a request after 30 days', async () => {
-    const { sender, recipient, senderFriendId } = await createDeclinedRequest();
-    server.clock.advance(30 * DAY_MS);
-
-    const { id } = await sendLinkRequest(sender, senderFriendId);
-
-    expect(server.pushSender.getPayloads(recipient.pushToken)).toContainEqual({
-      type: 'link:request',
-      id,
-    });
-  });
-
-  it('still lets the recipient link by sending a request', async () => {
-    const { sender, recipient } = await createDeclinedRequest();
-
-    await requestLink(server, recipient, sender);
-
-    expect(await pullRecords(sender, 'friend')).toMatchObject([
-      { linkedUserId: recipient.id },
-    ]);
   });
 });

@@ -42,6 +42,13 @@ export interface EventNotifier {
 // Covers the replay of one whole pull page.
 const MAX_HISTORY_LENGTH = LIMITS.pullPageSize;
 
+/** A cancelled and resent link request has a new id, but keeps its `createdAt` for 30 days. */
+function getNotificationId({ entity, record }: ReceivedEvent): string {
+  return entity === 'linkRequest'
+    ? `event:${entity}:${record.fromUserId}:${record.createdAt}`
+    : `event:${entity}:${record.id}`;
+}
+
 export function createEventNotifier({
   localNotifications,
   keyValueStorage,
@@ -87,7 +94,7 @@ export function createEventNotifier({
     const history = await historyStorage.load();
     const displayedIds = new Set(history.ids);
     for (const event of incomingEvents) {
-      const id = `event:${event.entity}:${event.record.id}`;
+      const id = getNotificationId(event);
       if (!displayedIds.has(id)) {
         displayedIds.add(id);
         await displayEvent(id, event).catch(reportError);

@@ -61,6 +61,17 @@ test('displays an event once when two pulls deliver it concurrently', async () =
   expect(localNotifications.displayed).toHaveLength(1);
 });
 
+test('does not display a link request that was cancelled and resent', async () => {
+  const { displayEvents, localNotifications } = createTestNotifier();
+  await displayEvents([REQUEST]);
+
+  await displayEvents([
+    { entity: 'linkRequest', record: buildLinkRequest({ id: 'request-2' }) },
+  ]);
+
+  expect(localNotifications.displayed).toHaveLength(1);
+});
+
 test('does not display an event again in a new process', async () => {
   const notifier = createTestNotifier();
   await notifier.displayEvents([HUG]);

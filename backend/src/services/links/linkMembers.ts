@@ -2,6 +2,10 @@ import { isLive } from '../../db/records.js';
 import type { WriteTransaction } from '../../db/writeTransaction.js';
 import { getSharedBirthday } from '../account/users.js';
 import { addInboxNotification } from '../sharing/inbox.js';
+import {
+  cancelLinkRequests,
+  matchPendingRequests,
+} from '../sync/cancelLinkRequests.js';
 import type { FriendRecord } from './linkedFriends.js';
 import {
   findRequestCopies,
@@ -57,7 +61,10 @@ async function linkFriend(
   }
 }
 
-/** Links both friend records, accepts every request between their owners, and notifies the sender. */
+/**
+ * Links both friend records, accepts every request between their owners, and notifies the sender.
+ * The recipients of the pending requests of `recipientFriend`'s owner must be locked.
+ */
 export async function linkMembers(
   write: WriteTransaction,
   { request, senderFriend }: LinkOffer,
@@ -66,6 +73,13 @@ export async function linkMembers(
   const { fromUserId, toUserId } = request;
   await linkFriend(write, senderFriend, toUserId);
   await linkFriend(write, recipientFriend, fromUserId);
+
+  // A request that was sent from `recipientFriend` to a third member can no longer be accepted.
+  const staleRequests = await write.findRecords(
+    'linkRequest',
+    matchPendingRequests(toUserId, [recipientFriend.id]),
+  );
+  await cancelLinkRequests(write, staleRequests);
 
   addInboxNotification(write, fromUserId, {
     kind: 'link_accepted',

@@ -1,6 +1,7 @@
-import { eq } from 'drizzle-orm';
+import { and, eq } from 'drizzle-orm';
 
 import { DAY_MS } from '../../core/clock.js';
+import type { Queryable } from '../../db/client.js';
 import type { LiveRecord } from '../../db/records.js';
 import { linkRequests } from '../../db/schema/records.js';
 import type { WriteTransaction } from '../../db/writeTransaction.js';
@@ -32,6 +33,24 @@ export async function findRequestCopies(
     sent: copies.filter(copy => copy.ownerId === fromUserId),
     received: copies.filter(copy => copy.ownerId === toUserId),
   };
+}
+
+/** The recipients of the pending requests of `senderId`. A new link can cancel such a request. */
+export async function findPendingRecipientIds(
+  database: Queryable,
+  senderId: string,
+): Promise<(string | null)[]> {
+  const rows = await database
+    .select({ toUserId: linkRequests.toUserId })
+    .from(linkRequests)
+    .where(
+      and(
+        eq(linkRequests.ownerId, senderId),
+        eq(linkRequests.fromUserId, senderId),
+        eq(linkRequests.status, 'pending'),
+      ),
+    );
+  return rows.map(row => row.toUserId);
 }
 
 export function isOpenRequest(

@@ -14,7 +14,11 @@ import { checkAccountLimits } from '../sync/applyChange.js';
 import { cancelLinkRequests } from '../sync/cancelLinkRequests.js';
 import { type FriendRecord, readFriend } from './linkedFriends.js';
 import { findLinkOffer, linkMembers } from './linkMembers.js';
-import { type RequestCopy, setRequestStatus } from './requestQueries.js';
+import {
+  findPendingRecipientIds,
+  type RequestCopy,
+  setRequestStatus,
+} from './requestQueries.js';
 
 const DEFAULT_INTERVAL_DAYS = 30;
 
@@ -29,7 +33,10 @@ function createRequestScope({ ownerId, id }: RecordKey): WriteScope {
         })
         .from(linkRequests)
         .where(and(eq(linkRequests.ownerId, ownerId), eq(linkRequests.id, id)));
-      return rows.flatMap(row => [row.fromUserId, row.toUserId]);
+      return [
+        ...rows.flatMap(row => [row.fromUserId, row.toUserId]),
+        ...(await findPendingRecipientIds(database, ownerId)),
+      ];
     },
   };
 }

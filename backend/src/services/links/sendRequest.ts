@@ -13,6 +13,7 @@ import { users } from '../../db/schema/users.js';
 import type { WriteTransaction } from '../../db/writeTransaction.js';
 import type { LinkRequest } from '../../schemas/records/linkRequest.js';
 import { consumeDiscoveryLimit } from '../discovery.js';
+import { recordOccurrence } from '../rateLimits.js';
 import { runWrite } from '../runWrite.js';
 import { cancelLinkRequests } from '../sync/cancelLinkRequests.js';
 import { deleteBlock, isBlocked } from './blocks.js';
@@ -24,6 +25,7 @@ import {
 import { findLinkOffer, linkMembers } from './linkMembers.js';
 import {
   DECLINE_COOLDOWN_MS,
+  findPendingRecipientIds,
   findRequestCopies,
   isOpenRequest,
   REQUEST_LIFETIME_MS,
@@ -94,11 +96,43 @@ function buildRequest(
   };
 }
 
+/**
+ * A repeat within 30 days sends no event and keeps the first request's `createdAt`,
+ * so that cancelling and resending cannot notify the recipient again. A link ends that period.
+ */
+async function deliverRequest(
+  dependencies: Dependencies,
+  write: WriteTransaction,
+  request: RequestCopy,
+  receivedCopies: RequestCopy[],
+): Promise<void> {
+  const { id, fromUserId, toUserId } = request;
+  const linkTimes = receivedCopies
+    .filter(copy => copy.status === 'accepted')
+    .map(copy => Date.parse(copy.updatedAt));
+  const firstSentAt = await recordOccurrence(dependencies, write.transaction, {
+    name: 'link requests',
+    subject: `${fromUserId}:${toUserId}:${Math.max(0, ...linkTimes)}`,
+    windowMs: REQUEST_LIFETIME_MS,
+    occurredAt: new Date(write.now),
+  });
+  write.saveRecord('linkRequest', {
+    ...request,
+    ownerId: toUserId,
+    fromFriendId: null,
+    createdAt: firstSentAt?.toISOString() ?? request.createdAt,
+  });
+  if (!firstSentAt) {
+    write.addEvent({ userId: toUserId, type: 'link:request', id });
+  }
+}
+
 async function savePendingRequest(
+  dependencies: Dependencies,
   write: WriteTransaction,
   request: RequestCopy,
 ): Promise<RequestCopy> {
-  const { id, fromUserId, toUserId, fromFriendId } = request;
+  const { fromUserId, toUserId, fromFriendId } = request;
   const { sent, received } = await findRequestCopies(
     write,
     fromUserId,
@@ -121,18 +155,14 @@ async function savePendingRequest(
       Date.parse(write.now) - Date.parse(updatedAt) < DECLINE_COOLDOWN_MS,
   );
   if (!isInCooldown && !(await isBlocked(write, toUserId, fromUserId))) {
-    write.saveRecord('linkRequest', {
-      ...request,
-      ownerId: toUserId,
-      fromFriendId: null,
-    });
-    write.addEvent({ userId: toUserId, type: 'link:request', id });
+    await deliverRequest(dependencies, write, request, received);
   }
   return request;
 }
 
 /** Returns null when the friend's number belongs to no member whom the caller may find. */
 async function requestLink(
+  dependencies: Dependencies,
   write: WriteTransaction,
   friend: FriendRecord,
 ): Promise<RequestCopy | null> {
@@ -157,7 +187,7 @@ async function requestLink(
     await linkMembers(write, crossedOffer, friend);
     return setRequestStatus(write, request, 'accepted');
   }
-  return savePendingRequest(write, request);
+  return savePendingRequest(dependencies, write, request);
 }
 
 export async function sendLinkRequest(
@@ -169,7 +199,10 @@ export async function sendLinkRequest(
     dependencies,
     {
       userId,
-      findOtherUserIds: database => findRecipientIds(database, friendKey),
+      findOtherUserIds: async database => [
+        ...(await findRecipientIds(database, friendKey)),
+        ...(await findPendingRecipientIds(database, userId)),
+      ],
     },
     async write => {
       const friend = await readFriend(write, friendKey);
@@ -187,7 +220,7 @@ export async function sendLinkRequest(
       await consumeDiscoveryLimit(dependencies, write.transaction, phone, [
         friend.phoneHash,
       ]);
-      return requestLink(write, friend);
+      return requestLink(dependencies, write, friend);
     },
   );
   // Thrown after the commit, so that a miss counts against the discovery limit.

@@ -1,0 +1,122 @@
+import { describe, expect, it } from 'vitest';
+
+import { DAY_MS } from '../../src/core/clock.js';
+import { pullChanges } from '../support/changes.js';
+import {
+  createLinkedUsers,
+  createPendingRequest,
+  requestLink,
+  sendLinkRequest,
+} from '../support/links.js';
+import { pullRecords } from '../support/records.js';
+import { useTestServer } from '../support/server.js';
+
+const server = useTestServer();
+
+describe('resending a request', () => {
+  async function resendAfterDays(dayCount: number) {
+    const { sender, recipient, senderFriendId, requestId } =
+      await createPendingRequest(server);
+    const firstSentAt = server.clock.now().toISOString();
+    await sender.delete(`/links/${requestId}`).expect(200);
+    server.clock.advance(dayCount * DAY_MS);
+    const { id } = await sendLinkRequest(sender, senderFriendId);
+    return { recipient, id, firstSentAt };
+  }
+
+  it('within 30 days of a cancelled one sends no push', async () => {
+    const { recipient } = await resendAfterDays(29);
+
+    expect(server.pushSender.getPayloads(recipient.pushToken)).toHaveLength(1);
+  });
+
+  it("within 30 days delivers it with the first request's createdAt", async () => {
+    const { recipient, id, firstSentAt } = await resendAfterDays(29);
+
+    expect(await pullRecords(recipient, 'linkRequest')).toMatchObject([
+      { id, status: 'pending', createdAt: firstSentAt },
+    ]);
+  });
+
+  it('after 30 days sends a push', async () => {
+    const { recipient } = await resendAfterDays(30);
+
+    expect(server.pushSender.getPayloads(recipient.pushToken)).toHaveLength(2);
+  });
+
+  it('after an unlink sends a push', async () => {
+    const { sender, recipient, senderFriendId } =
+      await createLinkedUsers(server);
+    await sender.delete(`/friends/${senderFriendId}/link`).expect(200);
+
+    await sendLinkRequest(sender, senderFriendId);
+
+    expect(server.pushSender.getPayloads(recipient.pushToken)).toHaveLength(2);
+  });
+});
+
+describe('declining a request', () => {
+  async function createDeclinedRequest() {
+    const request = await createPendingRequest(server);
+    await request.recipient
+      .post(`/links/${request.requestId}/decline`)
+      .expect(200);
+    return request;
+  }
+
+  it('changes nothing for the sender', async () => {
+    const { sender, recipient, requestId } = await createPendingRequest(server);
+    const expectedChanges = await pullChanges(sender);
+
+    await recipient.post(`/links/${requestId}/decline`).expect(200);
+
+    expect(await pullChanges(sender)).toEqual(expectedChanges);
+    expect(server.pushSender.getPayloads(sender.pushToken)).toEqual([]);
+  });
+
+  it('can be repeated', async () => {
+    const { recipient, requestId } = await createDeclinedRequest();
+
+    expect((await recipient.post(`/links/${requestId}/decline`)).status).toBe(
+      200,
+    );
+  });
+
+  it('silences a new request within 30 days', async () => {
+    const { sender, recipient, senderFriendId, requestId } =
+      await createDeclinedRequest();
+    await sender.delete(`/links/${requestId}`).expect(200);
+    server.clock.advance(29 * DAY_MS);
+
+    expect(await sendLinkRequest(sender, senderFriendId)).toMatchObject({
+      status: 'pending',
+    });
+
+    expect(await pullRecords(recipient, 'linkRequest')).toMatchObject([
+      { id: requestId, status: 'declined' },
+    ]);
+    expect(server.pushSender.getPayloads(recipient.pushToken)).toHaveLength(1);
+  });
+
+  it('does not silence a request after 30 days', async () => {
+    const { sender, recipient, senderFriendId } = await createDeclinedRequest();
+    server.clock.advance(30 * DAY_MS);
+
+    const { id } = await sendLinkRequest(sender, senderFriendId);
+
+    expect(server.pushSender.getPayloads(recipient.pushToken)).toContainEqual({
+      type: 'link:request',
+      id,
+    });
+  });
+
+  it('still lets the recipient link by sending a request', async () => {
+    const { sender, recipient } = await createDeclinedRequest();
+
+    await requestLink(server, recipient, sender);
+
+    expect(await pullRecords(sender, 'friend')).toMatchObject([
+      { linkedUserId: recipient.id },
+    ]);
+  });
+});
