@@ -38,10 +38,6 @@ export class ApiError extends Error {
   }
 }
 
-export function isOfflineError(error: unknown): boolean {
-  return error instanceof ApiError && error.kind === 'offline';
-}
-
 export function getErrorCode(error: unknown): ErrorCode | null {
   return error instanceof ApiError ? error.code : null;
 }

@@ -1,8 +1,5 @@
 import { MS_PER_DAY } from '../../src/domain/calendarDate';
-import {
-  selectIsMemberByPhone,
-  selectIsMemberPhone,
-} from '../../src/store/discovery/discoverySelectors';
+import { selectIsMemberByPhone } from '../../src/store/discovery/discoverySelectors';
 import { updateAccount } from '../../src/store/session/sessionThunks';
 import { createPhoneNumber, seedMemberFriend } from '../support/accounts';
 import { seedFriend } from '../support/seedRecords';
@@ -22,7 +19,7 @@ async function createDeviceWithMemberFriend() {
 test("a member's number is found after it is added", async () => {
   const { device, member } = await createDeviceWithMemberFriend();
 
-  expect(device.select(selectIsMemberPhone, member.phone)).toBe(true);
+  expect(device.select(selectIsMemberByPhone)[member.phone]).toBe(true);
 });
 
 test('a number without an account is not found', async () => {
@@ -52,7 +49,7 @@ test('results are available offline after a restart', async () => {
   device.goOffline();
   await device.restart();
 
-  expect(device.select(selectIsMemberPhone, member.phone)).toBe(true);
+  expect(device.select(selectIsMemberByPhone)[member.phone]).toBe(true);
 });
 
 test('a known number is not checked again within a day', async () => {
@@ -71,7 +68,7 @@ test('the daily refresh drops a member who is no longer discoverable', async () 
   device.platform.clock.advanceBy(MS_PER_DAY);
   await device.sync();
 
-  expect(device.select(selectIsMemberPhone, member.phone)).toBe(false);
+  expect(device.select(selectIsMemberByPhone)[member.phone]).toBe(false);
 });
 
 test('cached results stay when the discovery limit is reached', async () => {
@@ -84,6 +81,6 @@ test('cached results stay when the discovery limit is reached', async () => {
   device.platform.clock.advanceBy(MS_PER_DAY);
   await device.sync();
 
-  expect(device.select(selectIsMemberPhone, member.phone)).toBe(true);
+  expect(device.select(selectIsMemberByPhone)[member.phone]).toBe(true);
   expect(getMatchRequests(device)).toHaveLength(2);
 });

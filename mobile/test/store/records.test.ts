@@ -18,7 +18,7 @@ import {
   saveRecordEdits,
   updateRecord,
 } from '../../src/store/records/recordThunks';
-import { selectHasUnsentChanges } from '../../src/store/sync/syncSelectors';
+import { selectUnsentCount } from '../../src/store/sync/syncSelectors';
 import { RecordNotFoundError } from '../../src/sync/localEdits';
 import { createDeviceWithFriend } from '../support/devicePairs';
 import {
@@ -67,7 +67,7 @@ describe('updateRecord', () => {
       updateRecord('friend', friendId, { name: 'Maya Chen' }),
     );
 
-    expect(device.select(selectHasUnsentChanges, friendId)).toBe(false);
+    expect(device.select(selectUnsentCount)).toBe(0);
   });
 });
 

@@ -1,5 +1,3 @@
-import { createSelector } from '@reduxjs/toolkit';
-
 import type { FailedChange } from '../../types/records';
 import type { RootState } from '../store';
 
@@ -10,16 +8,6 @@ export const selectSyncStatus = (state: RootState): SyncStatus =>
 
 export const selectUnsentCount = (state: RootState): number =>
   state.sync.unsentRecordIds.length;
-
-const selectUnsentIdSet = createSelector(
-  [(state: RootState) => state.sync.unsentRecordIds],
-  recordIds => new Set(recordIds),
-);
-
-export const selectHasUnsentChanges = (
-  state: RootState,
-  recordId: string,
-): boolean => selectUnsentIdSet(state).has(recordId);
 
 export const selectFailedChanges = (state: RootState): FailedChange[] =>
   state.sync.failedChanges;
