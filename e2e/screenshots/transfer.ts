@@ -37,7 +37,7 @@ test('choose from contacts', async ({ api, openDevice }) => {
   await captureScreen(page, 'import/not-asked');
 
   await page.getByRole('button', { name: 'Show my contacts' }).click();
-  for (const name of ['Aaliyah', 'Bríd', 'Dad', 'Daniel']) {
+  for (const name of ['Aaliyah', 'Bríd', 'Chloé', 'Daniel']) {
     await page.getByRole('checkbox', { name }).click();
   }
   await captureScreen(page, 'import/list');

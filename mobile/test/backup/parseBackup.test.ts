@@ -25,6 +25,13 @@ test.each([
     'another key order',
     JSON.stringify(JSON.parse(VERSION_1_TEXT), reverseKeys),
   ],
+  [
+    'times in another zone',
+    VERSION_1_TEXT.replace(
+      '2027-01-09T19:30:00.000Z',
+      '2027-01-10 01:00:00+05:30',
+    ),
+  ],
   ['escaped letters', VERSION_1_TEXT.replaceAll('á', '\\u00e1')],
   ['an unknown field', editBackup(file => (file.records.friend[0].tag = 1))],
 ])('a file with %s holds the same records', async (_name, text) => {

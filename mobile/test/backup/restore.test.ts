@@ -138,6 +138,15 @@ test('an export names the deleted friend of a remaining copy', async () => {
   expect(records.deletedFriend).toEqual([{ id: friendId, name }]);
 });
 
+test('an export stays valid when a contact was pulled before its friend', async () => {
+  const device = await createOfflineDevice();
+  await seedContact(device, randomUUID());
+
+  const { records } = await parseBackup(await exportText(device));
+
+  expect(records.connect).toHaveLength(1);
+});
+
 test('a deleted friend stays deleted while the remaining copy exists', async () => {
   const { ada, friendId } = await createConfirmedBorrowing();
   await ada.dispatch(deleteRecord('friend', friendId));

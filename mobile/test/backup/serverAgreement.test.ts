@@ -101,27 +101,27 @@ describe.each(ENTITIES)('%s', (entity, schemaName) => {
       omit(validRecord, ['id', 'friendId', ...UNRESTORED_FIELDS]),
     );
     const cases = fields.flatMap(field =>
-      BOUNDARY_VALUES.map(value => ({
-        field,
-        value,
-        record: {
+      BOUNDARY_VALUES.map(value => {
+        const input = {
           ...validRecord,
           id: randomUUID(),
           friendId,
           updatedAt,
           [field]: value,
-        },
-      })),
+        };
+        const { success: isValid, data } = schema.safeParse(input);
+        return { field, value, isValid, record: { ...input, ...data } };
+      }),
     );
 
+    const changes = cases.map(({ record }) => ({ entity, record }));
     const { results } = await device.dispatch((_dispatch, _getState, { api }) =>
-      api.pushChanges(cases.map(({ record }) => ({ entity, record }))),
+      api.pushChanges(changes),
     );
 
     const disagreements = cases.filter(
-      ({ record }, index) =>
-        schema.safeParse(record).success !==
-        (results[index].outcome === 'applied'),
+      ({ isValid }, index) =>
+        isValid !== (results[index].outcome === 'applied'),
     );
     expect(disagreements.map(({ field, value }) => [field, value])).toEqual([]);
   });

@@ -129,7 +129,7 @@ test('a number that does not parse is shown with a warning', async () => {
     'ContactImport',
   );
 
-  expect(await findRow(/Jo/)).toHaveTextContent(/Can’t read “0162”/);
+  expect(await findRow(/Jo/)).toHaveTextContent(/Can’t use the number “0162”/);
 });
 
 test('a person who is added while the screen is open is not added again', async () => {

@@ -54,7 +54,7 @@ export default function AddressBookStatus({
         <EmptyState
           illustration={<Orbit satellites={SATELLITES} />}
           title="Skip the typing"
-          message="Bring in names, numbers and birthdays. Only the people you choose leave your phone."
+          message="Bring in names, numbers and birthdays. Fondly saves only the people you choose."
           action={{ label: 'Show my contacts', onPress: onRequestAccess }}
           secondaryAction={addByHand}
         />

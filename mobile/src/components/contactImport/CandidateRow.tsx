@@ -50,7 +50,7 @@ function CandidateRow({
         <>
           {unparsedPhone ? (
             <AppText variant="footnote" color="warning">
-              Can’t read “{unparsedPhone}”, so no number is saved
+              Can’t use the number “{unparsedPhone}”
             </AppText>
           ) : (
             phoneText

@@ -35,7 +35,7 @@ export default function SelectionFooter({
         <FieldError message={formatLimitMessage(availableCount)} isCentered />
       ) : (
         <AppText variant="footnote" color="textSecondary" align="center">
-          Only the people you choose leave your phone.
+          Fondly saves only the people you choose.
         </AppText>
       )}
       <Button

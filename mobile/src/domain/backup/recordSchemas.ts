@@ -4,7 +4,7 @@ import { LIMITS } from '../../types/api';
 import { isSupportedYear, isValidMonthDay } from '../calendarDate';
 import { LEAD_DAYS_OPTIONS } from '../specialDates';
 
-// These schemas accept exactly the values that the server accepts, and drop the fields that
+// These schemas output exactly the values that the server accepts, and drop the fields that
 // a restore does not read. Each message completes a sentence that starts with the field's name.
 
 // PostgreSQL text cannot store U+0000 or an unpaired surrogate.
@@ -29,8 +29,17 @@ const idSchema = z.uuid('isn’t a valid id').toLowerCase();
 const dateSchema = z.iso
   .date('must be a date like 2027-01-31')
   .refine(hasSupportedYear, YEAR_MESSAGE);
-export const dateTimeSchema = z.iso
-  .datetime('must be a time like 2027-01-31T09:00:00Z')
+// JSON tools rewrite times in other RFC 3339 forms; the server accepts only UTC.
+export const dateTimeSchema = z
+  .string()
+  .overwrite(text => text.replace(' ', 'T'))
+  .pipe(
+    z.iso.datetime({
+      offset: true,
+      error: 'must be a time like 2027-01-31T09:00:00Z',
+    }),
+  )
+  .transform(text => new Date(text).toISOString())
   .refine(hasSupportedYear, YEAR_MESSAGE);
 const shortTextSchema = createTextSchema(LIMITS.shortTextLength);
 const requiredTextSchema = shortTextSchema.regex(/\S/, 'is empty');
