@@ -5,7 +5,7 @@ import { chooseFile, exportFile, VERSION_1_TEXT } from './support/transfer';
 
 async function openBackup(page: Page) {
   await page.getByRole('button', { name: 'Settings', exact: true }).click();
-  await page.getByRole('button', { name: 'Export and restore' }).click();
+  await page.getByRole('button', { name: 'Backup' }).click();
 }
 
 /** The exported records, without the account and the times of the last edit. */

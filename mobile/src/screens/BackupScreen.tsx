@@ -133,7 +133,7 @@ export default function BackupScreen({
 
   return (
     <Screen
-      header={<NavigationHeader title="Export and restore" />}
+      header={<NavigationHeader title="Backup" />}
       footer={renderFooter()}
     >
       {renderContent()}
