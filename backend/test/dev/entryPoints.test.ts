@@ -1,49 +1,21 @@
-import { spawn } from 'node:child_process';
-import { once } from 'node:events';
-
 import { describe, expect, it, onTestFinished } from 'vitest';
 
 import {
   createTestDatabase,
   reserveTestDatabase,
 } from '../support/databases.js';
+import {
+  spawnEntry,
+  startDevProcess,
+  waitForUrl,
+} from '../support/processes.js';
 import { createClient } from '../support/users.js';
-
-function spawnEntry(entryPath: string, environment: NodeJS.ProcessEnv) {
-  const child = spawn(process.execPath, ['--import', 'tsx', entryPath], {
-    cwd: new URL('../..', import.meta.url),
-    env: { ...process.env, HOST: '127.0.0.1', PORT: '0', ...environment },
-  });
-  const output = { stdout: '', stderr: '' };
-  child.stdout.on('data', (chunk: Buffer) => (output.stdout += String(chunk)));
-  child.stderr.on('data', (chunk: Buffer) => (output.stderr += String(chunk)));
-  const exitCode = once(child, 'close').then(([code]) => code as number);
-  const stop = () => {
-    child.kill('SIGTERM');
-    return exitCode;
-  };
-  onTestFinished(async () => {
-    await stop();
-  });
-  return { output, exitCode, stop };
-}
-
-async function waitForClient(output: { stdout: string }) {
-  const findUrl = () =>
-    /Fondly server listening on (http:\/\/127\.0\.0\.1:\d+)/.exec(
-      output.stdout,
-    )?.[1];
-  await expect.poll(findUrl, { timeout: 50_000 }).toBeDefined();
-  return createClient({ url: findUrl() ?? '' });
-}
 
 describe('the dev entry', () => {
   it('creates its database and signs a test login in with the code from /dev/sms', async () => {
     const database = reserveTestDatabase();
     onTestFinished(database.drop);
-    const client = await waitForClient(
-      spawnEntry('dev/main.ts', { DATABASE_URL: database.url }).output,
-    );
+    const client = createClient(await startDevProcess(database.url));
     const phone = '+12025550123';
 
     await client.post('/auth/code', { phone }).expect(200);
@@ -82,7 +54,7 @@ describe('the production entry', () => {
       KANNEL_USERNAME: 'fondly',
       KANNEL_PASSWORD: 'password',
     });
-    const client = await waitForClient(output);
+    const client = createClient({ url: await waitForUrl(output) });
     await client.get('/health').expect(200);
     return { client, stop };
   }
