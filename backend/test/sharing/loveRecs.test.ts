@@ -57,6 +57,25 @@ describe('sharing a loveRec', () => {
     });
   });
 
+  test('a share that loses to a later write makes the record be pulled again', async () => {
+    const { sender, recipient, senderFriendId } =
+      await createLinkedUsers(server);
+    const loveRec = buildCreate('loveRec', { friendId: senderFriendId });
+    const share = buildEdit(loveRec, { sharedWithUserId: recipient.id });
+    await pushChanges(
+      sender,
+      loveRec,
+      buildEdit(loveRec, { sharedWithUserId: null }),
+    );
+    const { cursor } = await pullChanges(sender);
+
+    await pushChanges(sender, share);
+
+    expect((await pullChanges(sender, cursor)).changes).toMatchObject([
+      { record: { id: loveRec.record.id, sharedWithUserId: null } },
+    ]);
+  });
+
   test('notifies the friend once, also after a retry', async () => {
     const { sender, recipient, original, incoming } =
       await createSharedLoveRec();

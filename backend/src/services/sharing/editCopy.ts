@@ -179,8 +179,17 @@ export function editCopy(
     updateCounterpart(write, policy, edited);
   }
   // A share that does not take effect is stored as private, which is not a conflict.
-  return lostFields.filter(
+  const lostShare = lostFields.find(
     ({ field }) =>
-      field !== 'sharedWithUserId' || stored.sharedWithUserId !== null,
+      field === 'sharedWithUserId' && stored.sharedWithUserId === null,
   );
+  if (
+    !edited &&
+    lostShare &&
+    lostShare.storedTimeMs > Date.parse(change.record.updatedAt)
+  ) {
+    // The device displays the record as shared until it pulls the row again.
+    write.saveRecord(entity, stored);
+  }
+  return lostFields.filter(lostField => lostField !== lostShare);
 }
