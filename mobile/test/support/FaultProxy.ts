@@ -32,11 +32,13 @@ interface Reply {
 }
 
 /** Returns the reply for the device, or null to close its connection. */
-type Fault = (forward: () => Promise<Reply>) => Promise<Reply | null>;
+export type Fault = (forward: () => Promise<Reply>) => Promise<Reply | null>;
 
 /** The network between one test device and the test server. Each fault applies to one request. */
 export class FaultProxy {
   readonly requests: RecordedRequest[] = [];
+  /** What the server answered, whether or not the device received it. */
+  readonly responses: (Reply & { path: string })[] = [];
   /** false leaves WebSocket handshakes unanswered, so that no server event starts a sync. */
   isRealtimeEnabled = true;
   private readonly faults: { path: string; fault: Fault }[] = [];
@@ -124,7 +126,11 @@ export class FaultProxy {
       query: Object.fromEntries(url.searchParams),
       body,
     });
-    const forward = () => this.forwardRequest(url, request, body);
+    const forward = async () => {
+      const serverReply = await this.forwardRequest(url, request, body);
+      this.responses.push({ ...serverReply, path: url.pathname });
+      return serverReply;
+    };
     const index = this.faults.findIndex(({ path }) => path === url.pathname);
     const [match] = index === -1 ? [] : this.faults.splice(index, 1);
     const reply = await (match ? match.fault(forward) : forward());
