@@ -30,7 +30,7 @@ export default function DueFriendsScreen({
         data={dueFriends}
         keyExtractor={({ friend }) => friend.id}
         renderItem={({ item }) => (
-          <DueFriendRow summary={item} actions={actions} hasSnoozeButton />
+          <DueFriendRow summary={item} actions={actions} />
         )}
         ListFooterComponent={
           dueFriends.length > 1 ? (

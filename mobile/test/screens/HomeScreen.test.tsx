@@ -155,6 +155,19 @@ describe('the check button', () => {
   });
 });
 
+test('the clock button of a row snoozes that friend', async () => {
+  const { device, anaId } = await renderTwoDueFriends();
+
+  await pressButton('Snooze Ana Silva');
+  await pressButton(/^In 3 days/);
+
+  await waitFor(() =>
+    expect(device.select(selectFriendById, anaId)?.dueDateOverride).toBe(
+      '2026-06-18',
+    ),
+  );
+});
+
 describe('Call and Message', () => {
   test('Call opens the dialer', async () => {
     const { device } = await renderTwoDueFriends();
@@ -211,6 +224,19 @@ describe('sync', () => {
 
     expect(
       await screen.findByText('Offline · 2 changes to send'),
+    ).toBeOnTheScreen();
+  });
+
+  test('counts the unsent changes while a push is slow', async () => {
+    const device = await createSignedInDevice();
+    const push = device.network.holdNextResponse('/sync/push');
+    await seedFriend(device);
+    await push.arrived;
+
+    await renderApp(device);
+
+    expect(
+      await screen.findByText('Syncing · 1 change to send'),
     ).toBeOnTheScreen();
   });
 

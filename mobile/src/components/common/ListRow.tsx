@@ -19,7 +19,6 @@ interface ListRowProps {
   action?: ReactNode;
   onPress?: () => void;
   /** A shortcut only: the same action must also have a visible control. */
-  onLongPress?: () => void;
   /** Makes the row a checkbox. */
   isChecked?: boolean;
   accessibilityLabel?: string;
@@ -35,7 +34,6 @@ export default function ListRow({
   trailing,
   action,
   onPress,
-  onLongPress,
   isChecked,
   accessibilityLabel,
 }: ListRowProps): ReactElement {
@@ -80,7 +78,6 @@ export default function ListRow({
           aria-checked={isChecked}
           aria-label={accessibilityLabel}
           onPress={onPress}
-          onLongPress={onLongPress}
           style={mainStyle}
         >
           {content}

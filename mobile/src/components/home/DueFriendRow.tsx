@@ -9,46 +9,33 @@ import Avatar from '../common/Avatar';
 import IconButton from '../common/IconButton';
 import ListRow from '../common/ListRow';
 import DueStatusText from '../friends/DueStatusText';
-import DueSummaryText from './DueSummaryText';
 import type { ReachOutActions } from './useReachOutActions';
 
 interface DueFriendRowProps {
   summary: FriendSummary;
   actions: ReachOutActions;
-  /** The button takes the room of the interval text. */
-  hasSnoozeButton?: boolean;
 }
 
 export default memo(function DueFriendRow({
   summary: { friend, dueState },
   actions,
-  hasSnoozeButton = false,
 }: DueFriendRowProps): ReactElement {
   return (
     <ListRow
       title={friend.name}
-      subtitle={
-        hasSnoozeButton ? (
-          <DueStatusText dueState={dueState} />
-        ) : (
-          <DueSummaryText friend={friend} dueState={dueState} />
-        )
-      }
+      subtitle={<DueStatusText dueState={dueState} />}
       subtitleLineCount={2}
       leading={<Avatar id={friend.id} name={friend.name} />}
       onPress={() => actions.openFriend(friend)}
-      onLongPress={() => actions.openSnoozeSheet(friend)}
       action={
         <View style={styles.buttons}>
-          {hasSnoozeButton && (
-            <IconButton
-              icon={Clock}
-              label={`Snooze ${friend.name}`}
-              variant="round"
-              color="textSecondary"
-              onPress={() => actions.openSnoozeSheet(friend)}
-            />
-          )}
+          <IconButton
+            icon={Clock}
+            label={`Snooze ${friend.name}`}
+            variant="round"
+            color="textSecondary"
+            onPress={() => actions.openSnoozeSheet(friend)}
+          />
           <IconButton
             icon={Check}
             label={`Log today with ${friend.name}`}

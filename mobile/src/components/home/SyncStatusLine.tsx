@@ -1,27 +1,38 @@
 import CloudOff from 'lucide-react-native/icons/cloud-off';
+import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { formatCount } from '../../domain/text';
+import { useDelayedFlag } from '../../hooks/useDelayedFlag';
 import { useAppSelector } from '../../store/hooks';
 import {
   selectSyncStatus,
   selectUnsentCount,
+  type SyncStatus,
 } from '../../store/sync/syncSelectors';
 import { spacing } from '../../theme/metrics';
 import AppText from '../common/AppText';
 import Icon from '../common/Icon';
 
-/** Hidden during an ordinary sync, so that each edit does not shift the screen. */
+// An ordinary push ends sooner, so an edit does not shift the screen.
+const SLOW_PUSH_THRESHOLD_MS = 2_000;
+
+const FAILURE_LABELS: Partial<Record<SyncStatus, string>> = {
+  offline: 'Offline',
+  failed: 'Can’t sync right now',
+};
+
 export default function SyncStatusLine(): ReactElement | null {
   const status = useAppSelector(selectSyncStatus);
   const unsentCount = useAppSelector(selectUnsentCount);
+  const isPushSlow = useDelayedFlag(unsentCount > 0, SLOW_PUSH_THRESHOLD_MS);
 
-  if (status !== 'offline' && status !== 'failed') {
+  const failureLabel = FAILURE_LABELS[status];
+  if (!failureLabel && !isPushSlow) {
     return null;
   }
 
-  const cause = status === 'offline' ? 'Offline' : 'Can’t sync right now';
   const detail =
     unsentCount > 0
       ? `${formatCount(unsentCount, 'change')} to send`
@@ -29,9 +40,13 @@ export default function SyncStatusLine(): ReactElement | null {
 
   return (
     <View accessible role="status" style={styles.line}>
-      <Icon icon={CloudOff} size={14} color="textSecondary" />
+      <Icon
+        icon={failureLabel ? CloudOff : CloudUpload}
+        size={14}
+        color="textSecondary"
+      />
       <AppText variant="footnote" color="textSecondary" style={styles.text}>
-        {cause} · {detail}
+        {failureLabel ?? 'Syncing'} · {detail}
       </AppText>
     </View>
   );
