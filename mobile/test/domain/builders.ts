@@ -139,6 +139,7 @@ export function buildReminderInput(
 ): ReminderInput {
   return {
     friends: [],
+    deletedFriendNames: {},
     lastContactDateByFriendId: {},
     specialDates: [],
     borrowings: [],

@@ -72,6 +72,20 @@ describe('content', () => {
     });
   });
 
+  test('the open borrowing of a deleted friend has a reminder that names them', () => {
+    const borrowing = buildItemBorrowing({
+      dueDate: '2027-05-03',
+      syncState: 'unlinked',
+    });
+
+    expect(
+      getSchedule(time, {
+        borrowings: [borrowing],
+        deletedFriendNames: { [borrowing.friendId]: 'Jun Lee' },
+      }),
+    ).toMatchObject([{ body: 'Lent to Jun' }]);
+  });
+
   test('a borrowing reminder has no note', () => {
     const borrowing = buildItemBorrowing({
       dueDate: '2027-05-03',

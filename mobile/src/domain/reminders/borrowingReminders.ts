@@ -19,14 +19,15 @@ export function getBorrowingReminders(
   return input.borrowings.filter(isOutstanding).flatMap(borrowing => {
     const { id, dueDate, direction, friendId } = borrowing;
     const friend = friendById.get(friendId);
-    if (!dueDate || dueDate < firstDate || !friend || friend.archivedAt) {
+    const friendName = friend?.name ?? input.deletedFriendNames[friendId];
+    if (!dueDate || dueDate < firstDate || !friendName || friend?.archivedAt) {
       return [];
     }
     return {
       id: `borrowing:${id}:${dueDate}`,
       category: 'borrowings',
       title: `${formatBorrowingSubject(borrowing, input.separators)} is due back today`,
-      body: formatBorrowingParty(direction, friend.name),
+      body: formatBorrowingParty(direction, friendName),
       target: { screen: 'BorrowingEdit', borrowingId: id },
       triggerAtMs: getTriggerAtMs(dueDate, BORROWING_REMINDER_HOUR),
     };

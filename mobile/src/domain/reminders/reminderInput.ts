@@ -5,6 +5,8 @@ import type { NotificationToggles } from '../notificationToggles';
 
 export interface ReminderInput {
   friends: readonly Friend[];
+  /** A formerly shared borrowing outlives its friend. */
+  deletedFriendNames: Readonly<Record<string, string | undefined>>;
   lastContactDateByFriendId: Readonly<Record<string, CalendarDate | undefined>>;
   specialDates: readonly SpecialDate[];
   borrowings: readonly Borrowing[];

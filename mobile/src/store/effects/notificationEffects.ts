@@ -89,6 +89,7 @@ export function createNotificationEffects(
       }
       return {
         friends: selectFriends(state),
+        deletedFriendNames: state.records.deletedFriendNames,
         lastContactDateByFriendId: Object.fromEntries(
           Object.values(selectLatestContacts(state)).map(contact => [
             contact.friendId,
