@@ -2,7 +2,7 @@ import BookHeart from 'lucide-react-native/icons/book-heart';
 import Plus from 'lucide-react-native/icons/plus';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { useMemo, useState, type ReactElement } from 'react';
-import { FlatList, type ListRenderItem } from 'react-native';
+import { FlatList } from 'react-native';
 
 import EmptyState from '../components/common/EmptyState';
 import IconButton from '../components/common/IconButton';
@@ -18,12 +18,7 @@ import { selectFriendName } from '../store/friends/friendSelectors';
 import { useAppSelector } from '../store/hooks';
 import { selectLoveRecHistory } from '../store/loveRecs/loveRecSelectors';
 import { selectIsFirstSyncComplete } from '../store/sync/syncSelectors';
-import type { LoveRec } from '../types/api';
 import type { RootStackScreenProps } from '../types/navigation';
-
-const renderLoveRec: ListRenderItem<LoveRec> = ({ item }) => (
-  <LoveRecRow loveRec={item} />
-);
 
 export default function LoveRecsScreen({
   route,
@@ -81,7 +76,9 @@ export default function LoveRecsScreen({
         {...listProps}
         data={matches}
         keyExtractor={({ id }) => id}
-        renderItem={renderLoveRec}
+        renderItem={({ item }) => (
+          <LoveRecRow loveRec={item} isInMixedList={!friendId} />
+        )}
         ListHeaderComponent={
           <LoveRecFilters
             loveRecs={loveRecs}

@@ -45,6 +45,20 @@ describe('the history', () => {
     expect(getTitles()).toEqual(['Aftersun', 'Pachinko', 'Piranesi']);
   });
 
+  test('names the friend in the row of the member’s own love', async () => {
+    const device = await createOfflineDevice();
+    const friendId = await seedFriend(device, { name: 'Jun Lee' });
+    await seedLoveRec(device, friendId, {
+      type: 'love',
+      about: 'me',
+      direction: 'given',
+    });
+
+    await renderApp(device, 'LoveRecs');
+
+    expect(screen.getByText('You love it · for Jun')).toBeOnTheScreen();
+  });
+
   test('lists one friend when given a friendId', async () => {
     const { device, mayaId } = await createHistory();
 

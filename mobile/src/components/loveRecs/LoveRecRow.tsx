@@ -23,15 +23,19 @@ const SHARING_LABELS: Record<LoveRecSharing, string | null> = {
 
 interface LoveRecRowProps {
   loveRec: LoveRec;
+  /** True in a list of several friends, where every row must name its friend. */
+  isInMixedList?: boolean;
 }
 
-function LoveRecRow({ loveRec }: LoveRecRowProps): ReactElement {
+function LoveRecRow({ loveRec, isInMixedList }: LoveRecRowProps): ReactElement {
   const navigation = useNavigation();
   const firstName = useFirstName(loveRec.friendId);
 
   const { id, title, category, status } = loveRec;
+  const isOwnLove = loveRec.type === 'love' && loveRec.direction === 'given';
   const subtitle = [
     formatLoveRecSource(loveRec, firstName),
+    isInMixedList && isOwnLove && `for ${firstName}`,
     SHARING_LABELS[getLoveRecSharing(loveRec)],
   ]
     .filter(Boolean)
