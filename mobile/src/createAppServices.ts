@@ -26,11 +26,15 @@ import {
   preferencesChanged,
 } from './store/preferences/preferencesSlice';
 import { restoreSession } from './store/session/accountData';
-import { selectUserId } from './store/session/sessionSelectors';
+import {
+  selectSessionStatus,
+  selectUserId,
+} from './store/session/sessionSelectors';
 import { startFailed } from './store/session/sessionSlice';
 import {
   expireSession,
   registerPushToken,
+  retrySessionRevocation,
 } from './store/session/sessionThunks';
 import {
   createAppStore,
@@ -59,6 +63,11 @@ export interface AppServices {
 
 const selectShouldConnect = (state: RootState): boolean =>
   selectUserId(state) !== null &&
+  selectIsOnline(state) &&
+  selectIsForeground(state);
+
+const selectCanRevokeSession = (state: RootState): boolean =>
+  selectSessionStatus(state) === 'signedOut' &&
   selectIsOnline(state) &&
   selectIsForeground(state);
 
@@ -162,6 +171,11 @@ export function createAppServices(platform: PlatformServices): AppServices {
         socketClient.setIsEnabled(shouldConnect);
         if (shouldConnect) {
           triggerSync();
+        }
+      }),
+      watchSelector(store, selectCanRevokeSession, canRevoke => {
+        if (canRevoke) {
+          runReported('retrySessionRevocation', retrySessionRevocation());
         }
       }),
       watchDevice(store.dispatch, platform),

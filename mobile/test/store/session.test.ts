@@ -74,6 +74,7 @@ describe('launch', () => {
       previousInstall.platform.tokenStorage.token;
 
     await device.restart();
+    await device.runBackgroundRefresh();
 
     expect(device.select(selectSessionStatus)).toBe('signedOut');
     expect(device.platform.tokenStorage.token).toBeNull();
@@ -269,6 +270,31 @@ describe('sign-out', () => {
       runOnlineAction(api => api.listSessions()),
     );
     expect(sessions).toMatchObject([{ isCurrent: true }]);
+  });
+
+  test('when offline, revokes the session once the device reconnects', async () => {
+    const { first, second } = await createDevicePair();
+    first.goOffline();
+    await first.dispatch(signOut());
+    await first.restart();
+
+    first.platform.connectivity.setIsOnline(true);
+    await first.runBackgroundRefresh();
+
+    const { sessions } = await second.dispatch(
+      runOnlineAction(api => api.listSessions()),
+    );
+    expect(sessions).toMatchObject([{ isCurrent: true }]);
+  });
+
+  test('when offline, stays signed out after a restart', async () => {
+    const { device } = await createDeviceWithFriend();
+    device.goOffline();
+    await device.dispatch(signOut());
+
+    await device.restart();
+
+    expect(device.select(selectSessionStatus)).toBe('signedOut');
   });
 
   test('cancels every reminder', async () => {

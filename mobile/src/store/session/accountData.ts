@@ -1,3 +1,4 @@
+import { ApiError } from '../../api/ApiError';
 import { readLatestContacts } from '../../database/connects';
 import {
   deleteFailedChangesOfUser,
@@ -13,6 +14,7 @@ import { readDeletedFriendNames } from '../../database/tombstones';
 import type { User } from '../../types/api';
 import { accountLoaded, signedOut } from '../actions';
 import type { AppThunk } from '../store';
+import { selectUserId } from './sessionSelectors';
 
 function loadAccount(user: User, records: ListedRecords): AppThunk {
   return async (dispatch, _getState, dependencies) => {
@@ -55,16 +57,44 @@ export function eraseUnsentChanges(userId: string): AppThunk {
     });
 }
 
+function clearSessionToken(): AppThunk {
+  // A token that cannot be cleared now is discarded at the next launch.
+  return (_dispatch, _getState, { tokenStorage, platform }) =>
+    tokenStorage
+      .clearToken()
+      .catch(error => platform.crashReporter.reportError(error, 'clearToken'));
+}
+
+/**
+ * Revokes and clears the token of a session that has ended on this device.
+ * While the server is unreachable the token stays stored, so that a later call can revoke it.
+ */
+export function revokeEndedSession(): AppThunk {
+  return async (dispatch, getState, { api, tokenStorage }) => {
+    const sessionToken = await tokenStorage.getToken().catch(() => null);
+    if (sessionToken === null || selectUserId(getState()) !== null) {
+      return;
+    }
+    const isRevoked = await api.logOut().then(
+      () => true,
+      error => error instanceof ApiError && error.code === 'unauthorized',
+    );
+    if (isRevoked) {
+      await dispatch(clearSessionToken());
+    }
+  };
+}
+
+/** The token of a session that has not expired stays stored for `revokeEndedSession`. */
 export function endSession(options: { isSessionExpired: boolean }): AppThunk {
   return async (dispatch, _getState, dependencies) => {
-    const { syncEngine, httpClient, tokenStorage, platform } = dependencies;
+    const { syncEngine, httpClient } = dependencies;
     const syncStopped = syncEngine.stop();
     httpClient.abortRequests();
     dispatch(signedOut(options));
-    // A token that cannot be cleared now is discarded at the next launch.
-    await tokenStorage
-      .clearToken()
-      .catch(error => platform.crashReporter.reportError(error, 'clearToken'));
+    if (options.isSessionExpired) {
+      await dispatch(clearSessionToken());
+    }
     await syncStopped;
     await dispatch(eraseAccountData());
   };
@@ -82,7 +112,7 @@ export function restoreSession(): AppThunk {
     if (user && sessionToken !== null) {
       await dispatch(loadAccount(user, records));
     } else if (user || sessionToken) {
-      // A token without a user is left over from an uninstall on iOS.
+      // A token without a user is left over from an offline sign-out, or from an uninstall on iOS.
       await dispatch(endSession({ isSessionExpired: Boolean(user) }));
     } else {
       dispatch(signedOut({ isSessionExpired: false }));

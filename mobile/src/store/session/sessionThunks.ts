@@ -14,6 +14,7 @@ import {
   eraseAccountData,
   eraseUnsentChanges,
   restoreSession,
+  revokeEndedSession,
 } from './accountData';
 import { requireUser, selectUserId } from './sessionSelectors';
 import { pushTokenRegistered, userUpdated } from './sessionSlice';
@@ -44,6 +45,7 @@ export function verifyCode(phone: string, code: string): AppThunk {
         code,
         deviceName,
       });
+      await dispatch(revokeEndedSession());
       await dispatch(eraseAccountData());
       await tokenStorage.setToken(sessionToken);
       await database.runTransaction(connection =>
@@ -73,22 +75,21 @@ export function changePhone(phone: string, code: string): AppThunk {
 }
 
 /** Ends the session and erases everything of the member, once `serverCall` has succeeded. */
-function leaveAccount(serverCall: () => Promise<unknown>): AppThunk {
+function leaveAccount(serverCall?: () => Promise<unknown>): AppThunk {
   return (dispatch, getState, { enqueueSessionTask }) => {
     const userId = requireUser(getState()).id;
     return enqueueSessionTask(async () => {
-      await serverCall();
+      await serverCall?.();
       await dispatch(endSession({ isSessionExpired: false }));
       await dispatch(eraseUnsentChanges(userId));
+      await dispatch(revokeEndedSession());
     });
   };
 }
 
 /** Signs out even when changes are unsent, and discards them. */
 export function forceSignOut(): AppThunk {
-  return async (dispatch, _getState, { api }) =>
-    // An unreachable server must not keep the member signed in.
-    dispatch(leaveAccount(() => api.logOut().catch(() => undefined)));
+  return leaveAccount();
 }
 
 /** Sends what is queued first. If anything would be lost, it stays signed in and reports how much. */
@@ -124,6 +125,12 @@ export function expireSession(): AppThunk {
         await dispatch(endSession({ isSessionExpired: true }));
       }
     });
+}
+
+/** Completes a sign-out that did not reach the server. */
+export function retrySessionRevocation(): AppThunk {
+  return (dispatch, _getState, { enqueueSessionTask }) =>
+    enqueueSessionTask(() => dispatch(revokeEndedSession()));
 }
 
 export function registerPushToken(pushGateway: PushGateway): AppThunk {
