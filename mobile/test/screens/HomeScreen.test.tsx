@@ -140,6 +140,26 @@ describe('the check button', () => {
     ]);
   });
 
+  test.each([
+    { intervalMs: 150, expectedCount: 0 },
+    { intervalMs: 1_000, expectedCount: 1 },
+  ])(
+    'logs $expectedCount contacts for the next row $intervalMs ms after a press',
+    async ({ intervalMs, expectedCount }) => {
+      const { device } = await renderTwoDueFriends();
+      const junId = await act(() => seedOverdueFriend(device, 'Jun Lee', 1));
+      await pressButton('Log today with Ana Silva');
+      await screen.findByText('Logged with Ana');
+      device.platform.clock.advanceBy(intervalMs);
+
+      await pressButton('Log today with Jun Lee');
+
+      expect(await act(() => loadContacts(device, junId))).toHaveLength(
+        expectedCount,
+      );
+    },
+  );
+
   test('Undo deletes the contact and restores the snooze that it cleared', async () => {
     const { device, anaId } = await renderTwoDueFriends({
       dueDateOverride: '2026-06-14',

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useCallback, useMemo, type ReactElement } from 'react';
+import { useCallback, useMemo, useRef, type ReactElement } from 'react';
 
 import { getLocalDate } from '../../domain/calendarDate';
 import { getContactTime } from '../../domain/contacts';
@@ -31,6 +31,9 @@ interface ReachOutControl {
   sheets: ReactElement;
 }
 
+// The next friend's row moves under the finger, and must not receive the second tap of a double tap.
+const DOUBLE_TAP_INTERVAL_MS = 400;
+
 /** The screen renders `sheets`, because a row unmounts as soon as its friend is no longer due. */
 export function useReachOutActions(): ReachOutControl {
   const dispatch = useAppDispatch();
@@ -39,10 +42,16 @@ export function useReachOutActions(): ReachOutControl {
   const createUndoAction = useUndoAction();
   const { openLogSheet, logSheet } = useLogContactSheet();
   const snooze = useSheetTarget<Friend>();
+  const lastLogAtMsRef = useRef(0);
 
   const logToday = useCallback(
     async ({ id: friendId, name }: Friend) => {
       const now = clock.getNow();
+      const elapsedMs = Math.abs(now.getTime() - lastLogAtMsRef.current);
+      if (elapsedMs < DOUBLE_TAP_INTERVAL_MS) {
+        return;
+      }
+      lastLogAtMsRef.current = now.getTime();
       try {
         const loggedContact = await dispatch(
           logContact({
