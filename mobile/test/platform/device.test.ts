@@ -26,7 +26,7 @@ describe('connectivity', () => {
     [null, true],
     [false, false],
   ])('maps isConnected %p to %p', async (isConnected, expected) => {
-    (NetInfo.fetch as jest.Mock).mockResolvedValue({ isConnected });
+    (NetInfo.refresh as jest.Mock).mockResolvedValue({ isConnected });
 
     expect(await createConnectivity().getIsOnline()).toBe(expected);
   });

@@ -11,7 +11,8 @@ export function createConnectivity(): Connectivity {
   NetInfo.configure({ reachabilityShouldRun: () => false });
 
   return {
-    getIsOnline: async () => getIsOnline(await NetInfo.fetch()),
+    // NetInfo.fetch returns a cached state, and iOS sends no change to a suspended app.
+    getIsOnline: async () => getIsOnline(await NetInfo.refresh()),
     onChange: listener =>
       NetInfo.addEventListener(state => listener(getIsOnline(state))),
   };
