@@ -1,5 +1,6 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
+import { useReducedMotion } from 'react-native-reanimated';
 
 import AccountDeletionScreen from '../screens/AccountDeletionScreen';
 import BackupScreen from '../screens/BackupScreen';
@@ -66,24 +67,40 @@ const memberRoutes = (
     <Stack.Screen name="Backup" component={BackupScreen} />
     <Stack.Screen name="Privacy" component={PrivacyScreen} />
     <Stack.Screen name="AccountDeletion" component={AccountDeletionScreen} />
-    {/* Not native modals, because on iOS those cover the toast host. */}
-    <Stack.Group
-      screenOptions={{ animation: 'slide_from_bottom', animationDuration: 300 }}
-    >
-      <Stack.Screen name="FriendEdit" component={FriendEditScreen} />
-      <Stack.Screen name="DateEdit" component={DateEditScreen} />
-      <Stack.Screen name="BorrowingEdit" component={BorrowingEditScreen} />
-      <Stack.Screen name="LoveRecEdit" component={LoveRecEditScreen} />
-      <Stack.Screen name="ContactImport" component={ContactImportScreen} />
-    </Stack.Group>
+  </>
+);
+
+// Not native modals, because on iOS those cover the toast host.
+const formRoutes = (
+  <>
+    <Stack.Screen name="FriendEdit" component={FriendEditScreen} />
+    <Stack.Screen name="DateEdit" component={DateEditScreen} />
+    <Stack.Screen name="BorrowingEdit" component={BorrowingEditScreen} />
+    <Stack.Screen name="LoveRecEdit" component={LoveRecEditScreen} />
+    <Stack.Screen name="ContactImport" component={ContactImportScreen} />
   </>
 );
 
 export default function RootNavigator(): ReactElement {
   const isSignedIn = useAppSelector(selectSessionStatus) === 'signedIn';
   const needsProfileSetup = useAppSelector(selectNeedsProfileSetup);
+  const isMotionReduced = useReducedMotion();
 
-  const signedInRoutes = needsProfileSetup ? profileSetupRoutes : memberRoutes;
+  const signedInRoutes = needsProfileSetup ? (
+    profileSetupRoutes
+  ) : (
+    <>
+      {memberRoutes}
+      <Stack.Group
+        screenOptions={{
+          animation: isMotionReduced ? 'fade' : 'slide_from_bottom',
+          animationDuration: 300,
+        }}
+      >
+        {formRoutes}
+      </Stack.Group>
+    </>
+  );
 
   return (
     <Stack.Navigator screenOptions={{ headerShown: false }}>

@@ -36,6 +36,8 @@ export default function TabBarItem({
       role="tab"
       aria-label={hasBadge ? `${label}, ${badgeCount} new` : label}
       aria-selected={isSelected}
+      accessibilityShowsLargeContentViewer
+      accessibilityLargeContentTitle={label}
       onPress={onPress}
       style={({ pressed }) => [
         styles.item,

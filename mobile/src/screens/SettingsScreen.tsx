@@ -75,7 +75,7 @@ export default function SettingsScreen({
         />
       </RowGroup>
       <View style={styles.version}>
-        <Wordmark />
+        <Wordmark align="center" />
         <AppText variant="footnote" color="textSecondary">
           Version {deviceInfo.getAppVersion()}
         </AppText>

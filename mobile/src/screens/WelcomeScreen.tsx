@@ -120,7 +120,7 @@ export default function WelcomeScreen({
       <View style={styles.hero}>
         <Orbit satellites={SATELLITES} />
         <View style={styles.brand}>
-          <Wordmark size="hero" />
+          <Wordmark size="hero" align="center" />
           {!isSessionExpired && (
             <AppText variant="bodyLarge" color="textSecondary" align="center">
               {'Stay close to your people,\nat your own pace.'}

@@ -4,6 +4,7 @@ import { StyleSheet, View, type TextInput } from 'react-native';
 import { getErrorCode } from '../../api/ApiError';
 import { spacing } from '../../theme/metrics';
 import { LIMITS } from '../../types/api';
+import { announceMessage } from '../common/announceMessage';
 import Button from '../common/Button';
 import FieldError from '../common/FieldError';
 import Hint from '../common/Hint';
@@ -11,6 +12,8 @@ import { getCodeErrorMessage, needsNewCode } from './codeErrors';
 import CodeInput from './CodeInput';
 import ResendButton from './ResendButton';
 import { useSendCode } from './useSendCode';
+
+const RESENT_MESSAGE = 'A new code is on its way';
 
 interface CodeEntryProps {
   phone: string;
@@ -79,6 +82,7 @@ export default function CodeEntry({
       setErrorMessage(null);
       setIsCodeUsable(true);
       inputRef.current?.focus();
+      announceMessage(RESENT_MESSAGE);
     } catch (error) {
       setErrorMessage(getCodeErrorMessage(error));
     }
@@ -96,7 +100,7 @@ export default function CodeEntry({
       <View style={styles.status}>
         <FieldError message={errorMessage} isCentered />
         {isResent && errorMessage === null && (
-          <Hint text="A new code is on its way" isCentered />
+          <Hint text={RESENT_MESSAGE} isCentered />
         )}
       </View>
       <View style={styles.actions}>

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { Text, type TextProps } from 'react-native';
+import { StyleSheet, Text, type TextProps } from 'react-native';
 import type { ColorRole } from '../../theme/colors';
 import { typography, type TextVariant } from '../../theme/typography';
 import { useTheme } from '../../theme/useTheme';
@@ -27,7 +27,13 @@ export default function AppText({
         typography[variant],
         { color: colors[color], textAlign: align },
         style,
+        textProps.adjustsFontSizeToFit && styles.fitted,
       ]}
     />
   );
 }
+
+const styles = StyleSheet.create({
+  // iOS fits the height too. A fixed lineHeight never shrinks, so a rounding error would reduce the font to its minimum.
+  fitted: { lineHeight: undefined },
+});

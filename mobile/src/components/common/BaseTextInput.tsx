@@ -1,5 +1,10 @@
 import type { ReactElement, Ref } from 'react';
-import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
+import {
+  Platform,
+  StyleSheet,
+  TextInput,
+  type TextInputProps,
+} from 'react-native';
 import type { Theme } from '../../theme/theme';
 import { fonts } from '../../theme/typography';
 import { useTheme } from '../../theme/useTheme';
@@ -20,7 +25,12 @@ export default function BaseTextInput({
   return (
     <TextInput
       placeholderTextColor={colors.textSecondary}
-      selectionColor={colors.accentText}
+      // Android draws the selection at the colour's own opacity, and an opaque one would hide the text.
+      selectionColor={
+        Platform.OS === 'android' ? colors.accentTint : colors.accentText
+      }
+      cursorColor={colors.accentText}
+      selectionHandleColor={colors.accentText}
       {...inputProps}
       style={[styles.input, style]}
     />

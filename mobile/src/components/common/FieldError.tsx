@@ -1,9 +1,10 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
-import { useEffect, type ReactElement } from 'react';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../theme/metrics';
 import AppText from './AppText';
 import Icon from './Icon';
+import { useAnnouncement } from './useAnnouncement';
 
 interface FieldErrorProps {
   message: string | null | undefined;
@@ -14,11 +15,7 @@ export default function FieldError({
   message,
   isCentered = false,
 }: FieldErrorProps): ReactElement | null {
-  useEffect(() => {
-    if (message) {
-      AccessibilityInfo.announceForAccessibility(message);
-    }
-  }, [message]);
+  useAnnouncement(message);
 
   if (!message) {
     return null;

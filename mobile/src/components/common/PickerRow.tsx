@@ -31,13 +31,13 @@ export default function PickerRow<Value extends string | number>({
   const [isWheelVisible, setIsWheelVisible] = useState(false);
 
   const hasWheel = Platform.OS === 'ios';
+  const valueText =
+    valueLabel ?? options.find(option => option.value === value)?.label;
   const row = (
     <GroupRow
       icon={icon}
       label={label}
-      value={
-        valueLabel ?? options.find(option => option.value === value)?.label
-      }
+      value={valueText}
       error={error}
       onPress={() => setIsWheelVisible(true)}
     />
@@ -54,7 +54,8 @@ export default function PickerRow<Value extends string | number>({
   const picker = (
     <Picker
       aria-label={label}
-      accessibilityLabel={label}
+      // TalkBack reads this instead of the selected option.
+      accessibilityLabel={hasWheel ? label : `${label}, ${valueText}`}
       prompt={label}
       selectedValue={value}
       onValueChange={handleValueChange}

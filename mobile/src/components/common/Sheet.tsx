@@ -17,6 +17,9 @@ import { useThemedStyles } from '../../theme/useThemedStyles';
 import AppText from './AppText';
 import DiscardDialog from './DiscardDialog';
 
+/** iOS dismisses an unmounted modal asynchronously, and can refuse to present another until it has finished. */
+const DISMISSAL_DURATION_MS = 50;
+
 interface SheetProps {
   isVisible: boolean;
   /** The user asked to close the sheet. The parent closes it through `isVisible`. */
@@ -57,9 +60,13 @@ export default function Sheet({
 
   useEffect(() => {
     if (phase === 'dismissed') {
-      setPhase('idle');
-      latestProps.current.onHidden?.();
-    } else if (phase === 'idle' && isVisible) {
+      const timer = setTimeout(() => {
+        setPhase('idle');
+        latestProps.current.onHidden?.();
+      }, DISMISSAL_DURATION_MS);
+      return () => clearTimeout(timer);
+    }
+    if (phase === 'idle' && isVisible) {
       setPhase('presented');
       sheetRef.current?.show();
     } else if (phase === 'presented' && !isVisible) {
@@ -90,7 +97,12 @@ export default function Sheet({
       disableElevation
       overlayColor={colors.backdrop}
       defaultOverlayOpacity={1}
-      backdropProps={{ role: 'button', 'aria-label': 'Close' }}
+      backdropProps={{
+        role: 'button',
+        'aria-label': 'Close',
+        // Otherwise VoiceOver taps the backdrop's centre, which a tall sheet covers.
+        onAccessibilityTap: requestClose,
+      }}
       containerStyle={styles.sheet}
       indicatorStyle={styles.indicator}
       onRequestClose={requestClose}

@@ -6,15 +6,18 @@ import AppText from './AppText';
 
 interface WordmarkProps {
   size?: 'header' | 'hero';
+  align?: 'left' | 'center';
 }
 
 export default function Wordmark({
   size = 'header',
+  align,
 }: WordmarkProps): ReactElement {
   return (
     <AppText
       role="heading"
       allowFontScaling={false}
+      align={align}
       style={[styles.wordmark, styles[size]]}
     >
       Fondly
@@ -23,12 +26,8 @@ export default function Wordmark({
 }
 
 const styles = StyleSheet.create({
-  // The padding prevents clipping of the swashes, which overhang the glyph bounds.
-  wordmark: {
-    fontFamily: fonts.wordmark,
-    paddingHorizontal: spacing.xs,
-    marginHorizontal: -spacing.xs,
-  },
+  // The tail of the y overhangs the text's width, and Android clips it there even with padding.
+  wordmark: { alignSelf: 'stretch', fontFamily: fonts.wordmark },
   header: { fontSize: 36, lineHeight: 50 },
   hero: { fontSize: 60, lineHeight: 82 },
 });

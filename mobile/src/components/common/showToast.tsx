@@ -1,5 +1,5 @@
-import { AccessibilityInfo } from 'react-native';
 import { showMessage } from 'react-native-flash-message';
+import { announceMessage } from './announceMessage';
 import Toast from './Toast';
 import type { Action } from './types';
 
@@ -11,7 +11,7 @@ function presentToast(
   isError: boolean,
   actions: readonly Action[],
 ): void {
-  AccessibilityInfo.announceForAccessibility(message);
+  announceMessage(message);
   showMessage({
     message,
     duration:

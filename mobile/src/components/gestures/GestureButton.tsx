@@ -1,6 +1,6 @@
 import Check from 'lucide-react-native/icons/check';
 import { useState, type ReactElement } from 'react';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Pressable } from 'react-native-gesture-handler';
 
 import { OFFLINE_MESSAGE } from '../../api/errorMessages';
@@ -11,6 +11,7 @@ import { toneRoles } from '../../theme/colors';
 import { opacities, radii, spacing } from '../../theme/metrics';
 import { useTheme } from '../../theme/useTheme';
 import type { GestureKind } from '../../types/api';
+import { announceMessage } from '../common/announceMessage';
 import AppText from '../common/AppText';
 import Icon from '../common/Icon';
 import { showErrorToast } from '../common/showToast';
@@ -49,7 +50,7 @@ export default function GestureButton({
     setPressCount(count => count + 1);
     try {
       await send();
-      AccessibilityInfo.announceForAccessibility('Sent');
+      announceMessage('Sent');
       onSent();
     } catch (error) {
       onError(error);

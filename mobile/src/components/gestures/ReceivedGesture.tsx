@@ -1,5 +1,5 @@
 import { useEffect, type ReactElement } from 'react';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import Animated, {
   useAnimatedStyle,
   useSharedValue,
@@ -20,6 +20,7 @@ import AppText from '../common/AppText';
 import Avatar from '../common/Avatar';
 import GradientCircle from '../common/GradientCircle';
 import Icon from '../common/Icon';
+import { useAnnouncement } from '../common/useAnnouncement';
 import { useEventText } from '../inbox/useEventText';
 import GestureAnimation from './GestureAnimation';
 import { GESTURE_APPEARANCES } from './gestureAppearances';
@@ -67,9 +68,7 @@ export default function ReceivedGesture({
     return () => clearTimeout(timer);
   }, [dispatch, haptic, haptics, opacity]);
 
-  useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(title);
-  }, [title]);
+  useAnnouncement(title);
 
   return (
     <Animated.View

@@ -7,6 +7,7 @@ import {
 import Archive from 'lucide-react-native/icons/archive';
 import { useState } from 'react';
 import { Text } from 'react-native';
+import { NativeViewGestureHandler } from 'react-native-gesture-handler';
 import MenuSheet from '../../../src/components/common/MenuSheet';
 import Sheet from '../../../src/components/common/Sheet';
 
@@ -20,7 +21,12 @@ function NoteSheet({ isVisible = true, isDirty = false, onClose = () => {} }) {
 
 const pressButton = (name: string) =>
   fireEventAsync.press(screen.getByRole('button', { name }));
-const finishAnimation = () => act(async () => jest.advanceTimersByTime(1000));
+
+/** The exit animation's timer causes a render, which starts the dismissal's timer. */
+async function finishAnimation() {
+  await act(async () => jest.advanceTimersByTime(1000));
+  await act(async () => jest.advanceTimersByTime(1000));
+}
 
 beforeEach(() => jest.useFakeTimers());
 afterEach(() => jest.useRealTimers());
@@ -34,6 +40,18 @@ test('calls onClose when the backdrop is pressed', async () => {
   expect(onClose).toHaveBeenCalledTimes(1);
 });
 
+test('calls onClose when VoiceOver activates the backdrop', async () => {
+  const onClose = jest.fn();
+  await renderAsync(<NoteSheet onClose={onClose} />);
+
+  await fireEventAsync(
+    screen.getByRole('button', { name: 'Close' }),
+    'accessibilityTap',
+  );
+
+  expect(onClose).toHaveBeenCalledTimes(1);
+});
+
 test('calls onClose of a dirty sheet only after Discard', async () => {
   const onClose = jest.fn();
   await renderAsync(<NoteSheet isDirty onClose={onClose} />);
@@ -43,6 +61,16 @@ test('calls onClose of a dirty sheet only after Discard', async () => {
 
   await pressButton('Discard');
   expect(onClose).toHaveBeenCalledTimes(1);
+});
+
+// Gesture Handler 3 ignores ActionSheet's simultaneousHandlers prop, and the pan then cancels every scroll.
+test('lets its content scroll during the pan gesture', async () => {
+  await renderAsync(<NoteSheet />);
+
+  const scrollHandler = screen.UNSAFE_getByType(NativeViewGestureHandler);
+
+  const [panRef] = scrollHandler.props.simultaneousHandlers;
+  expect(panRef.current.handlerName).toBe('PanGestureHandler');
 });
 
 test('unmounts its children when isVisible becomes false', async () => {

@@ -14,9 +14,9 @@ test('announces the message to screen readers', () => {
 
   act(() => showToast('Saved'));
 
-  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith(
-    'Saved',
-  );
+  expect(
+    AccessibilityInfo.announceForAccessibilityWithOptions,
+  ).toHaveBeenCalledWith('Saved', { queue: true });
 });
 
 test('gives an error the alert role', () => {
