@@ -5,7 +5,12 @@ import {
 } from '../../src/store/records/recordThunks';
 import { selectFriends } from '../../src/store/records/recordSelectors';
 import type { RecordEdit, WritableEntity } from '../../src/types/records';
-import { createFields, getOriginKey, PATCH_FACTORIES } from './fieldValues';
+import {
+  createFields,
+  getOriginKey,
+  PATCH_FACTORIES,
+  type PatchFactory,
+} from './fieldValues';
 import type { Device, Edit, Member, Simulation, Values } from './Simulation';
 
 // A step returns false when the device has no record to which it applies.
@@ -45,21 +50,47 @@ async function saveEdit(
   return true;
 }
 
-/** Picks a record that the screens would let the member edit. */
-async function pickEditableRecord(
-  { random }: Simulation,
+/** The records that the screens would let the member edit. */
+async function readEditableRecords(
   { app }: Device,
-  entities: readonly WritableEntity[],
-): Promise<{ entity: WritableEntity; record?: Values }> {
-  const entity = random.pickItem(entities);
+  entity: WritableEntity,
+): Promise<Values[]> {
   const records: Values[] =
     entity === 'connect'
       ? await readAllConnects(app.platform.sqlite)
       : Object.values(app.getState().records.tables[entity]);
-  const record = random.pickRecord(
-    records.filter(item => !(item.isIncoming && item.syncState === 'proposed')),
+  return records.filter(
+    record => !(record.isIncoming && record.syncState === 'proposed'),
   );
+}
+
+async function pickEditableRecord(
+  { random }: Simulation,
+  device: Device,
+  entities: readonly WritableEntity[],
+): Promise<{ entity: WritableEntity; record?: Values }> {
+  const entity = random.pickItem(entities);
+  const record = random.pickRecord(await readEditableRecords(device, entity));
   return { entity, record };
+}
+
+async function savePatch(
+  simulation: Simulation,
+  device: Device,
+  entity: WritableEntity,
+  record: Values,
+  createPatch: PatchFactory,
+) {
+  const values = createPatch(simulation.createSerialNumber(), record);
+  const isReadOnly =
+    entity === 'loveRec' &&
+    record.isIncoming &&
+    record.syncState === 'confirmed' &&
+    !('status' in values);
+  return (
+    !isReadOnly &&
+    saveEdit(simulation, device, { type: 'update', entity, record, values })
+  );
 }
 
 export function createFriend(
@@ -105,19 +136,44 @@ export async function editRecord(simulation: Simulation, device: Device) {
     device,
     ENTITIES,
   );
-  if (!record) {
+  const createPatch = simulation.random.pickItem(PATCH_FACTORIES[entity]);
+  return (
+    record !== undefined &&
+    savePatch(simulation, device, entity, record, createPatch)
+  );
+}
+
+/** Edits a field that another device has edited and not yet synced. */
+export async function editContestedField(
+  simulation: Simulation,
+  device: Device,
+) {
+  const { random, edits } = simulation;
+  const otherEdit = random.pickItem(
+    edits.filter(
+      edit =>
+        edit.type === 'update' &&
+        edit.device !== device &&
+        edit.nextSyncAtMs === Infinity,
+    ),
+  );
+  if (!otherEdit) {
     return false;
   }
-  const createPatch = simulation.random.pickItem(PATCH_FACTORIES[entity]);
-  const values = createPatch(simulation.createSerialNumber(), record);
-  const isReadOnly =
-    entity === 'loveRec' &&
-    record.isIncoming &&
-    record.syncState === 'confirmed' &&
-    !('status' in values);
+  const { entity } = otherEdit;
+  const record = random.pickRecord(
+    (await readEditableRecords(device, entity)).filter(
+      copy =>
+        getOriginKey(entity, copy) === getOriginKey(entity, otherEdit.record),
+    ),
+  );
+  const createPatch = PATCH_FACTORIES[entity].find(factory =>
+    Object.keys(factory(0, {})).some(field => field in otherEdit.values),
+  );
   return (
-    !isReadOnly &&
-    saveEdit(simulation, device, { type: 'update', entity, record, values })
+    record !== undefined &&
+    createPatch !== undefined &&
+    savePatch(simulation, device, entity, record, createPatch)
   );
 }
 

@@ -12,7 +12,7 @@ const createTimestamp = (serial: number, year: number) =>
 const createDate = (serial: number, year: number) =>
   createTimestamp(serial, year).slice(0, 10);
 
-type PatchFactory = (serial: number, record: Values) => Values;
+export type PatchFactory = (serial: number, record: Values) => Values;
 
 /** Each factory returns new values for one field, or for a group that is valid only together. */
 export const PATCH_FACTORIES: Record<WritableEntity, PatchFactory[]> = {

@@ -4,6 +4,7 @@ import {
   createChild,
   createFriend,
   deleteRecord,
+  editContestedField,
   editRecord,
   moveRecord,
   saveInvalidEdit,
@@ -62,14 +63,15 @@ function repeatByWeight(weightedSteps: [weight: number, step: Step][]): Step[] {
 const OFFLINE_STEPS = repeatByWeight([
   [1, createFriend],
   [7, createChild],
-  [45, editRecord],
+  [32, editRecord],
+  [55, editContestedField],
   [5, deleteRecord],
   [12, toggleSharing],
   [4, moveRecord],
   [2, saveInvalidEdit],
   [2, startOfflinePeriod],
   [2, restartApp],
-  [5, changeClock],
+  [4, changeClock],
   [3, sendDelayedRequest],
 ]);
 
