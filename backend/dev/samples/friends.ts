@@ -12,20 +12,12 @@ export interface SampleFriend {
   intervalDays: number;
   lastContactDaysAgo: number;
   contactCount: number;
-  /** Newest first. Older contacts are taken from GENERIC_CONTACTS. */
+  /** Newest first. Older contacts are taken from OLDER_CONTACTS. */
   latestContacts: SampleContact[];
   showZodiac?: boolean;
   isReachOutEnabled?: boolean;
   isArchived?: boolean;
 }
-
-export const GENERIC_CONTACTS: SampleContact[] = [
-  ['message', 4, 'Swapped photos from the weekend.'],
-  ['meet', 5, 'Dinner that ran until closing time.'],
-  ['call', 3, 'Quick one on the walk home.'],
-  ['other', null, ''],
-  ['meet', 4, 'Coffee and a wander round the market.'],
-];
 
 /** The friends of the main sample account. Every number is in the fictional 555-01xx range. */
 export const FRIENDS = {

@@ -1,9 +1,5 @@
-import {
-  FRIENDS,
-  GENERIC_CONTACTS,
-  getFriendId,
-  type SampleFriend,
-} from './friends.js';
+import { FRIENDS, getFriendId, type SampleFriend } from './friends.js';
+import { OLDER_CONTACTS } from './olderContacts.js';
 import type { Member, SampleWriter } from './sampleWriter.js';
 
 /** The day offset at which the sample accounts were created. */
@@ -26,11 +22,13 @@ function buildFriend(writer: SampleWriter, friend: SampleFriend): object {
 }
 
 function buildContacts(writer: SampleWriter, friend: SampleFriend): object[] {
+  // Each friend starts at another note, so that their logs differ.
+  const noteOffset = Object.values<SampleFriend>(FRIENDS).indexOf(friend) * 7;
   const gapDays = Math.round(friend.intervalDays * 0.9);
   return Array.from({ length: friend.contactCount }, (_, index) => {
     const [type, mood, note] =
       friend.latestContacts[index] ??
-      GENERIC_CONTACTS[index % GENERIC_CONTACTS.length] ??
+      OLDER_CONTACTS[(noteOffset + index) % OLDER_CONTACTS.length] ??
       [];
     const dayOffset = -friend.lastContactDaysAgo - index * gapDays;
     return {
