@@ -1,10 +1,11 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 
 import BorrowingForm from '../components/borrowings/BorrowingForm';
 import ProposalDetails from '../components/borrowings/ProposalDetails';
 import RecordNotFound from '../components/records/RecordNotFound';
 import { useLastRecord } from '../components/records/useLastRecord';
 import { isIncomingProposal } from '../domain/borrowings';
+import type { Borrowing } from '../types/api';
 import type { RootStackScreenProps } from '../types/navigation';
 
 export default function BorrowingEditScreen({
@@ -15,6 +16,8 @@ export default function BorrowingEditScreen({
     'borrowing',
     borrowingId,
   );
+  // An answer changes or deletes the record before the screen closes, so the answered version stays on screen.
+  const [answeredProposal, setAnsweredProposal] = useState<Borrowing>();
 
   if (!borrowingId) {
     return <BorrowingForm initialFriendId={friendId} />;
@@ -22,12 +25,17 @@ export default function BorrowingEditScreen({
   if (!borrowing) {
     return <RecordNotFound />;
   }
-  if (isIncomingProposal(borrowing)) {
-    return isDeleted ? (
-      <RecordNotFound />
-    ) : (
-      <ProposalDetails proposal={borrowing} />
+  if (answeredProposal || (isIncomingProposal(borrowing) && !isDeleted)) {
+    return (
+      <ProposalDetails
+        proposal={answeredProposal ?? borrowing}
+        onAnswerStart={() => setAnsweredProposal(borrowing)}
+        onAnswerFailed={() => setAnsweredProposal(undefined)}
+      />
     );
+  }
+  if (isIncomingProposal(borrowing)) {
+    return <RecordNotFound />;
   }
   return <BorrowingForm borrowing={borrowing} isDeleted={isDeleted} />;
 }

@@ -129,6 +129,22 @@ describe('the recipient of a proposal', () => {
     expect(getBorrowing(ben).syncState).toBe('confirmed');
   });
 
+  test('still reads it when the tombstone arrives before the response to Decline', async () => {
+    const { ben, proposalId } = await createProposal();
+    await renderApp(ben, 'BorrowingEdit', { borrowingId: proposalId });
+    const response = ben.network.holdNextResponse(
+      `/borrowings/${proposalId}/decline`,
+    );
+    pressButton('Decline');
+    await act(() => response.arrived);
+
+    await act(() => ben.sync());
+
+    expect(screen.getByText('Ada lent you “Piranesi”')).toBeOnTheScreen();
+    response.release();
+    await screen.findByRole('tab', { name: 'Home' });
+  });
+
   test.each(['Confirm', 'Decline'])(
     'needs a connection to %s',
     async answer => {

@@ -21,13 +21,15 @@ import { useFirstName } from './useFirstName';
 interface ProposalActionsProps {
   proposal: Borrowing;
   size: 'medium' | 'large';
-  onAnswered?: () => void;
+  onAnswerStart?: () => void;
+  onAnswerEnd?: (isStored: boolean) => void;
 }
 
 export default function ProposalActions({
   proposal,
   size,
-  onAnswered,
+  onAnswerStart,
+  onAnswerEnd,
 }: ProposalActionsProps): ReactElement {
   const dispatch = useAppDispatch();
   const { haptics } = usePlatform();
@@ -57,13 +59,15 @@ export default function ProposalActions({
       return;
     }
     setIsAnswering(true);
+    onAnswerStart?.();
     try {
       await dispatch(answer);
       haptics.trigger('success');
       showToast(successMessage);
-      onAnswered?.();
+      onAnswerEnd?.(true);
     } catch (error) {
       showRefusal(error);
+      onAnswerEnd?.(false);
     } finally {
       setIsAnswering(false);
     }

@@ -28,11 +28,15 @@ import ProposalActions from './ProposalActions';
 
 interface ProposalDetailsProps {
   proposal: Borrowing;
+  onAnswerStart: () => void;
+  onAnswerFailed: () => void;
 }
 
 /** The read-only screen of an incoming proposal. */
 export default function ProposalDetails({
   proposal,
+  onAnswerStart,
+  onAnswerFailed,
 }: ProposalDetailsProps): ReactElement {
   const { friendId, date, dueDate, note, status } = proposal;
   const navigation = useNavigation();
@@ -40,9 +44,11 @@ export default function ProposalDetails({
   const friendName = useAppSelector(state => selectFriendName(state, friendId));
   const { title } = useEventText({ entity: 'borrowing', record: proposal });
 
-  // An answer can arrive after the member has closed the screen.
-  function closeScreen(): void {
-    if (navigation.isFocused()) {
+  function handleAnswerEnd(isStored: boolean): void {
+    if (!isStored) {
+      onAnswerFailed();
+    } else if (navigation.isFocused()) {
+      // An answer can arrive after the member has closed the screen.
       navigation.goBack();
     }
   }
@@ -54,7 +60,8 @@ export default function ProposalDetails({
         <ProposalActions
           proposal={proposal}
           size="large"
-          onAnswered={closeScreen}
+          onAnswerStart={onAnswerStart}
+          onAnswerEnd={handleAnswerEnd}
         />
       }
       contentStyle={styles.content}
