@@ -8,6 +8,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 
+import ScrollFade from '../components/common/ScrollFade';
 import { useTabBarOffset } from '../hooks/useTabBarInset';
 import { useAppSelector } from '../store/hooks';
 import { selectUnreadInboxCount } from '../store/inbox/inboxSelectors';
@@ -52,23 +53,36 @@ export default function TabBar({
   }
 
   return (
-    <View role="tablist" style={[styles.bar, { bottom, width }]}>
-      {state.routes.map((route, index) => (
-        <TabBarItem
-          key={route.key}
-          label={route.name}
-          icon={TAB_ICONS[route.name as keyof TabParamList]}
-          isSelected={index === state.index}
-          badgeCount={route.name === 'Inbox' ? inboxBadgeCount : 0}
-          onPress={() => handlePress(route)}
-        />
-      ))}
-    </View>
+    <>
+      <View style={[styles.base, { height: bottom + sizes.tabBar / 2 }]}>
+        <ScrollFade height={sizes.tabBar / 2 + spacing.lg} />
+      </View>
+      <View role="tablist" style={[styles.bar, { bottom, width }]}>
+        {state.routes.map((route, index) => (
+          <TabBarItem
+            key={route.key}
+            label={route.name}
+            icon={TAB_ICONS[route.name as keyof TabParamList]}
+            isSelected={index === state.index}
+            badgeCount={route.name === 'Inbox' ? inboxBadgeCount : 0}
+            onPress={() => handlePress(route)}
+          />
+        ))}
+      </View>
+    </>
   );
 }
 
 const createStyles = ({ colors }: Theme) =>
   StyleSheet.create({
+    // Covers the content that scrolls below the bar.
+    base: {
+      position: 'absolute',
+      left: 0,
+      right: 0,
+      bottom: 0,
+      backgroundColor: colors.background,
+    },
     bar: {
       position: 'absolute',
       alignSelf: 'center',

@@ -33,7 +33,9 @@ export default function FriendScreen({
       onScroll={({ nativeEvent }) =>
         setIsNameScrolledOut(nativeEvent.contentOffset.y > NAME_BOTTOM_OFFSET)
       }
-      backdrop={<FriendGlow friendId={friendId} />}
+      backdrop={
+        <FriendGlow friendId={friendId} isVisible={!isNameScrolledOut} />
+      }
       header={
         <NavigationHeader
           title={

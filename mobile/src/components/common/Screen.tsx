@@ -2,6 +2,8 @@ import { useState, type ReactElement, type ReactNode } from 'react';
 import {
   StyleSheet,
   View,
+  type NativeScrollEvent,
+  type NativeSyntheticEvent,
   type ScrollViewProps,
   type StyleProp,
   type ViewStyle,
@@ -15,6 +17,7 @@ import { useBottomInset } from '../../hooks/useBottomInset';
 import { sizes, spacing } from '../../theme/metrics';
 import type { Theme } from '../../theme/theme';
 import { useThemedStyles } from '../../theme/useThemedStyles';
+import ScrollFade from './ScrollFade';
 
 interface ScreenProps {
   header?: ReactNode;
@@ -42,6 +45,12 @@ export default function Screen({
   const insets = useSafeAreaInsets();
   const bottomInset = useBottomInset();
   const [footerHeight, setFooterHeight] = useState(0);
+  const [isScrolled, setIsScrolled] = useState(false);
+
+  function handleScroll(event: NativeSyntheticEvent<NativeScrollEvent>): void {
+    setIsScrolled(event.nativeEvent.contentOffset.y > spacing.sm);
+    onScroll?.(event);
+  }
 
   // While the keyboard is open it covers the part of the footer that clears the home indicator.
   const footerOverlap = bottomInset - spacing.md;
@@ -65,10 +74,13 @@ export default function Screen({
         ]}
       >
         {header}
+        {Boolean(header) && isScrollable && isScrolled && (
+          <View style={styles.headerEdge} />
+        )}
         {isScrollable ? (
           <KeyboardAwareScrollView
             bottomOffset={heightAboveKeyboard + sizes.field}
-            onScroll={onScroll}
+            onScroll={handleScroll}
             keyboardDismissMode="interactive"
             keyboardShouldPersistTaps="handled"
             style={styles.fill}
@@ -91,6 +103,7 @@ export default function Screen({
               }
               style={[styles.footer, { paddingBottom: bottomInset }]}
             >
+              <ScrollFade height={spacing.lg} />
               {footer}
             </View>
           </KeyboardStickyView>
@@ -105,6 +118,11 @@ const createStyles = ({ colors }: Theme) =>
     screen: { flex: 1, backgroundColor: colors.background },
     backdrop: { position: 'absolute', inset: 0, pointerEvents: 'none' },
     fill: { flex: 1 },
+    headerEdge: {
+      height: 1,
+      marginTop: -1,
+      backgroundColor: colors.separator,
+    },
     scrollContent: { flexGrow: 1, paddingHorizontal: spacing.gutter },
     footer: {
       gap: spacing.sm,
