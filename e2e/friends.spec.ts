@@ -116,7 +116,9 @@ test('an archived friend moves to the Archived filter', async ({
   await expect(getButton(page, 'Unarchive')).toBeVisible();
   await getButton(page, 'Back').click();
 
-  await expect(page.getByRole('radio', { name: 'All 0' })).toBeVisible();
+  await expect(
+    page.getByRole('radio', { name: 'All', exact: true }),
+  ).toBeVisible();
   await page.getByRole('radio', { name: 'Archived 1' }).click();
   await expect(getButton(page, /^Owen Price/)).toBeVisible();
 });

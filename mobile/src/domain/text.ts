@@ -82,3 +82,8 @@ export function formatCount(
 ): string {
   return `${groupDigits(String(count))} ${count === 1 ? singular : plural}`;
 }
+
+/** "Due 3", or "Due" when `count` is 0. */
+export function appendCount(label: string, count: number): string {
+  return count === 0 ? label : `${label} ${groupDigits(String(count))}`;
+}

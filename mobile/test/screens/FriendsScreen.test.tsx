@@ -102,9 +102,7 @@ describe('filters', () => {
     await renderApp(device, 'Friends');
 
     expect(screen.getByRole('radio', { name: 'Linked 1' })).toBeOnTheScreen();
-    expect(
-      screen.getByRole('radio', { name: 'On the app 0' }),
-    ).toBeOnTheScreen();
+    expect(screen.getByRole('radio', { name: 'On the app' })).toBeOnTheScreen();
   });
 
   test('On the app lists an unlinked member with a Link button', async () => {
@@ -122,7 +120,7 @@ describe('filters', () => {
     const device = await createOfflineDevice();
     await seedFriend(device, { name: 'Maya Chen' });
     await renderApp(device, 'Friends');
-    selectFilter('Linked 0');
+    selectFilter('Linked');
 
     fireEvent.press(screen.getByRole('button', { name: 'Show all friends' }));
 
@@ -190,7 +188,7 @@ describe('search', () => {
     const device = await createOfflineDevice();
     await seedFriend(device, { name: 'Jun Lee' });
     await renderApp(device, 'Friends');
-    selectFilter('Due 0');
+    selectFilter('Due');
     await enterQuery('jun');
 
     fireEvent.press(

@@ -83,13 +83,13 @@ describe('the history', () => {
 
     await pressControl('radio', 'Book 2');
 
-    expect(screen.getByRole('radio', { name: 'Received 0' })).toBeOnTheScreen();
+    expect(screen.getByRole('radio', { name: 'Received' })).toBeOnTheScreen();
   });
 
   test('clears the filters from the no-results state', async () => {
     const { device } = await createHistory();
     await renderApp(device, 'LoveRecs');
-    await pressControl('radio', 'Music 0');
+    await pressControl('radio', 'Music');
 
     await pressButton('Clear filters');
 

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { radii, sizes, spacing } from '../../theme/metrics';
 import type { Theme } from '../../theme/theme';
 import { useThemedStyles } from '../../theme/useThemedStyles';
@@ -10,12 +10,14 @@ interface ChipProps {
   label: string;
   isSelected: boolean;
   onPress: () => void;
+  style?: StyleProp<ViewStyle>;
 }
 
 export default function Chip({
   label,
   isSelected,
   onPress,
+  style,
 }: ChipProps): ReactElement {
   const styles = useThemedStyles(createStyles);
 
@@ -24,7 +26,7 @@ export default function Chip({
       role="radio"
       aria-checked={isSelected}
       onPress={onPress}
-      style={styles.target}
+      style={[styles.target, style]}
     >
       <View style={[styles.chip, isSelected && styles.selected]}>
         <AppText

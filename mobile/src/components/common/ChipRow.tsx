@@ -6,7 +6,7 @@ import FieldLabel from './FieldLabel';
 import type { OptionGroupProps } from './types';
 
 interface ChipRowProps<Value> extends OptionGroupProps<Value> {
-  /** A `filter` scrolls sideways through the gutters. A `field` wraps, under a visible label. */
+  /** A `filter` scrolls sideways through the gutters. A `field` fills rows of three, under a visible label. */
   variant?: 'filter' | 'field';
 }
 
@@ -28,6 +28,7 @@ export default function ChipRow<Value>({
           key={String(option.value)}
           label={option.label}
           isSelected={option.value === value}
+          style={variant === 'field' && styles.gridChip}
           onPress={() => onChange(option.value)}
         />
       ))}
@@ -59,6 +60,7 @@ export default function ChipRow<Value>({
 const styles = StyleSheet.create({
   chips: { flexDirection: 'row', columnGap: spacing.sm },
   wrapped: { flexWrap: 'wrap', marginVertical: -spacing.xs },
+  gridChip: { flexGrow: 1, minWidth: '30%' },
   scroll: { flexGrow: 0, flexShrink: 0, marginHorizontal: -spacing.gutter },
   scrollContent: { paddingHorizontal: spacing.gutter },
 });

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { radii, sizes, spacing } from '../../theme/metrics';
 import type { Theme } from '../../theme/theme';
@@ -9,6 +9,9 @@ import FieldLabel from './FieldLabel';
 import Icon from './Icon';
 import Touchable from './Touchable';
 import type { OptionGroupProps } from './types';
+
+// In a narrower window, a label such as "Friendiversary" needs smaller type to fit its tile.
+const MIN_REGULAR_WIDTH = 360;
 
 interface OptionTilesProps<Value> extends OptionGroupProps<Value> {
   isLabelHidden?: boolean;
@@ -23,6 +26,7 @@ export default function OptionTiles<Value>({
 }: OptionTilesProps<Value>): ReactElement {
   const styles = useThemedStyles(createStyles);
   const isLargeText = useIsLargeText();
+  const isNarrow = useWindowDimensions().width < MIN_REGULAR_WIDTH;
 
   return (
     <View>
@@ -31,6 +35,7 @@ export default function OptionTiles<Value>({
         {options.map(option => {
           const isSelected = option.value === value;
           const color = isSelected ? 'accentText' : 'textSecondary';
+          const regularVariant = isSelected ? 'label' : 'footnoteMedium';
           return (
             <Touchable
               key={String(option.value)}
@@ -47,7 +52,7 @@ export default function OptionTiles<Value>({
                 <Icon icon={option.icon} size={24} color={color} />
               )}
               <AppText
-                variant={isSelected ? 'label' : 'footnoteMedium'}
+                variant={isNarrow ? 'captionStrong' : regularVariant}
                 color={color}
                 align="center"
                 numberOfLines={1}

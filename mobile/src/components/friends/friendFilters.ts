@@ -5,7 +5,7 @@ import Smartphone from 'lucide-react-native/icons/smartphone';
 import UsersRound from 'lucide-react-native/icons/users-round';
 
 import { isDue } from '../../domain/dueDates';
-import { groupDigits } from '../../domain/text';
+import { appendCount } from '../../domain/text';
 import type { FriendSummary } from '../../store/friends/friendSelectors';
 import type { Option } from '../common/types';
 
@@ -69,6 +69,9 @@ export function getFilterOptions(
 ): Option<FriendFilter>[] {
   return (Object.keys(FRIEND_FILTERS) as FriendFilter[]).map(filter => ({
     value: filter,
-    label: `${FRIEND_FILTERS[filter].label} ${groupDigits(String(filteredFriends[filter].length))}`,
+    label: appendCount(
+      FRIEND_FILTERS[filter].label,
+      filteredFriends[filter].length,
+    ),
   }));
 }

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { filterLoveRecs, type LoveRecFilter } from '../../domain/loveRecs';
-import { groupDigits } from '../../domain/text';
+import { appendCount } from '../../domain/text';
 import { spacing } from '../../theme/metrics';
 import type { LoveRec } from '../../types/api';
 import ChipRow from '../common/ChipRow';
@@ -40,10 +40,7 @@ export default function LoveRecFilters({
     return {
       options: FILTER_OPTIONS[field].map(({ value, label }) => {
         const matches = filterLoveRecs(loveRecs, { ...filter, [field]: value });
-        return {
-          value,
-          label: `${label} ${groupDigits(String(matches.length))}`,
-        };
+        return { value, label: appendCount(label, matches.length) };
       }),
       value: filter[field],
       onChange: value => onChange({ ...filter, [field]: value }),
