@@ -89,6 +89,17 @@ export function formatDay(date: CalendarDate, today: CalendarDate): string {
   );
 }
 
+/** Like `formatDay`, for a list that already shows the year in a heading. */
+export function formatDayWithoutYear(
+  date: CalendarDate,
+  today: CalendarDate,
+): string {
+  return (
+    DAY_NAME_BY_OFFSET.get(getDaysBetween(today, date)) ??
+    toMoment(date).format('D MMM')
+  );
+}
+
 function formatDaySpan(dayCount: number): string {
   if (dayCount <= MAX_SPAN_IN_DAYS) {
     return formatCount(dayCount, 'day');

@@ -36,6 +36,18 @@ test('groups contacts by year, latest first', async () => {
   ]);
 });
 
+test('a row under a year heading omits the year', async () => {
+  const { device, friendId } = await createDeviceWithFriend();
+  await seedContact(device, friendId, {
+    type: 'call',
+    localDate: '2024-03-01',
+  });
+
+  await renderApp(device, 'ContactLog', { friendId });
+
+  expect(await screen.findByText('Call · 1 Mar')).toBeOnTheScreen();
+});
+
 test('a row’s label names the mood', async () => {
   const { device, friendId } = await createDeviceWithFriend();
   await seedContact(device, friendId, { type: 'meet', mood: 5, note: 'Ramen' });

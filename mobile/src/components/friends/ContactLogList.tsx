@@ -93,6 +93,7 @@ export default function ContactLogList({
         <ContactRow
           connect={item}
           noteLineCount={NOTE_LINE_COUNT}
+          isYearHidden
           onPress={onOpenSheet}
         />
       )}

@@ -1,7 +1,7 @@
 import { memo, type ReactElement } from 'react';
 
 import { CONTACT_TYPE_LABELS } from '../../domain/contacts';
-import { formatDay } from '../../domain/dateText';
+import { formatDay, formatDayWithoutYear } from '../../domain/dateText';
 import { cleanLine } from '../../domain/text';
 import { selectToday } from '../../store/device/deviceSelectors';
 import { useAppSelector } from '../../store/hooks';
@@ -24,17 +24,20 @@ const MIN_POSITIVE_MOOD = 4;
 interface ContactRowProps {
   connect: Connect;
   noteLineCount: number;
+  isYearHidden?: boolean;
   onPress: (target: ContactTarget) => void;
 }
 
 export default memo(function ContactRow({
   connect,
   noteLineCount,
+  isYearHidden = false,
   onPress,
 }: ContactRowProps): ReactElement {
   const today = useAppSelector(selectToday);
 
-  const title = `${CONTACT_TYPE_LABELS[connect.type]} · ${formatDay(connect.localDate, today)}`;
+  const formatDate = isYearHidden ? formatDayWithoutYear : formatDay;
+  const title = `${CONTACT_TYPE_LABELS[connect.type]} · ${formatDate(connect.localDate, today)}`;
   const note = cleanLine(connect.note);
   const mood = MOOD_OPTIONS.find(option => option.value === connect.mood);
   const moodText = mood && `Felt ${mood.label.toLowerCase()}`;
