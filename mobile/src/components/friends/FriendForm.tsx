@@ -23,7 +23,7 @@ import type { Friend } from '../../types/api';
 import NavigationHeader from '../common/NavigationHeader';
 import Screen from '../common/Screen';
 import SaveFooter from '../records/SaveFooter';
-import DeleteFriendRow from './DeleteFriendRow';
+import DeleteFriendButton from './DeleteFriendButton';
 import {
   createFriendSchema,
   getChangedDetails,
@@ -104,6 +104,15 @@ export default function FriendForm({
         <NavigationHeader
           variant="close"
           title={friend ? 'Edit friend' : 'New friend'}
+          actions={
+            friend &&
+            !isDeleted && (
+              <DeleteFriendButton
+                friend={friend}
+                onBeforeDelete={disableGuard}
+              />
+            )
+          }
         />
       }
       footer={
@@ -124,9 +133,6 @@ export default function FriendForm({
         />
         <FriendReminderFields otherFriends={otherFriends} />
       </FormProvider>
-      {friend && !isDeleted && (
-        <DeleteFriendRow friend={friend} onBeforeDelete={disableGuard} />
-      )}
       {discardDialog}
     </Screen>
   );

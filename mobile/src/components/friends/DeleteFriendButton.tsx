@@ -3,19 +3,18 @@ import Trash from 'lucide-react-native/icons/trash-2';
 import type { ReactElement } from 'react';
 
 import type { Friend } from '../../types/api';
-import GroupRow from '../common/GroupRow';
-import RowGroup from '../common/RowGroup';
+import IconButton from '../common/IconButton';
 import { useFriendDeletion } from './useFriendDeletion';
 
-interface DeleteFriendRowProps {
+interface DeleteFriendButtonProps {
   friend: Friend;
   onBeforeDelete: () => void;
 }
 
-export default function DeleteFriendRow({
+export default function DeleteFriendButton({
   friend,
   onBeforeDelete,
-}: DeleteFriendRowProps): ReactElement {
+}: DeleteFriendButtonProps): ReactElement {
   const navigation = useNavigation();
   const { openDeleteDialog, deleteDialog } = useFriendDeletion(friend, {
     onBeforeDelete,
@@ -24,14 +23,11 @@ export default function DeleteFriendRow({
 
   return (
     <>
-      <RowGroup>
-        <GroupRow
-          icon={Trash}
-          label="Delete friend"
-          isDestructive
-          onPress={openDeleteDialog}
-        />
-      </RowGroup>
+      <IconButton
+        icon={Trash}
+        label="Delete friend"
+        onPress={openDeleteDialog}
+      />
       {deleteDialog}
     </>
   );
