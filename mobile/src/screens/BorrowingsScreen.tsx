@@ -1,5 +1,7 @@
-import ArrowRightLeft from 'lucide-react-native/icons/arrow-right-left';
+import Banknote from 'lucide-react-native/icons/banknote';
+import BookOpen from 'lucide-react-native/icons/book-open';
 import Plus from 'lucide-react-native/icons/plus';
+import Tent from 'lucide-react-native/icons/tent';
 import { useMemo, useState, type ReactElement } from 'react';
 import { FlatList, type ListRenderItem } from 'react-native';
 
@@ -10,8 +12,9 @@ import ProposalsBanner from '../components/borrowings/ProposalsBanner';
 import EmptyState from '../components/common/EmptyState';
 import IconButton from '../components/common/IconButton';
 import LargeHeader from '../components/common/LargeHeader';
-import LoadingState from '../components/common/LoadingState';
+import Orbit, { type Satellite } from '../components/common/Orbit';
 import Screen from '../components/common/Screen';
+import FirstSyncState from '../components/home/FirstSyncState';
 import {
   filterBorrowings,
   type BorrowingFilter,
@@ -23,6 +26,11 @@ import { selectIsFirstSyncComplete } from '../store/sync/syncSelectors';
 import type { Borrowing } from '../types/api';
 import type { TabScreenProps } from '../types/navigation';
 
+const SATELLITES: Satellite[] = [
+  { ring: 'outer', angle: 310, size: 44, icon: BookOpen },
+  { ring: 'inner', angle: 58, size: 48, icon: Banknote },
+  { ring: 'inner', angle: 222, size: 44, icon: Tent },
+];
 const DEFAULT_FILTER: BorrowingFilter = { status: 'open', direction: 'all' };
 
 const renderBorrowing: ListRenderItem<Borrowing> = ({ item }) => (
@@ -62,13 +70,13 @@ export default function BorrowingsScreen({
         <ProposalsBanner />
         {isFirstSyncComplete ? (
           <EmptyState
-            icon={ArrowRightLeft}
+            illustration={<Orbit satellites={SATELLITES} />}
             title="Who has what?"
             message="Keep track of money, books and anything else you lend or borrow."
             action={{ label: 'Add a borrowing', onPress: addBorrowing }}
           />
         ) : (
-          <LoadingState message="Getting your borrowings" />
+          <FirstSyncState />
         )}
       </Screen>
     );

@@ -1,12 +1,13 @@
 import BookHeart from 'lucide-react-native/icons/book-heart';
 import Contact from 'lucide-react-native/icons/contact-round';
 import Plus from 'lucide-react-native/icons/plus';
-import UsersRound from 'lucide-react-native/icons/users-round';
 import type { ReactElement } from 'react';
 
 import EmptyState from '../components/common/EmptyState';
 import IconButton from '../components/common/IconButton';
 import LargeHeader from '../components/common/LargeHeader';
+import Orbit from '../components/common/Orbit';
+import { FRIEND_SATELLITES } from '../components/common/satellites';
 import Screen from '../components/common/Screen';
 import FriendList from '../components/friends/FriendList';
 import FirstSyncState from '../components/home/FirstSyncState';
@@ -33,7 +34,7 @@ export default function FriendsScreen({
     }
     return (
       <EmptyState
-        icon={UsersRound}
+        illustration={<Orbit satellites={FRIEND_SATELLITES} />}
         title="Your people go here"
         message="Add the friends you want to stay close to. Only you can see this list."
         action={{ label: 'Add a friend', onPress: handleAdd }}

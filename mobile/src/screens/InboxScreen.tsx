@@ -1,4 +1,4 @@
-import WifiOff from 'lucide-react-native/icons/wifi-off';
+import CloudOff from 'lucide-react-native/icons/cloud-off';
 import type { ReactElement } from 'react';
 import { SectionList } from 'react-native';
 
@@ -27,7 +27,7 @@ export default function InboxScreen(): ReactElement {
 
   const offlineBanner = (
     <Banner
-      icon={WifiOff}
+      icon={CloudOff}
       tone="neutral"
       title={OFFLINE_MESSAGE}
       message="You can answer, and see what’s new, once you’re back online."

@@ -4,7 +4,7 @@ import { selectFriendById } from '../../src/store/friends/friendSelectors';
 import { deleteRecord } from '../../src/store/records/recordThunks';
 import { linkMembers } from '../support/accounts';
 import { createOfflineDevice } from '../support/reachOut';
-import { renderApp } from '../support/renderApp';
+import { getCurrentRoute, renderApp } from '../support/renderApp';
 import { seedContact, seedFriend } from '../support/seedRecords';
 import { createSignedInDevice } from '../support/testDevice';
 
@@ -53,6 +53,18 @@ test('the header names the friend once the page has scrolled', async () => {
   });
 
   expect(screen.getByRole('heading', { name: 'Jun' })).toBeOnTheScreen();
+});
+
+test.each([
+  ['Which days matter?', 'DateEdit'],
+  ['Lent or borrowed anything?', 'BorrowingEdit'],
+  ['What’s worth passing on?', 'LoveRecEdit'],
+])('the empty section “%s” opens %s', async (title, expectedRoute) => {
+  await renderFriend();
+
+  await act(async () => fireEvent.press(screen.getByText(title)));
+
+  expect(getCurrentRoute()?.name).toBe(expectedRoute);
 });
 
 test('states in words that a friend is overdue', async () => {

@@ -1,11 +1,12 @@
 import Check from 'lucide-react-native/icons/check';
 import Coins from 'lucide-react-native/icons/coins';
 import { useState, type ReactElement } from 'react';
-import { Keyboard, View } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
 
 import { CURRENCIES, getCurrencySymbol } from '../../domain/currencies';
 import { selectBorrowings } from '../../store/records/recordSelectors';
 import { useAppSelector, usePlatform } from '../../store/hooks';
+import { sizes } from '../../theme/metrics';
 import AppText from '../common/AppText';
 import GroupRow from '../common/GroupRow';
 import Icon from '../common/Icon';
@@ -71,7 +72,11 @@ export default function CurrencyRow({
                 <Icon icon={Check} size={18} color="accentText" />
               )
             }
-            trailing={<AppText color="textSecondary">{code}</AppText>}
+            leading={
+              <AppText color="textSecondary" style={styles.code}>
+                {code}
+              </AppText>
+            }
             onPress={() => handleSelect(code)}
           />
         )}
@@ -80,3 +85,7 @@ export default function CurrencyRow({
     </View>
   );
 }
+
+const styles = StyleSheet.create({
+  code: { minWidth: sizes.touchTarget },
+});

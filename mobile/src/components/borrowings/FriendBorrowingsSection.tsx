@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
 import Link2 from 'lucide-react-native/icons/link-2';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -11,6 +12,7 @@ import { selectIncomingProposals } from '../../store/inbox/inboxSelectors';
 import { spacing } from '../../theme/metrics';
 import type { Borrowing, Friend } from '../../types/api';
 import Button from '../common/Button';
+import EmptySectionRow from '../common/EmptySectionRow';
 import Hint from '../common/Hint';
 import SectionHeader from '../common/SectionHeader';
 import BorrowingRow from './BorrowingRow';
@@ -34,6 +36,10 @@ export default function FriendBorrowingsSection({
   const allProposals = useAppSelector(selectIncomingProposals);
   const [rowCount, setRowCount] = useState(INITIAL_ROW_COUNT);
 
+  function addBorrowing(): void {
+    navigation.navigate('BorrowingEdit', { friendId: friend.id });
+  }
+
   // A declined borrowing can be shared again from its own screen, but is not suggested.
   function isShareSuggested(borrowing: Borrowing): boolean {
     return (
@@ -53,11 +59,7 @@ export default function FriendBorrowingsSection({
     <View>
       <SectionHeader
         title="Borrowings"
-        action={{
-          label: 'Add borrowing',
-          onPress: () =>
-            navigation.navigate('BorrowingEdit', { friendId: friend.id }),
-        }}
+        action={{ label: 'Add borrowing', onPress: addBorrowing }}
       />
       {proposals.map(proposal => (
         <View key={proposal.id} style={styles.proposal}>
@@ -93,7 +95,12 @@ export default function FriendBorrowingsSection({
         />
       )}
       {borrowings.length + proposals.length === 0 && (
-        <Hint text="Nothing lent or borrowed yet." />
+        <EmptySectionRow
+          icon={ArrowLeftRight}
+          title="Lent or borrowed anything?"
+          message="Money, a book, the good ladder."
+          onPress={addBorrowing}
+        />
       )}
     </View>
   );

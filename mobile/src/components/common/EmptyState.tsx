@@ -6,6 +6,7 @@ import { spacing } from '../../theme/metrics';
 import AppText from './AppText';
 import Button from './Button';
 import IconTile from './IconTile';
+import LoadingState from './LoadingState';
 import type { Action } from './types';
 
 interface EmptyStateProps {
@@ -15,6 +16,8 @@ interface EmptyStateProps {
   illustration?: ReactNode;
   title: string;
   message: string;
+  /** Shows a spinner under the message. */
+  isLoading?: boolean;
   action?: Action;
   secondaryAction?: Action;
 }
@@ -25,12 +28,13 @@ export default function EmptyState({
   illustration,
   title,
   message,
+  isLoading = false,
   action,
   secondaryAction,
 }: EmptyStateProps): ReactElement {
   return (
     <View style={styles.container}>
-      {illustration}
+      {illustration && <View style={styles.illustration}>{illustration}</View>}
       {icon && (
         <View style={styles.icon}>
           <IconTile icon={icon} tone={tone} size={72} />
@@ -42,6 +46,11 @@ export default function EmptyState({
       <AppText color="textSecondary" align="center" style={styles.message}>
         {message}
       </AppText>
+      {isLoading && (
+        <View>
+          <LoadingState />
+        </View>
+      )}
       {action && (
         <View style={[styles.actions, illustration ? styles.fullWidth : null]}>
           <Button {...action} />
@@ -61,8 +70,9 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     paddingVertical: spacing.sm,
   },
+  illustration: { marginBottom: spacing.sm },
   icon: { marginVertical: spacing.lg },
-  message: { maxWidth: 290, marginTop: spacing.xs },
+  message: { maxWidth: 290, marginTop: spacing.sm },
   actions: {
     minWidth: 220,
     maxWidth: '100%',

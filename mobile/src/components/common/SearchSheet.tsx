@@ -71,6 +71,7 @@ export default function SearchSheet<Item>({
             terms.length === 0 ? null : (
               <EmptyState
                 icon={SearchX}
+                tone="neutral"
                 title="No matches"
                 message="Check the spelling, or try fewer letters."
               />

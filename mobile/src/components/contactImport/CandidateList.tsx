@@ -127,6 +127,7 @@ export default function CandidateList({
         ListEmptyComponent={
           <EmptyState
             icon={SearchX}
+            tone="neutral"
             title="No matches"
             message="Try part of a name or a number."
             action={{ label: 'Show all contacts', onPress: () => setInput('') }}

@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import Cake from 'lucide-react-native/icons/cake';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -12,7 +13,7 @@ import { selectToday } from '../../store/device/deviceSelectors';
 import { useAppSelector } from '../../store/hooks';
 import { spacing } from '../../theme/metrics';
 import type { Friend } from '../../types/api';
-import Hint from '../common/Hint';
+import EmptySectionRow from '../common/EmptySectionRow';
 import SectionHeader from '../common/SectionHeader';
 import FriendDateRow from './FriendDateRow';
 import SharedBirthdaySheet from './SharedBirthdaySheet';
@@ -33,6 +34,10 @@ export default function FriendDatesSection({
   const friendId = friend.id;
   const birthday = findBirthday(dates);
 
+  function addDate(): void {
+    navigation.navigate('DateEdit', { friendId });
+  }
+
   function openDate({ id, isShared }: VisibleDate): void {
     if (isShared) {
       setIsSheetVisible(true);
@@ -45,10 +50,7 @@ export default function FriendDatesSection({
     <View>
       <SectionHeader
         title="Special dates"
-        action={{
-          label: 'Add date',
-          onPress: () => navigation.navigate('DateEdit', { friendId }),
-        }}
+        action={{ label: 'Add date', onPress: addDate }}
       />
       {getNextOccurrences(dates, today).map(occurrence => (
         <FriendDateRow
@@ -58,7 +60,12 @@ export default function FriendDatesSection({
         />
       ))}
       {dates.length === 0 && !friend.showZodiac && (
-        <Hint text="A birthday, the day you met, or any day that matters." />
+        <EmptySectionRow
+          icon={Cake}
+          title="Which days matter?"
+          message="A birthday, or the day you met."
+          onPress={addDate}
+        />
       )}
       {friend.showZodiac && (
         <View style={styles.zodiac}>

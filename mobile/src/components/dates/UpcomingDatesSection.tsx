@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import Cake from 'lucide-react-native/icons/cake';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
@@ -7,7 +8,7 @@ import { groupDigits } from '../../domain/text';
 import { selectUpcomingOccurrences } from '../../store/dates/dateSelectors';
 import { useAppSelector } from '../../store/hooks';
 import Button from '../common/Button';
-import Hint from '../common/Hint';
+import EmptySectionRow from '../common/EmptySectionRow';
 import SectionHeader from '../common/SectionHeader';
 import OccurrenceRow from './OccurrenceRow';
 
@@ -45,8 +46,11 @@ export default function UpcomingDatesSection(): ReactElement {
         />
       )}
       {occurrences.length === 0 && (
-        <Hint
-          text={`No special dates in the next ${UPCOMING_DAY_COUNT} days.`}
+        <EmptySectionRow
+          icon={Cake}
+          title={`Nothing in the next ${UPCOMING_DAY_COUNT} days`}
+          message="See what comes later, or add a date."
+          onPress={openDates}
         />
       )}
     </View>

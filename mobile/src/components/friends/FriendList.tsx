@@ -96,6 +96,7 @@ export default function FriendList(): ReactElement {
       return (
         <EmptyState
           icon={SearchX}
+          tone="neutral"
           title={`No matches in ${label}`}
           message="Someone else on your list does match."
           action={{
@@ -108,6 +109,7 @@ export default function FriendList(): ReactElement {
     return (
       <EmptyState
         icon={SearchX}
+        tone="neutral"
         title="No matches"
         message="Try part of a name, a number or a word from your notes."
         action={showAll}

@@ -5,6 +5,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import type { ContactLog } from '../../store/contacts/useContactLog';
+import EmptySectionRow from '../common/EmptySectionRow';
 import IconTile from '../common/IconTile';
 import ListRow from '../common/ListRow';
 import SectionHeader from '../common/SectionHeader';
@@ -46,11 +47,10 @@ export default function LatestContactsSection({
         />
       ))}
       {status === 'loaded' && totalCount === 0 && (
-        <ListRow
+        <EmptySectionRow
+          icon={NotebookPen}
           title="When did you last catch up?"
-          subtitle="Log it, even if it was a while ago."
-          subtitleLineCount={2}
-          leading={<IconTile icon={NotebookPen} tone="neutral" />}
+          message="Log it, even if it was a while ago."
           onPress={() => openLogSheet({ friendId })}
         />
       )}

@@ -1,5 +1,5 @@
 import Heart from 'lucide-react-native/icons/heart';
-import WifiOff from 'lucide-react-native/icons/wifi-off';
+import CloudOff from 'lucide-react-native/icons/cloud-off';
 import { useState, type ReactElement } from 'react';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 
@@ -64,7 +64,7 @@ export default function GestureButtons({
           </View>
         ))}
       </View>
-      {!isOnline && <Hint icon={WifiOff} text={OFFLINE_MESSAGE} />}
+      {!isOnline && <Hint icon={CloudOff} text={OFFLINE_MESSAGE} />}
       {isOnline && isAtLimit && (
         <Hint icon={Heart} iconColor="danger" text={limitMessage} />
       )}

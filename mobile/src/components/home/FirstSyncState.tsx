@@ -7,8 +7,10 @@ import {
   selectSyncStatus,
 } from '../../store/sync/syncSelectors';
 import { requestSync } from '../../store/sync/syncThunks';
+import EmptyState from '../common/EmptyState';
 import ErrorState from '../common/ErrorState';
-import LoadingState from '../common/LoadingState';
+import Orbit from '../common/Orbit';
+import { FRIEND_SATELLITES } from '../common/satellites';
 
 export default function FirstSyncState(): ReactElement {
   const dispatch = useAppDispatch();
@@ -29,7 +31,16 @@ export default function FirstSyncState(): ReactElement {
     );
   }
 
-  const progress =
-    pulledCount > 0 ? `\n${formatCount(pulledCount, 'item')} so far` : '';
-  return <LoadingState message={`Bringing your friends over…${progress}`} />;
+  return (
+    <EmptyState
+      illustration={<Orbit satellites={FRIEND_SATELLITES} />}
+      title="Bringing your friends over…"
+      message={
+        pulledCount > 0
+          ? `${formatCount(pulledCount, 'item')} so far`
+          : 'This happens once on each phone.'
+      }
+      isLoading
+    />
+  );
 }

@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import BookHeart from 'lucide-react-native/icons/book-heart';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
@@ -7,7 +8,7 @@ import { useAppSelector } from '../../store/hooks';
 import { selectLoveRecHistory } from '../../store/loveRecs/loveRecSelectors';
 import type { Friend } from '../../types/api';
 import Button from '../common/Button';
-import Hint from '../common/Hint';
+import EmptySectionRow from '../common/EmptySectionRow';
 import SectionHeader from '../common/SectionHeader';
 import LoveRecGroup from './LoveRecGroup';
 
@@ -26,17 +27,23 @@ export default function FriendLoveRecsSection({
   const params = { friendId: friend.id };
   const firstName = getFirstName(friend.name);
 
+  function addLoveRec(): void {
+    navigation.navigate('LoveRecEdit', params);
+  }
+
   return (
     <View>
       <SectionHeader
         title="Loves & recs"
-        action={{
-          label: 'Add love or rec',
-          onPress: () => navigation.navigate('LoveRecEdit', params),
-        }}
+        action={{ label: 'Add love or rec', onPress: addLoveRec }}
       />
       {loveRecs.length === 0 ? (
-        <Hint text="Books, films, music and places worth passing on." />
+        <EmptySectionRow
+          icon={BookHeart}
+          title="What’s worth passing on?"
+          message="Books, films, music and places."
+          onPress={addLoveRec}
+        />
       ) : (
         <>
           <LoveRecGroup

@@ -5,9 +5,9 @@ import type { ReactElement } from 'react';
 import { useAppSelector } from '../../store/hooks';
 import { selectIsFirstSyncComplete } from '../../store/sync/syncSelectors';
 import EmptyState from '../common/EmptyState';
-import LoadingState from '../common/LoadingState';
 import NavigationHeader from '../common/NavigationHeader';
 import Screen from '../common/Screen';
+import FirstSyncState from '../home/FirstSyncState';
 
 /** Replaces an edit screen whose record is not in the store. */
 export default function RecordNotFound(): ReactElement {
@@ -25,7 +25,7 @@ export default function RecordNotFound(): ReactElement {
           action={{ label: 'Go back', onPress: () => navigation.goBack() }}
         />
       ) : (
-        <LoadingState />
+        <FirstSyncState />
       )}
     </Screen>
   );

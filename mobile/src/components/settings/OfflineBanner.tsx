@@ -15,7 +15,7 @@ export default function OfflineBanner(): ReactElement | null {
   return (
     <Banner
       icon={CloudOff}
-      tone="warning"
+      tone="neutral"
       title="You’re offline"
       message="Account changes need a connection."
     />
