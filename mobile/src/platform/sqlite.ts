@@ -8,3 +8,13 @@ export type SqlRow = Record<string, SqlValue>;
 export interface SqliteConnection {
   execute(sql: string, parameters?: readonly SqlValue[]): Promise<SqlRow[]>;
 }
+
+/** The settings of a connection to a file. */
+export const SQLITE_PRAGMAS = [
+  'journal_mode = WAL',
+  // A committed edit must survive a power loss. On iOS, only F_FULLFSYNC flushes the drive's cache.
+  'synchronous = FULL',
+  'fullfsync = ON',
+  // Android gives SQLite no writable directory for temporary files.
+  'temp_store = MEMORY',
+];

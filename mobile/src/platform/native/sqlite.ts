@@ -1,15 +1,6 @@
 import { open } from '@op-engineering/op-sqlite';
 import { Platform } from 'react-native';
-import type { SqliteConnection, SqlRow } from '../sqlite';
-
-const PRAGMAS = [
-  'journal_mode = WAL',
-  // A committed edit must survive a power loss. On iOS, only F_FULLFSYNC flushes the drive's cache.
-  'synchronous = FULL',
-  'fullfsync = ON',
-  // Android gives SQLite no writable directory for temporary files.
-  'temp_store = MEMORY',
-];
+import { SQLITE_PRAGMAS, type SqliteConnection, type SqlRow } from '../sqlite';
 
 export function openSqliteConnection(): SqliteConnection {
   const database = open({
@@ -17,7 +8,7 @@ export function openSqliteConnection(): SqliteConnection {
     // Relative to Library/. AppDelegate excludes this directory from backups.
     ...(Platform.OS === 'ios' && { location: 'Application Support' }),
   });
-  for (const pragma of PRAGMAS) {
+  for (const pragma of SQLITE_PRAGMAS) {
     database.executeSync(`PRAGMA ${pragma}`);
   }
 
