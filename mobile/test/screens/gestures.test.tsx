@@ -53,12 +53,26 @@ describe('sending', () => {
     expect(sender.network.getRequests('/gestures')).toHaveLength(1);
   });
 
+  test('sends one gesture when the response arrives between the taps of a double tap', async () => {
+    const { sender, friendId } = await createLinkedDevices();
+    await renderApp(sender, 'Friend', { friendId });
+    await pressButton('Hug');
+    await screen.findByText('Sent');
+    sender.platform.clock.advanceBy(200);
+
+    await pressButton('Hug');
+    await screen.findByText('Sent');
+
+    expect(sender.network.getRequests('/gestures')).toHaveLength(1);
+  });
+
   test('delivers one gesture for a retry after a lost response', async () => {
     const { sender, recipient, friendId } = await createLinkedDevices();
     await renderApp(sender, 'Friend', { friendId });
     sender.network.dropNextResponse('/gestures');
     await pressButton('Hug');
     await screen.findByRole('alert');
+    sender.platform.clock.advanceBy(1_000);
 
     await pressButton('Hug');
     await screen.findByText('Sent');
@@ -72,6 +86,7 @@ describe('sending', () => {
     await renderApp(sender, 'Friend', { friendId });
     await pressButton('Hug');
     await screen.findByText('Sent');
+    sender.platform.clock.advanceBy(1_000);
 
     await pressButton('Hug');
     await screen.findByText('Sent');

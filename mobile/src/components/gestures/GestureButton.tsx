@@ -5,6 +5,7 @@ import { Pressable } from 'react-native-gesture-handler';
 
 import { OFFLINE_MESSAGE } from '../../api/errorMessages';
 import { useAsyncPress } from '../../hooks/useAsyncPress';
+import { useDoubleTapDetector } from '../../hooks/useDoubleTapDetector';
 import { selectIsOnline } from '../../store/device/deviceSelectors';
 import { useAppSelector, usePlatform } from '../../store/hooks';
 import { toneRoles } from '../../theme/colors';
@@ -40,12 +41,16 @@ export default function GestureButton({
   const isOnline = useAppSelector(selectIsOnline);
   const [pressCount, setPressCount] = useState(0);
   const { isSent, send } = useSendGesture(friendId, kind);
+  const detectDoubleTap = useDoubleTapDetector();
   const { isPending, handlePress } = useAsyncPress(handleSend);
 
   const { label, icon, tone, haptic } = GESTURE_APPEARANCES[kind];
   const { fill, foreground } = toneRoles[tone];
 
   async function handleSend(): Promise<void> {
+    if (detectDoubleTap()) {
+      return;
+    }
     haptics.trigger(haptic);
     setPressCount(count => count + 1);
     try {

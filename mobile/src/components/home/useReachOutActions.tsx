@@ -1,9 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
-import { useCallback, useMemo, useRef, type ReactElement } from 'react';
+import { useCallback, useMemo, type ReactElement } from 'react';
 
 import { getLocalDate } from '../../domain/calendarDate';
 import { getContactTime } from '../../domain/contacts';
 import { getFirstName } from '../../domain/names';
+import { useDoubleTapDetector } from '../../hooks/useDoubleTapDetector';
 import { useSheetTarget } from '../../hooks/useSheetTarget';
 import {
   loadContact,
@@ -31,9 +32,6 @@ interface ReachOutControl {
   sheets: ReactElement;
 }
 
-// The next friend's row moves under the finger, and must not receive the second tap of a double tap.
-const DOUBLE_TAP_INTERVAL_MS = 400;
-
 /** The screen renders `sheets`, because a row unmounts as soon as its friend is no longer due. */
 export function useReachOutActions(): ReachOutControl {
   const dispatch = useAppDispatch();
@@ -42,16 +40,15 @@ export function useReachOutActions(): ReachOutControl {
   const createUndoAction = useUndoAction();
   const { openLogSheet, logSheet } = useLogContactSheet();
   const snooze = useSheetTarget<Friend>();
-  const lastLogAtMsRef = useRef(0);
+  const detectDoubleTap = useDoubleTapDetector();
 
   const logToday = useCallback(
     async ({ id: friendId, name }: Friend) => {
-      const now = clock.getNow();
-      const elapsedMs = Math.abs(now.getTime() - lastLogAtMsRef.current);
-      if (elapsedMs < DOUBLE_TAP_INTERVAL_MS) {
+      // The second tap reaches the next friend's row, which has moved up.
+      if (detectDoubleTap()) {
         return;
       }
-      lastLogAtMsRef.current = now.getTime();
+      const now = clock.getNow();
       try {
         const loggedContact = await dispatch(
           logContact({
@@ -76,7 +73,15 @@ export function useReachOutActions(): ReachOutControl {
         showErrorToast('Couldn’t log it. Try again.');
       }
     },
-    [clock, crashReporter, createUndoAction, dispatch, haptics, openLogSheet],
+    [
+      clock,
+      crashReporter,
+      createUndoAction,
+      detectDoubleTap,
+      dispatch,
+      haptics,
+      openLogSheet,
+    ],
   );
 
   const actions = useMemo<ReachOutActions>(
