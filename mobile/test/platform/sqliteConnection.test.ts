@@ -2,7 +2,7 @@ import { open } from '@op-engineering/op-sqlite';
 import initSqlJs from 'sql.js';
 import { createSqlJsConnection } from '../../dev/platform/createSqlJsConnection';
 import { openSqliteConnection } from '../../src/platform/native/sqlite';
-import type { SqlValue } from '../../src/platform/sqlite';
+import { createFakeOpSqlite } from './createFakeOpSqlite';
 
 jest.mock('@op-engineering/op-sqlite', () => ({ open: jest.fn() }));
 
@@ -12,23 +12,8 @@ async function openSqlJsAdapter() {
   return createSqlJsConnection(new (await sqlJs).Database());
 }
 
-/** The fake has op-sqlite's result shape, and runs statements on real SQLite. */
 async function openOpSqliteAdapter() {
-  const database = new (await sqlJs).Database();
-  function executeSync(sql: string, parameters?: SqlValue[]) {
-    const [result] = database.exec(sql, parameters);
-    const rows = (result?.values ?? []).map(values =>
-      Object.fromEntries(
-        values.map((value, index) => [result?.columns[index], value]),
-      ),
-    );
-    return { rows, rowsAffected: database.getRowsModified() };
-  }
-  (open as jest.Mock).mockReturnValue({
-    executeSync,
-    execute: async (sql: string, parameters?: SqlValue[]) =>
-      executeSync(sql, parameters),
-  });
+  (open as jest.Mock).mockReturnValue(await createFakeOpSqlite());
   return openSqliteConnection();
 }
 
