@@ -1,12 +1,14 @@
 import type { ErrorBody, ErrorCode } from '../types/api';
 
 /**
- * - `offline`: no response arrived, or the device has no connection.
+ * - `offline`: the device has no connection, so no request was sent.
+ * - `unreachable`: the device has a connection, but no response of the server arrived.
  * - `timeout`: the server, or a gateway in front of it, did not answer in time.
  * - `response`: the server answered with an error; see `status` and `code`.
  * - `noSession`: the session ended first, or the keychain is locked.
  */
-export type ApiErrorKind = 'offline' | 'timeout' | 'response' | 'noSession';
+export type ApiErrorKind =
+  'offline' | 'unreachable' | 'timeout' | 'response' | 'noSession';
 
 interface ErrorResponse {
   status: number;

@@ -19,6 +19,9 @@ export function getErrorMessage(error: unknown): string {
     if (error.kind === 'offline') {
       return OFFLINE_MESSAGE;
     }
+    if (error.kind === 'unreachable') {
+      return 'Can’t reach Fondly right now. Try again.';
+    }
     if (error.kind === 'timeout') {
       return 'That took too long. Try again.';
     }

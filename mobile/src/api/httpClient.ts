@@ -39,7 +39,7 @@ function toApiError(
   const { response } = error;
   if (!response || response.status < 400) {
     const isTimeout = TIMEOUT_CODES.some(code => code === error.code);
-    return new ApiError(isTimeout ? 'timeout' : 'offline');
+    return new ApiError(isTimeout ? 'timeout' : 'unreachable');
   }
   const { status } = response;
   return new ApiError(
@@ -83,7 +83,7 @@ export function createHttpClient(options: HttpClientOptions): HttpClient {
       } catch (error) {
         const apiError = axios.isAxiosError(error)
           ? toApiError(error)
-          : new ApiError('offline');
+          : new ApiError('unreachable');
         if (
           apiError.status === HttpStatusCode.Unauthorized &&
           !config.url.startsWith('/auth/')

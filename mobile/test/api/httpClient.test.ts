@@ -81,7 +81,7 @@ test('a request times out after 15 seconds', async () => {
   await expect(request).rejects.toMatchObject({ kind: 'timeout' });
 });
 
-test("a captive portal's page counts as offline", async () => {
+test("a captive portal's page counts as an unreachable server", async () => {
   const { api } = await createClient();
   network.addFault('/health', async () => ({
     status: 200,
@@ -89,7 +89,7 @@ test("a captive portal's page counts as offline", async () => {
     body: '<html>Log in</html>',
   }));
 
-  await expect(api.getHealth()).rejects.toMatchObject({ kind: 'offline' });
+  await expect(api.getHealth()).rejects.toMatchObject({ kind: 'unreachable' });
 });
 
 test.each([

@@ -42,6 +42,18 @@ test.each([
   expect(await screen.findByRole('alert')).toHaveTextContent(expectedMessage);
 });
 
+test('does not blame the connection when the server is unreachable', async () => {
+  const device = await createTestDevice();
+  device.network.dropNextResponse('/auth/code');
+  await renderApp(device);
+
+  submitPhone(createPhoneNumber());
+
+  expect(await screen.findByRole('alert')).toHaveTextContent(
+    'Can’t reach Fondly right now. Try again.',
+  );
+});
+
 test('needs a connection', async () => {
   const device = await createTestDevice();
   device.goOffline();

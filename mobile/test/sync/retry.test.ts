@@ -221,7 +221,9 @@ describe('after a lost response', () => {
       updateRecord('friend', friendId, { name: 'Maya Lin' }),
     );
     device.network.dropNextResponse('/sync/push');
-    await expect(device.goOnline()).rejects.toMatchObject({ kind: 'offline' });
+    await expect(device.goOnline()).rejects.toMatchObject({
+      kind: 'unreachable',
+    });
 
     await device.sync();
 
@@ -235,7 +237,9 @@ describe('after a lost response', () => {
       deleteRecord('connect', await seedContact(device, friendId)),
     );
     device.network.dropNextResponse('/sync/push');
-    await expect(device.goOnline()).rejects.toMatchObject({ kind: 'offline' });
+    await expect(device.goOnline()).rejects.toMatchObject({
+      kind: 'unreachable',
+    });
 
     await device.sync();
 
