@@ -2,13 +2,16 @@ import { useMemo } from 'react';
 import type { ScrollViewProps } from 'react-native';
 import { spacing } from '../theme/metrics';
 import { useBottomInset } from './useBottomInset';
+import { useScrollEdge } from './useScrollEdge';
 
-/** Gutters, bottom inset and keyboard behaviour for a list that fills a `Screen`. */
+/** Gutters, top edge, bottom inset and keyboard behaviour for a list that fills a `Screen`. */
 export function useListProps(): ScrollViewProps {
   const paddingBottom = useBottomInset();
+  const scrollEdge = useScrollEdge();
 
   return useMemo(
     () => ({
+      ...scrollEdge,
       contentContainerStyle: {
         flexGrow: 1,
         paddingHorizontal: spacing.gutter,
@@ -17,6 +20,6 @@ export function useListProps(): ScrollViewProps {
       keyboardDismissMode: 'on-drag',
       keyboardShouldPersistTaps: 'handled',
     }),
-    [paddingBottom],
+    [paddingBottom, scrollEdge],
   );
 }

@@ -14,6 +14,7 @@ import {
 } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useBottomInset } from '../../hooks/useBottomInset';
+import { useScrollEdge } from '../../hooks/useScrollEdge';
 import { sizes, spacing } from '../../theme/metrics';
 import type { Theme } from '../../theme/theme';
 import { useThemedStyles } from '../../theme/useThemedStyles';
@@ -45,10 +46,10 @@ export default function Screen({
   const insets = useSafeAreaInsets();
   const bottomInset = useBottomInset();
   const [footerHeight, setFooterHeight] = useState(0);
-  const [isScrolled, setIsScrolled] = useState(false);
+  const scrollEdge = useScrollEdge();
 
   function handleScroll(event: NativeSyntheticEvent<NativeScrollEvent>): void {
-    setIsScrolled(event.nativeEvent.contentOffset.y > spacing.sm);
+    scrollEdge.onScroll(event);
     onScroll?.(event);
   }
 
@@ -74,16 +75,13 @@ export default function Screen({
         ]}
       >
         {header}
-        {Boolean(header) && isScrollable && isScrolled && (
-          <View style={styles.headerEdge} />
-        )}
         {isScrollable ? (
           <KeyboardAwareScrollView
             bottomOffset={heightAboveKeyboard + sizes.field}
             onScroll={handleScroll}
             keyboardDismissMode="interactive"
             keyboardShouldPersistTaps="handled"
-            style={styles.fill}
+            style={[styles.fill, scrollEdge.style]}
             contentContainerStyle={[
               styles.scrollContent,
               { paddingBottom: footer ? spacing.lg : bottomInset },
@@ -118,11 +116,6 @@ const createStyles = ({ colors }: Theme) =>
     screen: { flex: 1, backgroundColor: colors.background },
     backdrop: { position: 'absolute', inset: 0, pointerEvents: 'none' },
     fill: { flex: 1 },
-    headerEdge: {
-      height: 1,
-      marginTop: -1,
-      backgroundColor: colors.separator,
-    },
     scrollContent: { flexGrow: 1, paddingHorizontal: spacing.gutter },
     footer: {
       gap: spacing.sm,
