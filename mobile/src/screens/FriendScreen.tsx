@@ -41,6 +41,7 @@ export default function FriendScreen({
           title={
             isNameScrolledOut ? getFirstName(summary.friend.name) : undefined
           }
+          actionCount={2}
           actions={
             <>
               <IconButton

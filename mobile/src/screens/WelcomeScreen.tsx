@@ -141,7 +141,11 @@ export default function WelcomeScreen({
 }
 
 const styles = StyleSheet.create({
-  hero: { flexGrow: 1, justifyContent: 'space-evenly', paddingTop: spacing.sm },
+  hero: {
+    flexGrow: 1,
+    justifyContent: 'space-evenly',
+    paddingVertical: spacing.sm,
+  },
   brand: { alignItems: 'center' },
   button: { marginTop: spacing.lg, marginBottom: spacing.sm },
 });

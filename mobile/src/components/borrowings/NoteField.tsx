@@ -5,9 +5,6 @@ import { LIMITS } from '../../types/api';
 import TextField from '../common/TextField';
 import type { BorrowingValues } from './borrowingSchema';
 
-/** The counter appears when a note is this close to its limit. */
-const COUNTER_MARGIN = 200;
-
 interface NoteFieldProps {
   control: Control<BorrowingValues>;
   /** The first name of the friend who gets a copy of the note, or null when it is private. */
@@ -20,8 +17,6 @@ export default function NoteField({
 }: NoteFieldProps): ReactElement {
   const { field, fieldState } = useController({ control, name: 'note' });
 
-  const isNearLimit = field.value.length > LIMITS.noteLength - COUNTER_MARGIN;
-
   return (
     <TextField
       ref={field.ref}
@@ -29,7 +24,7 @@ export default function NoteField({
       placeholder="What was it for? (optional)"
       value={field.value}
       error={fieldState.error?.message}
-      characterLimit={isNearLimit ? LIMITS.noteLength : undefined}
+      characterLimit={LIMITS.noteLength}
       multiline
       onChangeText={field.onChange}
     />

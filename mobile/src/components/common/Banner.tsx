@@ -77,6 +77,7 @@ const styles = StyleSheet.create({
   texts: {
     flex: 1,
     gap: 1,
+    paddingVertical: 2,
     marginLeft: spacing.md,
     marginRight: spacing.sm,
   },

@@ -18,6 +18,8 @@ interface NavigationHeaderProps {
   /** Defaults to `navigation.goBack`. */
   onDismiss?: () => void;
   actions?: ReactNode;
+  /** The number of buttons in `actions`, for which a long title leaves room. */
+  actionCount?: number;
 }
 
 export default function NavigationHeader({
@@ -25,6 +27,7 @@ export default function NavigationHeader({
   variant = 'back',
   onDismiss,
   actions,
+  actionCount = 1,
 }: NavigationHeaderProps): ReactElement {
   const navigation = useNavigation();
 
@@ -48,7 +51,13 @@ export default function NavigationHeader({
           {title}
         </AppText>
       )}
-      <View style={[styles.side, Boolean(actions) && styles.actions]}>
+      <View
+        style={[
+          styles.side,
+          styles.actions,
+          { minWidth: actionCount * (sizes.touchTarget + spacing.xs) },
+        ]}
+      >
         {actions}
       </View>
     </View>
@@ -68,9 +77,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
   },
-  // Reserves room for two buttons beside a long title.
   actions: {
-    minWidth: 2 * sizes.touchTarget + spacing.xs,
     justifyContent: 'flex-end',
     gap: spacing.xs,
   },

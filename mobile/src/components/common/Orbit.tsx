@@ -57,10 +57,17 @@ export default function Orbit({ satellites }: OrbitProps): ReactElement {
     MIN_SCALE,
     Math.min(1, heightScale, width / FULL_SCALE_WIDTH),
   );
+  // The circles shrink less than the rings, so that their icons and initials stay legible.
+  const circleScale = 1 / Math.sqrt(scale);
+  const circleStyle = { transform: [{ scale: circleScale }] };
   // A scroll view would clip a satellite that extends above the outer ring.
   const overhang = Math.max(
     0,
-    ...satellites.map(satellite => -getSatelliteFrame(satellite).top),
+    ...satellites.map(
+      satellite =>
+        (satellite.size * (circleScale - 1)) / 2 -
+        getSatelliteFrame(satellite).top,
+    ),
   );
 
   return (
@@ -106,13 +113,19 @@ export default function Orbit({ satellites }: OrbitProps): ReactElement {
             />
           ))}
         </Svg>
-        <GradientCircle gradient={gradients.brand} size={72}>
-          <Icon icon={Heart} size={36} color="onAccent" />
-        </GradientCircle>
+        <View style={circleStyle}>
+          <GradientCircle gradient={gradients.brand} size={72}>
+            <Icon icon={Heart} size={36} color="onAccent" />
+          </GradientCircle>
+        </View>
         {satellites.map(satellite => (
           <View
             key={`${satellite.ring}-${satellite.angle}`}
-            style={[styles.satellite, getSatelliteFrame(satellite)]}
+            style={[
+              styles.satellite,
+              getSatelliteFrame(satellite),
+              circleStyle,
+            ]}
           >
             {'icon' in satellite ? (
               <Icon icon={satellite.icon} color="accentText" />

@@ -110,5 +110,9 @@ const createStyles = ({ colors }: Theme) =>
       paddingTop: 11,
       textAlignVertical: 'top',
     },
-    counter: { paddingHorizontal: spacing.md, paddingBottom: 10 },
+    counter: {
+      paddingTop: spacing.xs,
+      paddingHorizontal: spacing.md,
+      paddingBottom: 10,
+    },
   });

@@ -30,7 +30,9 @@ function CandidateRow({
   const { id, name, phone, unparsedPhone, birthday, existingFriendId } =
     candidate;
   const avatar = <Avatar id={existingFriendId ?? id} name={name} />;
-  const phoneText = phone ? formatPhone(phone) : 'No number';
+  const numberText = phone ? formatPhone(phone) : 'No number';
+  // An entry without a name has its number as its title.
+  const phoneText = numberText === name ? 'No name' : numberText;
 
   if (existingFriendId) {
     return (

@@ -49,7 +49,7 @@ export default function UpcomingDatesSection(): ReactElement {
         <EmptySectionRow
           icon={Cake}
           title={`Nothing in the next ${UPCOMING_DAY_COUNT} days`}
-          message="See what comes later, or add a date."
+          message="See later dates, or add one."
           onPress={openDates}
         />
       )}

@@ -8,7 +8,7 @@ import { spacing } from '../../theme/metrics';
 import Avatar from '../common/Avatar';
 import IconButton from '../common/IconButton';
 import ListRow from '../common/ListRow';
-import DueStatusText from '../friends/DueStatusText';
+import DueSummaryText from './DueSummaryText';
 import type { ReachOutActions } from './useReachOutActions';
 
 interface DueFriendRowProps {
@@ -23,7 +23,7 @@ export default memo(function DueFriendRow({
   return (
     <ListRow
       title={friend.name}
-      subtitle={<DueStatusText dueState={dueState} />}
+      subtitle={<DueSummaryText friend={friend} dueState={dueState} />}
       subtitleLineCount={2}
       leading={<Avatar id={friend.id} name={friend.name} />}
       onPress={() => actions.openFriend(friend)}

@@ -79,7 +79,7 @@ export default function LoveRecForm({
         label="Note"
         placeholder="What makes it good? (optional)"
         multiline
-        characterLimit={note.field.value ? LIMITS.noteLength : undefined}
+        characterLimit={LIMITS.noteLength}
         value={note.field.value}
         error={note.fieldState.error?.message}
         onChangeText={note.field.onChange}
