@@ -33,6 +33,14 @@ export function getContactTime(
   return { at: time.toISOString(), localDate };
 }
 
+/** A contact dated before the latest one changes no due date, so it leaves a snooze in effect. */
+export function shouldEndSnooze(
+  contactDate: CalendarDate,
+  lastContactDate: CalendarDate | undefined,
+): boolean {
+  return lastContactDate === undefined || contactDate >= lastContactDate;
+}
+
 /** Returns null for a friend who has no reach-out reminders. */
 export function formatNextReminder(
   friend: Friend,

@@ -173,6 +173,17 @@ describe('a snooze', () => {
     expect(getDueDate()).toBe('2027-07-09');
   });
 
+  test('stays when a contact older than the latest one is logged', async () => {
+    const { device, friendId, getDueDate } = await createSnoozedFriend();
+    await seedContact(device, friendId, { localDate: '2027-05-01' });
+
+    await device.dispatch(
+      logContact(createContactFields(friendId, '2027-04-01')),
+    );
+
+    expect(getDueDate()).toBe('2027-06-13');
+  });
+
   test('returns when that contact is undone', async () => {
     const { device, friendId, getDueDate } = await createSnoozedFriend();
     const contact = await device.dispatch(

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { getLaterDate } from '../../domain/calendarDate';
-import { formatNextReminder } from '../../domain/contacts';
+import { formatNextReminder, shouldEndSnooze } from '../../domain/contacts';
 import { useContactLog } from '../../store/contacts/useContactLog';
 import {
   selectDueContext,
@@ -32,9 +32,11 @@ export default function NextReminderHint({
   }
 
   const latestOtherContact = connects.find(({ id }) => id !== connectId);
+  // Only a new contact can end a snooze.
+  const isSnoozeEnded =
+    !connectId && shouldEndSnooze(localDate, latestOtherContact?.localDate);
   const text = formatNextReminder(
-    // A new contact ends a snooze; an edit does not.
-    connectId ? friend : { ...friend, dueDateOverride: null },
+    isSnoozeEnded ? { ...friend, dueDateOverride: null } : friend,
     getLaterDate(localDate, latestOtherContact?.localDate ?? localDate),
     dueContext,
   );

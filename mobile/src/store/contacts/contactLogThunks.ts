@@ -5,8 +5,10 @@ import {
   type NoteMatch,
 } from '../../database/connects';
 import { readRecordsById } from '../../database/records';
+import { shouldEndSnooze } from '../../domain/contacts';
 import type { Connect } from '../../types/api';
 import type { RecordEdit, RecordFields } from '../../types/records';
+import { selectLatestContacts } from '../friends/friendSelectors';
 import { selectRecord } from '../records/recordSelectors';
 import { createRecordId, saveRecordEdits } from '../records/recordThunks';
 import type { AppThunk, RootState } from '../store';
@@ -34,7 +36,7 @@ function createOverrideEdits(
     : [];
 }
 
-/** Also ends the friend's snooze. */
+/** Also ends the friend's snooze, unless a later contact exists. */
 export function logContact(
   fields: RecordFields<'connect'>,
 ): AppThunk<LoggedContact> {
@@ -43,10 +45,15 @@ export function logContact(
     const connectId = createRecordId();
     const previousDueDateOverride =
       selectRecord(getState(), 'friend', friendId)?.dueDateOverride ?? null;
+    const lastContactDate =
+      selectLatestContacts(getState())[friendId]?.localDate;
+    const dueDateOverride = shouldEndSnooze(fields.localDate, lastContactDate)
+      ? null
+      : previousDueDateOverride;
     await dispatch(
       saveRecordEdits([
         { type: 'create', entity: 'connect', id: connectId, fields },
-        ...createOverrideEdits(getState(), friendId, null),
+        ...createOverrideEdits(getState(), friendId, dueDateOverride),
       ]),
     );
     return { connectId, friendId, previousDueDateOverride };
