@@ -11,8 +11,8 @@ import NavigationHeader from '../components/common/NavigationHeader';
 import Screen from '../components/common/Screen';
 import BlockedMemberRow from '../components/links/BlockedMemberRow';
 import { useListProps } from '../hooks/useListProps';
+import { useServerList } from '../hooks/useServerList';
 import { fetchBlocks } from '../store/links/linkThunks';
-import { useServerList } from '../store/useServerList';
 import type { RootStackScreenProps } from '../types/navigation';
 
 export default function BlockedMembersScreen({

@@ -12,9 +12,9 @@ import DeviceRow from '../components/settings/DeviceRow';
 import RevokeSessionDialog from '../components/settings/RevokeSessionDialog';
 import SignOutDialog from '../components/settings/SignOutDialog';
 import { useListProps } from '../hooks/useListProps';
+import { useServerList } from '../hooks/useServerList';
 import { useSheetTarget } from '../hooks/useSheetTarget';
 import { fetchSessions } from '../store/settings/deviceSessionThunks';
-import { useServerList } from '../store/useServerList';
 import type { Session } from '../types/api';
 
 export default function DevicesScreen(): ReactElement {

@@ -6,11 +6,11 @@ import Phone from 'lucide-react-native/icons/phone';
 import UserRound from 'lucide-react-native/icons/user-round';
 import type { ReactElement } from 'react';
 
-import type { AddressBookState } from '../../store/contactImport/useAddressBook';
 import EmptyState from '../common/EmptyState';
 import ErrorState from '../common/ErrorState';
 import LoadingState from '../common/LoadingState';
 import Orbit, { type Satellite } from '../common/Orbit';
+import type { AddressBookState } from './useAddressBook';
 
 const SATELLITES: Satellite[] = [
   { ring: 'outer', angle: 47, size: 40, icon: Cake },

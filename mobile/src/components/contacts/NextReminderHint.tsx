@@ -2,13 +2,13 @@ import type { ReactElement } from 'react';
 
 import { getLaterDate } from '../../domain/calendarDate';
 import { formatNextReminder, shouldEndSnooze } from '../../domain/contacts';
-import { useContactLog } from '../../store/contacts/useContactLog';
 import {
   selectDueContext,
   selectFriendById,
 } from '../../store/friends/friendSelectors';
 import { useAppSelector } from '../../store/hooks';
 import Hint from '../common/Hint';
+import { useContactLog } from './useContactLog';
 
 interface NextReminderHintProps {
   friendId: string;

@@ -7,7 +7,6 @@ import { groupBy } from '../../domain/collections';
 import { getFirstName } from '../../domain/names';
 import { formatCount } from '../../domain/text';
 import { useListProps } from '../../hooks/useListProps';
-import { useContactLog } from '../../store/contacts/useContactLog';
 import { spacing } from '../../theme/metrics';
 import type { Friend } from '../../types/api';
 import Avatar from '../common/Avatar';
@@ -18,6 +17,7 @@ import ListRow from '../common/ListRow';
 import LoadingState from '../common/LoadingState';
 import SectionHeader from '../common/SectionHeader';
 import type { ContactTarget } from '../contacts/useContactForm';
+import { useContactLog } from '../contacts/useContactLog';
 import ContactRow from './ContactRow';
 
 const NOTE_LINE_COUNT = 4;

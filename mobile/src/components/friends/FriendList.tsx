@@ -17,7 +17,6 @@ import {
 
 import { useListProps } from '../../hooks/useListProps';
 import type { FriendSummary } from '../../store/friends/friendSelectors';
-import { useFriendSearch } from '../../store/friends/useFriendSearch';
 import { useAppSelector } from '../../store/hooks';
 import { selectOnAppFriendIds } from '../../store/links/selectors';
 import { spacing } from '../../theme/metrics';
@@ -31,6 +30,7 @@ import {
   type FriendFilter,
 } from './friendFilters';
 import FriendRow from './FriendRow';
+import { useFriendSearch } from './useFriendSearch';
 
 /** The search field, the filters and the rows of the Friends tab. */
 export default function FriendList(): ReactElement {

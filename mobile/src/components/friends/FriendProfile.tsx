@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { useContactLog } from '../../store/contacts/useContactLog';
 import type { FriendSummary } from '../../store/friends/friendSelectors';
 import { spacing } from '../../theme/metrics';
 import FriendBorrowingsSection from '../borrowings/FriendBorrowingsSection';
 import ContactActions from '../contacts/ContactActions';
 import LogPromptBanner from '../contacts/LogPromptBanner';
+import { useContactLog } from '../contacts/useContactLog';
 import FriendDatesSection from '../dates/FriendDatesSection';
 import GestureButtons from '../gestures/GestureButtons';
 import FriendLoveRecsSection from '../loveRecs/FriendLoveRecsSection';

@@ -4,11 +4,11 @@ import NotebookPen from 'lucide-react-native/icons/notebook-pen';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import type { ContactLog } from '../../store/contacts/useContactLog';
 import EmptySectionRow from '../common/EmptySectionRow';
 import IconTile from '../common/IconTile';
 import ListRow from '../common/ListRow';
 import SectionHeader from '../common/SectionHeader';
+import type { ContactLog } from '../contacts/useContactLog';
 import { useLogContactSheet } from '../contacts/useLogContactSheet';
 import ContactRow from './ContactRow';
 

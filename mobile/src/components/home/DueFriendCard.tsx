@@ -2,7 +2,6 @@ import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { formatLastContact } from '../../domain/contacts';
-import { useContactLog } from '../../store/contacts/useContactLog';
 import { selectToday } from '../../store/device/deviceSelectors';
 import type { FriendSummary } from '../../store/friends/friendSelectors';
 import { useAppSelector } from '../../store/hooks';
@@ -12,6 +11,7 @@ import Avatar from '../common/Avatar';
 import Card from '../common/Card';
 import Touchable from '../common/Touchable';
 import ContactButtons from '../contacts/ContactButtons';
+import { useContactLog } from '../contacts/useContactLog';
 import DueSummaryText from './DueSummaryText';
 import type { ReachOutActions } from './useReachOutActions';
 

@@ -1,8 +1,8 @@
 import { useCallback, useEffect, useState } from 'react';
 
-import { selectIsOnline } from './device/deviceSelectors';
-import { useAppDispatch, useAppSelector } from './hooks';
-import type { AppThunk } from './store';
+import { selectIsOnline } from '../store/device/deviceSelectors';
+import { useAppDispatch, useAppSelector } from '../store/hooks';
+import type { AppThunk } from '../store/store';
 
 interface ServerList<Item> {
   /** null until the first successful load. */

@@ -1,9 +1,9 @@
 import { useCallback, useEffect, useState } from 'react';
 
 import type { ContactLogPage } from '../../database/connects';
+import { loadContactLog } from '../../store/contacts/contactLogThunks';
+import { useAppDispatch, useAppSelector, usePlatform } from '../../store/hooks';
 import type { Connect } from '../../types/api';
-import { useAppDispatch, useAppSelector, usePlatform } from '../hooks';
-import { loadContactLog } from './contactLogThunks';
 
 const PAGE_SIZE = 30;
 const EMPTY_PAGE: ContactLogPage = { connects: [], totalCount: 0 };

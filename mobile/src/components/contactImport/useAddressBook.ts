@@ -1,10 +1,10 @@
 import { useEffect, useState } from 'react';
 
 import type { ImportCandidate } from '../../domain/addressBookImport';
-import { selectIsForeground } from '../device/deviceSelectors';
-import { useAppDispatch, useAppSelector, usePlatform } from '../hooks';
-import { selectIsFirstSyncComplete } from '../sync/syncSelectors';
-import { loadImportCandidates } from './contactImportThunks';
+import { loadImportCandidates } from '../../store/contactImport/contactImportThunks';
+import { selectIsForeground } from '../../store/device/deviceSelectors';
+import { useAppDispatch, useAppSelector, usePlatform } from '../../store/hooks';
+import { selectIsFirstSyncComplete } from '../../store/sync/syncSelectors';
 
 export type AddressBookState =
   | { status: 'loading' | 'undetermined' | 'denied' | 'failed' }

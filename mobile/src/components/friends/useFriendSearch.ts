@@ -2,12 +2,12 @@ import { useEffect, useMemo, useState } from 'react';
 
 import type { NoteMatch } from '../../database/connects';
 import { createSearchMatcher } from '../../domain/search';
-import { searchContactNotes } from '../contacts/contactLogThunks';
-import { useAppDispatch, useAppSelector, usePlatform } from '../hooks';
+import { searchContactNotes } from '../../store/contacts/contactLogThunks';
 import {
   selectFriendSummariesByName,
   type FriendSummary,
-} from './friendSelectors';
+} from '../../store/friends/friendSelectors';
+import { useAppDispatch, useAppSelector, usePlatform } from '../../store/hooks';
 
 export interface FriendSearch {
   /** The query that the results belong to. It lags the input while notes are searched. */
