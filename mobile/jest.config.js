@@ -30,5 +30,5 @@ module.exports = {
     `/node_modules/(?!(${TRANSFORMED_PACKAGES.join('|')})/)`,
   ],
   // The first render in a file loads React Native, which is slow on a cold transform cache.
-  testTimeout: 60_000,
+  testTimeout: 120_000,
 };

@@ -5,6 +5,7 @@ import { createApi } from '../../src/api/endpoints';
 import { createHttpClient } from '../../src/api/httpClient';
 import { getServerUrl } from '../support/accounts';
 import { FaultProxy } from '../support/FaultProxy';
+import { installFakeTimers } from '../support/timers';
 
 const SESSION_TOKEN = 'invalid-session-token';
 
@@ -70,9 +71,7 @@ test('an error holds neither the request body nor the token', async () => {
 test('a request times out after 15 seconds', async () => {
   const { api } = await createClient();
   const response = network.holdNextResponse('/health');
-  jest.useFakeTimers({
-    doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate'],
-  });
+  installFakeTimers();
   const request = api.getHealth();
   await response.arrived;
 

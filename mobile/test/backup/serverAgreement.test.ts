@@ -92,7 +92,7 @@ describe.each(ENTITIES)('%s', (entity, schemaName) => {
   });
 
   test('accepts a boundary value exactly when the server does', async () => {
-    const device = await createSignedInDevice({ isRealtimeEnabled: false });
+    const device = await createSignedInDevice();
     const friendId = await seedFriend(device);
     await device.sync();
     const updatedAt = device.platform.clock.getNow().toISOString();

@@ -5,8 +5,8 @@ import {
 } from '../../src/domain/addressBookImport';
 import { groupBy } from '../../src/domain/collections';
 import type { AddressBookEntry } from '../../src/platform/addressBook';
-import { type Friend, LIMITS } from '../../src/types/api';
-import { buildFriend } from './builders';
+import { LIMITS, type Friend } from '../../src/types/api';
+import { buildFriend } from '../support/builders';
 
 const MOBILE = { label: 'mobile', number: '(202) 555-0123' };
 const HOME = { label: 'home', number: '202 555 0199' };

@@ -3,7 +3,11 @@ import {
   formatBorrowingTitle,
   getBorrowingTotals,
 } from '../../src/domain/borrowings';
-import { buildBorrowing, buildItemBorrowing, US_SEPARATORS } from './builders';
+import {
+  buildBorrowing,
+  buildItemBorrowing,
+  US_SEPARATORS,
+} from '../support/builders';
 
 test('totals are per currency, with the most used currency first', () => {
   const borrowings = [

@@ -1,5 +1,5 @@
 import { formatNextReminder, getContactTime } from '../../src/domain/contacts';
-import { buildFriend } from './builders';
+import { buildFriend } from '../support/builders';
 
 describe('getContactTime', () => {
   const now = new Date(2027, 8, 5, 20);

@@ -8,8 +8,8 @@ import {
   getSnoozeOptions,
   isDue,
 } from '../../src/domain/dueDates';
+import { buildFriend } from '../support/builders';
 import { parseLocalTime, setTimeZone, TIME_ZONES } from '../support/timeZones';
-import { buildFriend } from './builders';
 
 const CONTEXT = { today: '2027-01-11', remindersPausedUntil: null };
 

@@ -3,7 +3,11 @@ import {
   getFailedDetails,
 } from '../../src/domain/failedChangeText';
 import type { FailedChange } from '../../src/types/records';
-import { buildBorrowing, buildFriend, US_SEPARATORS } from './builders';
+import {
+  buildBorrowing,
+  buildFriend,
+  US_SEPARATORS,
+} from '../support/builders';
 
 const context = {
   today: '2027-01-11',

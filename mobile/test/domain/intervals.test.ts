@@ -1,5 +1,5 @@
 import { formatCatchUpLoad, formatInterval } from '../../src/domain/intervals';
-import { buildFriend } from './builders';
+import { buildFriend } from '../support/builders';
 
 test.each([
   [1, 'daily'],

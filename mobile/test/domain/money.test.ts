@@ -14,7 +14,7 @@ import {
   isCurrencyCode,
 } from '../../src/domain/currencies';
 import { LIMITS } from '../../src/types/api';
-import { US_SEPARATORS } from './builders';
+import { US_SEPARATORS } from '../support/builders';
 
 const SEPARATORS = {
   en: US_SEPARATORS,

@@ -12,7 +12,7 @@ import {
   buildItemBorrowing,
   buildLinkRequest,
   US_SEPARATORS,
-} from './builders';
+} from '../support/builders';
 
 const NOW = new Date('2027-01-11T12:00:00Z');
 const CONTEXT = {

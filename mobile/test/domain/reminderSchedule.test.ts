@@ -7,14 +7,14 @@ import {
   buildFriend,
   buildItemBorrowing,
   buildSpecialDate,
-} from './builders';
+} from '../support/builders';
 import {
   buildDueFriend,
   getBorrowingSchedule,
   getDateSchedule,
   getFirstTimes,
   getSchedule,
-} from './scheduleHelpers';
+} from '../support/reminderSchedules';
 
 /** One borrowing is due on each day from 1 February 2027, listed latest first. */
 function buildDailyBorrowings(count: number) {

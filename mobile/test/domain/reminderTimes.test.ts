@@ -1,13 +1,13 @@
 /** @jest-environment ./test/support/TimeZoneEnvironment.js */
-import { setTimeZone, TIME_ZONES } from '../support/timeZones';
-import { buildBorrowing, buildFriend } from './builders';
+import { buildBorrowing, buildFriend } from '../support/builders';
 import {
   buildDueFriend,
   getBorrowingSchedule,
   getDateSchedule,
   getFirstTimes,
   getSchedule,
-} from './scheduleHelpers';
+} from '../support/reminderSchedules';
+import { setTimeZone, TIME_ZONES } from '../support/timeZones';
 
 describe.each(TIME_ZONES)('in %s', timeZone => {
   beforeEach(() => setTimeZone(timeZone));

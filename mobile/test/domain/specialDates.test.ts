@@ -16,8 +16,8 @@ import {
   formatOccurrenceTitle,
 } from '../../src/domain/specialDateText';
 import type { SpecialDate } from '../../src/types/api';
+import { buildFriend, buildSpecialDate } from '../support/builders';
 import { parseLocalTime, setTimeZone, TIME_ZONES } from '../support/timeZones';
-import { buildFriend, buildSpecialDate } from './builders';
 
 function buildDates(...overrides: Partial<SpecialDate>[]) {
   return getFriendDates(buildFriend(), overrides.map(buildSpecialDate));

@@ -14,7 +14,7 @@ import {
   buildInboxNotification,
   buildLinkRequest,
   US_SEPARATORS,
-} from '../domain/builders';
+} from '../support/builders';
 
 const CONTEXT = {
   userId: 'user-1',

@@ -9,9 +9,9 @@ import {
   buildFriend,
   buildReminderInput,
   buildSpecialDate,
-} from '../domain/builders';
+} from '../support/builders';
+import { createTestReconciler } from '../support/createTestReconciler';
 import { formatLocalTime, setTimeZone, TIME_ZONES } from '../support/timeZones';
-import { createTestReconciler } from './createTestReconciler';
 
 const PARAMETERS = { seed: 1, numRuns: 60 };
 const MS_PER_MINUTE = 60_000;

@@ -4,13 +4,13 @@ import {
   buildBorrowing,
   buildFriend,
   buildReminderInput,
-} from '../domain/builders';
+} from '../support/builders';
+import { createTestReconciler } from '../support/createTestReconciler';
 import {
   formatLocalTime,
   parseLocalTime,
   setTimeZone,
 } from '../support/timeZones';
-import { createTestReconciler } from './createTestReconciler';
 
 const FRIEND = buildFriend({ dueDateOverride: '2027-05-03' });
 const REACH_OUT_ID = 'reachOut:2027-05-03';
@@ -25,7 +25,7 @@ function createReconciler() {
   );
 }
 
-async function createReconciledReconciler() {
+async function createAndReconcile() {
   const reconciler = createReconciler();
   await reconciler.reconcile();
   reconciler.scheduleSpy.mockClear();
@@ -49,7 +49,7 @@ test('schedules the reminders of the input', async () => {
 });
 
 test('reschedules only the reminders that differ', async () => {
-  const reconciler = await createReconciledReconciler();
+  const reconciler = await createAndReconcile();
   reconciler.getInput.mockReturnValue(
     buildReminderInput({
       friends: [FRIEND],
@@ -66,7 +66,7 @@ test('reschedules only the reminders that differ', async () => {
 });
 
 test('cancels the reminders of a deleted friend', async () => {
-  const reconciler = await createReconciledReconciler();
+  const reconciler = await createAndReconcile();
   reconciler.getInput.mockReturnValue(buildReminderInput());
 
   await reconciler.reconcile();
@@ -75,7 +75,7 @@ test('cancels the reminders of a deleted friend', async () => {
 });
 
 test('cancels nothing while the records are not loaded', async () => {
-  const reconciler = await createReconciledReconciler();
+  const reconciler = await createAndReconcile();
   reconciler.getInput.mockReturnValue(null);
 
   await reconciler.reconcile();
@@ -85,7 +85,7 @@ test('cancels nothing while the records are not loaded', async () => {
 
 describe('a reminder that is due but undelivered', () => {
   async function createDelayedReconciler() {
-    const reconciler = await createReconciledReconciler();
+    const reconciler = await createAndReconcile();
     reconciler.clock.setNow(parseLocalTime('2027-05-03 10:20'));
     return reconciler;
   }
@@ -131,7 +131,7 @@ describe('a reminder that is due but undelivered', () => {
 
 describe('after a time zone change', () => {
   test('a reminder moves to the new local hour', async () => {
-    const reconciler = await createReconciledReconciler();
+    const reconciler = await createAndReconcile();
     setTimeZone('America/New_York');
 
     await reconciler.reconcile();
@@ -140,7 +140,7 @@ describe('after a time zone change', () => {
   });
 
   test('a reminder whose local hour was skipped stays pending', async () => {
-    const reconciler = await createReconciledReconciler();
+    const reconciler = await createAndReconcile();
     setTimeZone('Asia/Kolkata');
 
     await reconciler.reconcile();
@@ -149,7 +149,7 @@ describe('after a time zone change', () => {
   });
 
   test('a delivered reminder is not scheduled again, even by a new process', async () => {
-    const reconciler = await createReconciledReconciler();
+    const reconciler = await createAndReconcile();
     reconciler.clock.setNow(parseLocalTime('2027-05-03 12:00'));
     await reconciler.localNotifications.cancelScheduled([REACH_OUT_ID]);
     setTimeZone('America/New_York');

@@ -1,9 +1,9 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
-import { getSmsCode } from '../support/accounts';
-import { pressButton } from '../support/reachOut';
+import { getSmsCode, getWrongCode } from '../support/accounts';
 import { getCurrentRoute, renderApp } from '../support/renderApp';
 import { createSignedInDevice } from '../support/testDevice';
+import { pressButton } from '../support/userActions';
 
 const enterCode = (code: string) =>
   fireEvent.changeText(screen.getByLabelText('6-digit code'), code);
@@ -51,7 +51,7 @@ test('does not submit with the last digit', async () => {
 test('rejects a wrong code', async () => {
   const code = await renderCodeStep();
 
-  enterCode(code === '000000' ? '111111' : '000000');
+  enterCode(getWrongCode(code));
   await pressButton('Delete my account');
 
   expect(await screen.findByRole('alert')).toHaveTextContent(

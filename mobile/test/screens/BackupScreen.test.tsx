@@ -1,15 +1,11 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { selectFriends } from '../../src/store/records/recordSelectors';
 import { editBackup, restoreText, VERSION_1_TEXT } from '../support/backups';
 import { failNextStatement } from '../support/failStatement';
-import { createOfflineDevice } from '../support/reachOut';
 import { renderApp } from '../support/renderApp';
-import type { TestDevice } from '../support/testDevice';
-
-async function pressButton(name: string) {
-  fireEvent.press(await screen.findByRole('button', { name }));
-}
+import { createOfflineDevice, type TestDevice } from '../support/testDevice';
+import { pressButton } from '../support/userActions';
 
 async function chooseFile(device: TestDevice, text: string) {
   device.platform.files.pickedText = text;

@@ -1,4 +1,4 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { updatePreferences } from '../../src/store/preferences/preferenceThunks';
 import { selectLastUsedCurrency } from '../../src/store/preferences/preferenceSelectors';
@@ -7,19 +7,21 @@ import {
   deleteRecord,
   updateRecord,
 } from '../../src/store/records/recordThunks';
+import { createOfflineDeviceWithFriend } from '../support/devicePairs';
+import { getBorrowing } from '../support/readRecords';
 import { getCurrentRoute, pickDate, renderApp } from '../support/renderApp';
-import { seedBorrowing, seedFriend } from '../support/seedRecords';
-import { getBorrowing } from '../support/sharedBorrowings';
-import { createSignedInDevice } from '../support/testDevice';
+import { seedBorrowing } from '../support/seedRecords';
+import {
+  enterText,
+  pressButton,
+  saveAndClose,
+  selectOption,
+} from '../support/userActions';
 
-async function createDeviceWithFriend() {
-  const device = await createSignedInDevice({ now: new Date(2027, 0, 11, 12) });
-  device.goOffline();
-  return { device, friendId: await seedFriend(device, { name: 'Maya Chen' }) };
-}
+const NOW = new Date(2027, 0, 11, 12);
 
 async function renderNewBorrowing() {
-  const { device, friendId } = await createDeviceWithFriend();
+  const { device, friendId } = await createOfflineDeviceWithFriend(NOW);
   await renderApp(device, 'BorrowingEdit', { friendId });
   return { device, friendId };
 }
@@ -27,36 +29,14 @@ async function renderNewBorrowing() {
 async function renderStoredBorrowing(
   fields?: Parameters<typeof seedBorrowing>[2],
 ) {
-  const { device, friendId } = await createDeviceWithFriend();
+  const { device, friendId } = await createOfflineDeviceWithFriend(NOW);
   const borrowingId = await seedBorrowing(device, friendId, fields);
   await renderApp(device, 'BorrowingEdit', { borrowingId });
   return { device, borrowingId };
 }
 
-async function pressButton(name: string | RegExp) {
-  const button = await screen.findByRole('button', { name });
-  await act(async () => {
-    fireEvent.press(button);
-  });
-}
-
-async function enterText(label: string, text: string) {
-  await act(async () =>
-    fireEvent.changeText(screen.getByLabelText(label), text),
-  );
-}
-
-async function selectOption(name: string) {
-  await act(async () => fireEvent.press(screen.getByRole('radio', { name })));
-}
-
 function waitUntilClosed() {
   return waitFor(() => expect(getCurrentRoute().name).toBe('Home'));
-}
-
-async function saveForm() {
-  await pressButton('Save');
-  await waitUntilClosed();
 }
 
 describe('a new borrowing', () => {
@@ -64,7 +44,7 @@ describe('a new borrowing', () => {
     const { device } = await renderNewBorrowing();
     await enterText('Amount', '86,40');
 
-    await saveForm();
+    await saveAndClose();
 
     expect(getBorrowing(device)).toMatchObject({
       amountMinor: 8_640,
@@ -82,7 +62,7 @@ describe('a new borrowing', () => {
     await selectOption('Item');
     await enterText('What is it?', '  Camping   stove ');
 
-    await saveForm();
+    await saveAndClose();
 
     expect(getBorrowing(device)).toMatchObject({
       direction: 'borrowed',
@@ -149,7 +129,7 @@ describe('a new borrowing', () => {
   });
 
   test('starts with the last used currency', async () => {
-    const { device, friendId } = await createDeviceWithFriend();
+    const { device, friendId } = await createOfflineDeviceWithFriend(NOW);
     await device.dispatch(updatePreferences({ lastUsedCurrency: 'EUR' }));
 
     await renderApp(device, 'BorrowingEdit', { friendId });
@@ -166,7 +146,7 @@ describe('a new borrowing', () => {
     await enterText('Search by name or code', 'japan');
     await pressButton('Japanese Yen, JPY');
 
-    await saveForm();
+    await saveAndClose();
 
     expect(device.select(selectLastUsedCurrency)).toBe('JPY');
   });
@@ -208,7 +188,7 @@ describe('a stored borrowing', () => {
     const { device } = await renderStoredBorrowing({ dueDate: '2027-01-31' });
     await pressButton('Remove due back');
 
-    await saveForm();
+    await saveAndClose();
 
     expect(getBorrowing(device).dueDate).toBeNull();
   });
@@ -235,7 +215,7 @@ describe('a stored borrowing', () => {
       ),
     );
 
-    await saveForm();
+    await saveAndClose();
 
     expect(getBorrowing(device)).toMatchObject({
       note: 'Signed copy',
@@ -272,7 +252,7 @@ describe('a stored borrowing', () => {
 });
 
 test('explains that a borrowing no longer exists', async () => {
-  const { device } = await createDeviceWithFriend();
+  const { device } = await createOfflineDeviceWithFriend(NOW);
 
   await renderApp(device, 'BorrowingEdit', { borrowingId: 'deleted-id' });
 

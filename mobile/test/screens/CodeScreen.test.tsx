@@ -1,9 +1,14 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { requestCode } from '../../src/store/session/sessionThunks';
-import { createPhoneNumber, getSmsCode } from '../support/accounts';
+import {
+  createPhoneNumber,
+  getSmsCode,
+  getWrongCode,
+} from '../support/accounts';
 import { renderApp } from '../support/renderApp';
 import { createTestDevice } from '../support/testDevice';
+import { pressButton } from '../support/userActions';
 
 const RESEND_INTERVAL_MS = 30_000;
 
@@ -15,7 +20,7 @@ async function renderCodeScreen() {
   const resendAtMs =
     device.platform.clock.getNow().getTime() + RESEND_INTERVAL_MS;
   await renderApp(device, 'Code', { phone, resendAtMs });
-  return { device, code, wrongCode: code === '000000' ? '111111' : '000000' };
+  return { device, code, wrongCode: getWrongCode(code) };
 }
 
 const getCodeInput = () => screen.getByLabelText('6-digit code');
@@ -133,9 +138,7 @@ test('accepts digits again after an expired code is replaced', async () => {
   await screen.findByRole('alert');
   device.platform.clock.advanceBy(RESEND_INTERVAL_MS);
 
-  fireEvent.press(
-    await screen.findByRole('button', { name: 'Send a new code' }),
-  );
+  await pressButton('Send a new code');
   await screen.findByText('A new code is on its way');
   enterCode('12');
 

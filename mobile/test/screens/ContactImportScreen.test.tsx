@@ -7,10 +7,10 @@ import {
 } from '../../src/store/records/recordSelectors';
 import { LIMITS } from '../../src/types/api';
 import { failNextStatement } from '../support/failStatement';
-import { createOfflineDevice } from '../support/reachOut';
 import { renderApp } from '../support/renderApp';
-import { seedFriends } from '../support/seedFriends';
-import { seedFriend } from '../support/seedRecords';
+import { seedFriend, seedFriends } from '../support/seedRecords';
+import { createOfflineDevice } from '../support/testDevice';
+import { pressButton } from '../support/userActions';
 
 function buildEntry(
   name: string,
@@ -40,11 +40,6 @@ async function createDevice(entries: AddressBookEntry[]) {
 }
 
 const findRow = (name: RegExp) => screen.findByRole('checkbox', { name });
-
-async function pressButton(name: string | RegExp) {
-  const button = await screen.findByRole('button', { name });
-  await act(async () => fireEvent.press(button));
-}
 
 async function submitSelection() {
   await pressButton(/^Continue with/);

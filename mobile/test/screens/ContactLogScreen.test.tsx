@@ -1,29 +1,25 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { SectionList } from 'react-native';
 
-import { createOfflineDevice } from '../support/reachOut';
+import { createOfflineDeviceWithFriend } from '../support/devicePairs';
 import { renderApp } from '../support/renderApp';
-import { seedContact, seedContacts, seedFriend } from '../support/seedRecords';
-
-async function createDeviceWithFriend() {
-  const device = await createOfflineDevice();
-  return { device, friendId: await seedFriend(device) };
-}
+import { seedContact, seedContacts } from '../support/seedRecords';
+import { pressButton } from '../support/userActions';
 
 const getLoadedCount = () =>
   screen.UNSAFE_getByType(SectionList).props.sections[0].data.length;
 
 test('an empty log offers to log a contact', async () => {
-  const { device, friendId } = await createDeviceWithFriend();
+  const { device, friendId } = await createOfflineDeviceWithFriend();
   await renderApp(device, 'ContactLog', { friendId });
 
-  fireEvent.press(await screen.findByRole('button', { name: 'Log contact' }));
+  await pressButton('Log contact');
 
   expect(await screen.findByLabelText('Note')).toBeOnTheScreen();
 });
 
 test('groups contacts by year, latest first', async () => {
-  const { device, friendId } = await createDeviceWithFriend();
+  const { device, friendId } = await createOfflineDeviceWithFriend();
   await seedContact(device, friendId, { localDate: '2024-03-01' });
   await seedContact(device, friendId, { localDate: '2026-06-01' });
 
@@ -37,7 +33,7 @@ test('groups contacts by year, latest first', async () => {
 });
 
 test('a row under a year heading omits the year', async () => {
-  const { device, friendId } = await createDeviceWithFriend();
+  const { device, friendId } = await createOfflineDeviceWithFriend();
   await seedContact(device, friendId, {
     type: 'call',
     localDate: '2024-03-01',
@@ -49,7 +45,7 @@ test('a row under a year heading omits the year', async () => {
 });
 
 test('a row’s label names the mood', async () => {
-  const { device, friendId } = await createDeviceWithFriend();
+  const { device, friendId } = await createOfflineDeviceWithFriend();
   await seedContact(device, friendId, { type: 'meet', mood: 5, note: 'Ramen' });
 
   await renderApp(device, 'ContactLog', { friendId });
@@ -60,17 +56,17 @@ test('a row’s label names the mood', async () => {
 });
 
 test('a row opens its contact for editing', async () => {
-  const { device, friendId } = await createDeviceWithFriend();
+  const { device, friendId } = await createOfflineDeviceWithFriend();
   await seedContact(device, friendId, { note: 'Ramen' });
   await renderApp(device, 'ContactLog', { friendId });
 
-  fireEvent.press(await screen.findByRole('button', { name: /Ramen/ }));
+  await pressButton(/Ramen/);
 
   expect(await screen.findByLabelText('Note')).toHaveDisplayValue('Ramen');
 });
 
 test('loads the next page at the end of the list', async () => {
-  const { device, friendId } = await createDeviceWithFriend();
+  const { device, friendId } = await createOfflineDeviceWithFriend();
   await seedContacts(device, friendId, 40);
   await renderApp(device, 'ContactLog', { friendId });
   expect(getLoadedCount()).toBe(30);
@@ -83,7 +79,7 @@ test('loads the next page at the end of the list', async () => {
 });
 
 test('a failed load can be retried', async () => {
-  const { device, friendId } = await createDeviceWithFriend();
+  const { device, friendId } = await createOfflineDeviceWithFriend();
   await seedContact(device, friendId, { note: 'Ramen' });
   const execute = device.platform.sqlite.execute;
   const executeSpy = jest

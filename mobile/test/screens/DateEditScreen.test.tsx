@@ -7,15 +7,16 @@ import {
   updateRecord,
 } from '../../src/store/records/recordThunks';
 import { failNextStatement } from '../support/failStatement';
-import {
-  enterText,
-  pressControl,
-  saveAndClose,
-  selectPickerIndex,
-} from '../support/formControls';
-import { createOfflineDevice, pressButton } from '../support/reachOut';
 import { renderApp } from '../support/renderApp';
 import { seedFriend, seedSpecialDate } from '../support/seedRecords';
+import { createOfflineDevice } from '../support/testDevice';
+import {
+  enterText,
+  pressButton,
+  saveAndClose,
+  selectOption,
+  selectPickerIndex,
+} from '../support/userActions';
 
 // Today is 2026-06-15, 09:00.
 
@@ -91,7 +92,7 @@ describe('a new date', () => {
     const friendId = await seedFriend(device);
     await seedSpecialDate(device, friendId);
     await renderApp(device, 'DateEdit', { friendId });
-    await pressControl('radio', 'Birthday');
+    await selectOption('Birthday');
 
     await pressButton('Save');
 

@@ -2,9 +2,10 @@ import { act, screen } from '@testing-library/react-native';
 
 import { updateAccount } from '../../src/store/session/sessionThunks';
 import { createLinkedPair } from '../support/devicePairs';
-import { createOfflineDevice, pressButton } from '../support/reachOut';
 import { getCurrentRoute, renderApp } from '../support/renderApp';
 import { seedFriend, seedSpecialDate } from '../support/seedRecords';
+import { createOfflineDevice } from '../support/testDevice';
+import { pressButton } from '../support/userActions';
 
 // Today is 2026-06-15 on an offline device.
 

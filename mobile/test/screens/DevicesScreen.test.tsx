@@ -1,9 +1,9 @@
 import { act, fireEvent, screen, within } from '@testing-library/react-native';
 
 import { signIn } from '../support/accounts';
-import { pressButton } from '../support/reachOut';
 import { renderApp } from '../support/renderApp';
 import { createSignedInDevice, createTestDevice } from '../support/testDevice';
+import { pressButton } from '../support/userActions';
 
 async function renderWithSecondDevice() {
   const device = await createSignedInDevice();

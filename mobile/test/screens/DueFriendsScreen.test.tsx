@@ -1,12 +1,10 @@
 import { screen } from '@testing-library/react-native';
 
 import { selectFriendById } from '../../src/store/friends/friendSelectors';
-import {
-  createOfflineDevice,
-  pressButton,
-  seedOverdueFriend,
-} from '../support/reachOut';
 import { findDatePicker, renderApp } from '../support/renderApp';
+import { seedOverdueFriend } from '../support/seedRecords';
+import { createOfflineDevice } from '../support/testDevice';
+import { pressButton } from '../support/userActions';
 
 async function openSnoozeSheet() {
   const device = await createOfflineDevice();

@@ -3,15 +3,13 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { selectFriendById } from '../../src/store/friends/friendSelectors';
 import { deleteRecord } from '../../src/store/records/recordThunks';
 import { linkMembers } from '../support/accounts';
-import { createOfflineDevice } from '../support/reachOut';
 import { getCurrentRoute, renderApp } from '../support/renderApp';
 import { seedContact, seedFriend } from '../support/seedRecords';
-import { createSignedInDevice } from '../support/testDevice';
-
-async function pressButton(name: string | RegExp) {
-  const button = await screen.findByRole('button', { name });
-  await act(async () => fireEvent.press(button));
-}
+import {
+  createOfflineDevice,
+  createSignedInDevice,
+} from '../support/testDevice';
+import { pressButton } from '../support/userActions';
 
 async function renderFriend(
   overrides: Parameters<typeof seedFriend>[1] = {},

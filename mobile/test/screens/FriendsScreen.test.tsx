@@ -1,11 +1,13 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { linkMembers, seedMemberFriend } from '../support/accounts';
-import { createOfflineDevice } from '../support/reachOut';
 import { getCurrentRoute, renderApp } from '../support/renderApp';
-import { seedContact, seedFriend } from '../support/seedRecords';
-import { seedFriends } from '../support/seedFriends';
-import { createSignedInDevice } from '../support/testDevice';
+import { seedContact, seedFriend, seedFriends } from '../support/seedRecords';
+import {
+  createOfflineDevice,
+  createSignedInDevice,
+} from '../support/testDevice';
+import { enterText, pressButton, selectOption } from '../support/userActions';
 
 const ARCHIVED_AT = '2020-01-01T00:00:00.000Z';
 const OVERDUE_CREATED_DATE = '2020-01-01';
@@ -14,20 +16,13 @@ const queryRow = (name: string) =>
   screen.queryByRole('button', { name: new RegExp(name) });
 const findRow = (name: string) =>
   screen.findByRole('button', { name: new RegExp(name) });
-const selectFilter = (name: string) =>
-  fireEvent.press(screen.getByRole('radio', { name }));
 const enterQuery = (query: string) =>
-  act(async () =>
-    fireEvent.changeText(
-      screen.getByLabelText('Search friends and notes'),
-      query,
-    ),
-  );
+  enterText('Search friends and notes', query);
 
 test('an empty list offers to add a friend', async () => {
   await renderApp(await createOfflineDevice(), 'Friends');
 
-  fireEvent.press(await screen.findByRole('button', { name: 'Add a friend' }));
+  await pressButton('Add a friend');
 
   expect(
     await screen.findByRole('heading', { name: 'New friend' }),
@@ -78,7 +73,7 @@ describe('filters', () => {
     await seedFriend(device, { name: 'Jun Lee' });
     await renderApp(device, 'Friends');
 
-    selectFilter('Due 1');
+    await selectOption('Due 1');
 
     expect(queryRow('Maya Chen')).toBeOnTheScreen();
     expect(queryRow('Jun Lee')).toBeNull();
@@ -90,7 +85,7 @@ describe('filters', () => {
     await renderApp(device, 'Friends');
     expect(queryRow('Owen Price')).toBeNull();
 
-    selectFilter('Archived 1');
+    await selectOption('Archived 1');
 
     expect(queryRow('Owen Price')).toBeOnTheScreen();
   });
@@ -111,7 +106,7 @@ describe('filters', () => {
     await device.sync();
     await renderApp(device, 'Friends');
 
-    selectFilter('On the app 1');
+    await selectOption('On the app 1');
 
     expect(screen.getByText('Link')).toBeOnTheScreen();
   });
@@ -120,7 +115,7 @@ describe('filters', () => {
     const device = await createOfflineDevice();
     await seedFriend(device, { name: 'Maya Chen' });
     await renderApp(device, 'Friends');
-    selectFilter('Linked');
+    await selectOption('Linked');
 
     fireEvent.press(screen.getByRole('button', { name: 'Show all friends' }));
 
@@ -188,12 +183,10 @@ describe('search', () => {
     const device = await createOfflineDevice();
     await seedFriend(device, { name: 'Jun Lee' });
     await renderApp(device, 'Friends');
-    selectFilter('Due');
+    await selectOption('Due');
     await enterQuery('jun');
 
-    fireEvent.press(
-      await screen.findByRole('button', { name: 'Search all friends' }),
-    );
+    await pressButton('Search all friends');
 
     expect(queryRow('Jun Lee')).toBeOnTheScreen();
   });

@@ -4,16 +4,20 @@ import { RefreshControl } from 'react-native';
 import { selectFriendById } from '../../src/store/friends/friendSelectors';
 import { updateAccount } from '../../src/store/session/sessionThunks';
 import { signIn } from '../support/accounts';
+import { loadContacts } from '../support/readRecords';
+import { getCurrentRoute, renderApp } from '../support/renderApp';
+import {
+  seedContact,
+  seedFriend,
+  seedOverdueFriend,
+} from '../support/seedRecords';
 import {
   createOfflineDevice,
-  loadContacts,
-  pressButton,
-  seedOverdueFriend,
-  waitUntilLogSheetCloses,
-} from '../support/reachOut';
-import { getCurrentRoute, renderApp } from '../support/renderApp';
-import { seedContact, seedFriend } from '../support/seedRecords';
-import { createSignedInDevice, createTestDevice } from '../support/testDevice';
+  createSignedInDevice,
+  createTestDevice,
+} from '../support/testDevice';
+import { advanceLongTimers } from '../support/timers';
+import { pressButton, waitUntilLogSheetCloses } from '../support/userActions';
 
 const PHONE = '+13035550188';
 
@@ -255,13 +259,15 @@ describe('sync', () => {
 
     await renderApp(device);
 
+    act(() => advanceLongTimers(2_000));
+
     expect(
       await screen.findByText('Syncing · 1 change to send'),
     ).toBeOnTheScreen();
   });
 
   test('pull to refresh pulls the changes of another device', async () => {
-    const device = await createSignedInDevice({ isRealtimeEnabled: false });
+    const device = await createSignedInDevice();
     const otherDevice = await createSignedInDevice({ phone: device.phone });
     await seedFriend(otherDevice, { name: 'Jun Lee' });
     await otherDevice.sync();

@@ -1,5 +1,6 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 
+import { MS_PER_DAY } from '../../src/domain/calendarDate';
 import { confirmProposal } from '../../src/store/borrowings/borrowingThunks';
 import { selectFriendById } from '../../src/store/friends/friendSelectors';
 import { selectUnreadInboxCount } from '../../src/store/inbox/inboxSelectors';
@@ -13,14 +14,10 @@ import {
   createLinkedDevices,
   createRequestedDevices,
 } from '../support/linkedDevices';
-import { pressButton } from '../support/reachOut';
 import { getCurrentRoute, renderApp } from '../support/renderApp';
 import { seedBorrowing, seedFriend, seedLoveRec } from '../support/seedRecords';
 import { createSignedInDevice } from '../support/testDevice';
-
-async function pressTab(name: string | RegExp): Promise<void> {
-  await act(async () => fireEvent.press(screen.getByRole('tab', { name })));
-}
+import { pressButton, pressControl } from '../support/userActions';
 
 describe('link requests', () => {
   test('says that an unknown number is not in the friends', async () => {
@@ -104,7 +101,7 @@ describe('link requests', () => {
 
   test('hides a request after 30 days', async () => {
     const { recipient } = await createRequestedDevices();
-    recipient.platform.clock.setNow(new Date(Date.now() + 31 * 86_400_000));
+    recipient.platform.clock.advanceBy(31 * MS_PER_DAY);
     await recipient.sync();
 
     await renderApp(recipient, 'Inbox');
@@ -132,8 +129,8 @@ describe('unread items', () => {
     await renderApp(recipient, 'Inbox');
     expect(await screen.findByText(/^New ·\s+Just now$/)).toBeOnTheScreen();
 
-    await pressTab('Home');
-    await pressTab('Inbox');
+    await pressControl('tab', 'Home');
+    await pressControl('tab', 'Inbox');
 
     expect(screen.queryByText(/^New/)).toBeNull();
   });
@@ -143,8 +140,8 @@ describe('unread items', () => {
     await deliverGesture('hug');
     await renderApp(recipient);
 
-    await pressTab('Inbox, 1 new');
-    await pressTab('Home');
+    await pressControl('tab', 'Inbox, 1 new');
+    await pressControl('tab', 'Home');
 
     expect(screen.getByRole('tab', { name: 'Inbox' })).toBeOnTheScreen();
   });

@@ -1,18 +1,19 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
 import {
   deleteRecord,
   updateRecord,
 } from '../../src/store/records/recordThunks';
-import {
-  createOfflineDevice,
-  loadContacts,
-  pressButton,
-  seedOverdueFriend,
-  waitUntilLogSheetCloses,
-} from '../support/reachOut';
+import { loadContacts } from '../support/readRecords';
 import { findDatePicker, pickDate, renderApp } from '../support/renderApp';
-import { seedContact } from '../support/seedRecords';
+import { seedContact, seedOverdueFriend } from '../support/seedRecords';
+import { createOfflineDevice } from '../support/testDevice';
+import {
+  enterText,
+  pressButton,
+  selectOption,
+  waitUntilLogSheetCloses,
+} from '../support/userActions';
 
 async function openNewContact() {
   const device = await createOfflineDevice();
@@ -34,16 +35,6 @@ async function openLoggedContact() {
   return { device, friendId };
 }
 
-async function typeNote(note: string) {
-  const input = await screen.findByLabelText('Note');
-  await act(async () => fireEvent.changeText(input, note));
-}
-
-async function pressOption(name: string) {
-  const option = await screen.findByRole('radio', { name });
-  await act(async () => fireEvent.press(option));
-}
-
 async function saveAndWaitUntilClosed() {
   await pressButton('Save');
   await waitUntilLogSheetCloses();
@@ -55,9 +46,9 @@ describe('a new contact', () => {
 
     await pressButton('Date, Today');
     await pickDate('2026-06-12');
-    await pressOption('Meet');
-    await pressOption('Good');
-    await typeNote('  Ramen after climbing\n');
+    await selectOption('Meet');
+    await selectOption('Good');
+    await enterText('Note', '  Ramen after climbing\n');
     await saveAndWaitUntilClosed();
 
     expect(await loadContacts(device, friendId)).toMatchObject([
@@ -73,8 +64,8 @@ describe('a new contact', () => {
   test('a second press clears the mood', async () => {
     const { device, friendId } = await openNewContact();
 
-    await pressOption('Good');
-    await pressOption('Good');
+    await selectOption('Good');
+    await selectOption('Good');
     await saveAndWaitUntilClosed();
 
     expect(await loadContacts(device, friendId)).toMatchObject([
@@ -108,7 +99,7 @@ describe('a new contact', () => {
     await openNewContact();
     const note = 'a'.repeat(2_001);
 
-    await typeNote(note);
+    await enterText('Note', note);
     await pressButton('Save');
 
     expect(
@@ -119,7 +110,7 @@ describe('a new contact', () => {
 
   test('closing asks before it discards a note', async () => {
     await openNewContact();
-    await typeNote('Half a thought');
+    await enterText('Note', 'Half a thought');
 
     await pressButton('Close');
     await pressButton('Keep editing');
@@ -129,7 +120,7 @@ describe('a new contact', () => {
 
   test('stays with its friend when another friend becomes the most overdue', async () => {
     const { device, friendId } = await openNewContact();
-    await typeNote('For Maya');
+    await enterText('Note', 'For Maya');
 
     await act(() => seedOverdueFriend(device, 'Ana Silva', 20));
     await saveAndWaitUntilClosed();
@@ -141,7 +132,7 @@ describe('a new contact', () => {
 
   test('keeps the note on screen when its friend is deleted', async () => {
     const { device, friendId } = await openNewContact();
-    await typeNote('For Maya');
+    await enterText('Note', 'For Maya');
 
     await act(() => device.dispatch(deleteRecord('friend', friendId)));
     await pressButton('Save');
@@ -157,7 +148,7 @@ describe('an existing contact', () => {
   test('saves only the edited fields', async () => {
     const { device, friendId } = await openLoggedContact();
     const [connect] = await loadContacts(device, friendId);
-    await typeNote('Added later');
+    await enterText('Note', 'Added later');
 
     await act(() =>
       device.dispatch(updateRecord('connect', connect!.id, { mood: 5 })),

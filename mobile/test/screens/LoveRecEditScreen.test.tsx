@@ -4,16 +4,16 @@ import { selectLoveRecs } from '../../src/store/records/recordSelectors';
 import { deleteRecord } from '../../src/store/records/recordThunks';
 import { LIMITS } from '../../src/types/api';
 import { createLinkedPair } from '../support/devicePairs';
-import {
-  enterText,
-  pressControl,
-  saveAndClose,
-  selectPickerIndex,
-} from '../support/formControls';
-import { createOfflineDevice, pressButton } from '../support/reachOut';
 import { renderApp } from '../support/renderApp';
 import { seedFriend, seedLoveRec } from '../support/seedRecords';
-import type { TestDevice } from '../support/testDevice';
+import { createOfflineDevice, type TestDevice } from '../support/testDevice';
+import {
+  enterText,
+  pressButton,
+  saveAndClose,
+  selectOption,
+  selectPickerIndex,
+} from '../support/userActions';
 
 async function renderWithUnlinkedFriend() {
   const device = await createOfflineDevice();
@@ -48,7 +48,7 @@ async function renderOnlyRecord(device: TestDevice) {
 describe('a new record', () => {
   test('can be a recommendation received from an unlinked friend', async () => {
     const device = await renderWithUnlinkedFriend();
-    await pressControl('radio', 'From Maya');
+    await selectOption('From Maya');
     await enterText('Title', '  Past \n Lives ');
     await selectPickerIndex('Category', 1);
 
@@ -67,7 +67,7 @@ describe('a new record', () => {
 
   test('can be the member’s own love', async () => {
     const device = await renderWithUnlinkedFriend();
-    await pressControl('radio', 'Love');
+    await selectOption('Love');
     await enterText('Title', 'Cold swims');
 
     await saveAndClose();
@@ -134,7 +134,7 @@ describe('a received copy', () => {
     const { recipient } = await createRecipient();
     await renderOnlyRecord(recipient);
 
-    await pressControl('radio', 'Liked');
+    await selectOption('Liked');
 
     await waitFor(() =>
       expect(recipient.select(selectLoveRecs)).toMatchObject([

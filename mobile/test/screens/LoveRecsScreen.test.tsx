@@ -1,9 +1,9 @@
 import { screen, within } from '@testing-library/react-native';
 
-import { pressControl } from '../support/formControls';
-import { createOfflineDevice, pressButton } from '../support/reachOut';
 import { renderApp } from '../support/renderApp';
 import { seedFriend, seedLoveRec } from '../support/seedRecords';
+import { createOfflineDevice } from '../support/testDevice';
+import { pressButton, selectOption } from '../support/userActions';
 
 async function createHistory() {
   const device = await createOfflineDevice();
@@ -71,8 +71,8 @@ describe('the history', () => {
     const { device } = await createHistory();
     await renderApp(device, 'LoveRecs');
 
-    await pressControl('radio', /^Book/);
-    await pressControl('radio', /^New/);
+    await selectOption(/^Book/);
+    await selectOption(/^New/);
 
     expect(getTitles()).toEqual(['Pachinko']);
   });
@@ -81,7 +81,7 @@ describe('the history', () => {
     const { device } = await createHistory();
     await renderApp(device, 'LoveRecs');
 
-    await pressControl('radio', 'Book 2');
+    await selectOption('Book 2');
 
     expect(screen.getByRole('radio', { name: 'Received' })).toBeOnTheScreen();
   });
@@ -89,7 +89,7 @@ describe('the history', () => {
   test('clears the filters from the no-results state', async () => {
     const { device } = await createHistory();
     await renderApp(device, 'LoveRecs');
-    await pressControl('radio', 'Music');
+    await selectOption('Music');
 
     await pressButton('Clear filters');
 

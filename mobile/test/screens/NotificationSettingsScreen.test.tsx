@@ -1,12 +1,10 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { DEFAULT_NOTIFICATION_TOGGLES } from '../../src/domain/notificationToggles';
 import { selectNotificationToggles } from '../../src/store/preferences/preferenceSelectors';
 import { renderApp } from '../support/renderApp';
 import { createSignedInDevice } from '../support/testDevice';
-
-const pressSwitch = (name: string) =>
-  act(async () => fireEvent.press(screen.getByRole('switch', { name })));
+import { pressControl } from '../support/userActions';
 
 test.each([
   ['Time to reach out', 'reachOuts'],
@@ -18,7 +16,7 @@ test.each([
   const device = await createSignedInDevice();
   await renderApp(device, 'NotificationSettings');
 
-  await pressSwitch(switchName);
+  await pressControl('switch', switchName);
 
   expect(device.select(selectNotificationToggles)).toEqual({
     ...DEFAULT_NOTIFICATION_TOGGLES,
@@ -33,7 +31,7 @@ test('reverts a switch that cannot be stored', async () => {
     .spyOn(device.platform.keyValueStorage, 'setItem')
     .mockRejectedValue(new Error('Storage is full'));
 
-  await pressSwitch('Gestures');
+  await pressControl('switch', 'Gestures');
 
   await screen.findByText('Couldn’t save. Try again.');
   expect(screen.getByRole('switch', { name: 'Gestures' })).toBeChecked();

@@ -4,23 +4,19 @@ import { selectUser } from '../../src/store/session/sessionSelectors';
 import { updateAccount } from '../../src/store/session/sessionThunks';
 import { renderApp } from '../support/renderApp';
 import { createSignedInDevice } from '../support/testDevice';
+import { enterText, pressButton } from '../support/userActions';
 
 async function renderWithName(name: string) {
   const device = await createSignedInDevice();
   await renderApp(device, 'ProfileEdit');
-  await act(async () =>
-    fireEvent.changeText(screen.getByLabelText('Your name'), name),
-  );
+  await enterText('Your name', name);
   return device;
 }
-
-const pressSave = () =>
-  fireEvent.press(screen.getByRole('button', { name: 'Save' }));
 
 test('saves a name without surrounding whitespace', async () => {
   const device = await renderWithName('  Ada King ');
 
-  pressSave();
+  await pressButton('Save');
 
   await screen.findByText('Profile saved');
   expect(device.select(selectUser)?.displayName).toBe('Ada King');
@@ -29,7 +25,7 @@ test('saves a name without surrounding whitespace', async () => {
 test('rejects a blank name', async () => {
   await renderWithName(' ');
 
-  pressSave();
+  await pressButton('Save');
 
   expect(await screen.findByRole('alert')).toHaveTextContent('Enter your name');
 });
@@ -39,7 +35,7 @@ test('preserves a birthday that another device set while the form was open', asy
   const otherDevice = await createSignedInDevice({ phone: device.phone });
   await otherDevice.dispatch(updateAccount({ birthday: '1990-12-10' }));
 
-  pressSave();
+  await pressButton('Save');
 
   await screen.findByText('Profile saved');
   expect(device.select(selectUser)?.birthday).toBe('1990-12-10');
@@ -49,7 +45,7 @@ test('retains the typed name when the save fails offline', async () => {
   const device = await renderWithName('Ada King');
   await act(async () => device.goOffline());
 
-  pressSave();
+  await pressButton('Save');
 
   await screen.findByText('Needs a connection');
   expect(screen.getByLabelText('Your name')).toHaveDisplayValue('Ada King');

@@ -11,10 +11,10 @@ import { selectToday } from '../../src/store/device/deviceSelectors';
 import { selectFriends } from '../../src/store/records/recordSelectors';
 import { selectUser } from '../../src/store/session/sessionSelectors';
 import { updateAccount } from '../../src/store/session/sessionThunks';
-import { pressButton } from '../support/reachOut';
 import { getCurrentRoute, pickDate, renderApp } from '../support/renderApp';
 import { seedFriend } from '../support/seedRecords';
 import { createSignedInDevice } from '../support/testDevice';
+import { pressButton } from '../support/userActions';
 
 const getDiscoverySwitch = () =>
   screen.getByRole('switch', { name: 'Let friends find me' });
@@ -150,7 +150,7 @@ describe('sync state', () => {
 
 describe('sign-out', () => {
   test('sends a queued change first', async () => {
-    const device = await createSignedInDevice({ isRealtimeEnabled: false });
+    const device = await createSignedInDevice();
     const { phone } = device;
     await renderApp(device, 'Settings');
     device.network.failNext('/sync/push', { status: 500 });

@@ -4,7 +4,7 @@ import {
   deleteRecord,
   updateRecord,
 } from '../../src/store/records/recordThunks';
-import { loadContacts, pressButton } from '../support/reachOut';
+import { loadContacts } from '../support/readRecords';
 import { renderApp } from '../support/renderApp';
 import {
   seedBorrowing,
@@ -14,6 +14,7 @@ import {
   seedSpecialDate,
 } from '../support/seedRecords';
 import { createSignedInDevice, type TestDevice } from '../support/testDevice';
+import { pressButton } from '../support/userActions';
 
 /** Both devices hold one friend with one contact, and `device` is offline. */
 async function createDivergingDevices() {
@@ -39,9 +40,7 @@ async function renderSupersededNote() {
   await device.dispatch(
     updateRecord('connect', connectId, { note: 'Older note' }),
   );
-  otherDevice.platform.clock.setNow(
-    new Date(otherDevice.platform.clock.getNow().getTime() + 60_000),
-  );
+  otherDevice.platform.clock.advanceBy(60_000);
   await otherDevice.dispatch(
     updateRecord('connect', connectId, { note: 'Newer note' }),
   );

@@ -4,6 +4,7 @@ import { expireSession } from '../../src/store/session/sessionThunks';
 import { createPhoneNumber } from '../support/accounts';
 import { getCurrentRoute, renderApp } from '../support/renderApp';
 import { createSignedInDevice, createTestDevice } from '../support/testDevice';
+import { pressButton } from '../support/userActions';
 
 function submitPhone(text: string) {
   fireEvent.changeText(screen.getByLabelText('Your phone number'), text);
@@ -117,7 +118,7 @@ test('retains the number after going back from code entry', async () => {
   submitPhone(phone);
   const displayedText = screen.getByLabelText('Your phone number').props.value;
 
-  fireEvent.press(await screen.findByRole('button', { name: 'Back' }));
+  await pressButton('Back');
 
   expect(screen.getByLabelText('Your phone number')).toHaveDisplayValue(
     displayedText,

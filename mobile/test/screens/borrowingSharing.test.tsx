@@ -1,4 +1,4 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
 import { declineProposal } from '../../src/store/borrowings/borrowingThunks';
 import { selectBorrowings } from '../../src/store/records/recordSelectors';
@@ -7,22 +7,19 @@ import {
   updateRecord,
 } from '../../src/store/records/recordThunks';
 import { selectFailedChanges } from '../../src/store/sync/syncSelectors';
+import { getBorrowing } from '../support/readRecords';
 import { renderApp } from '../support/renderApp';
 import { seedBorrowing } from '../support/seedRecords';
 import {
   createConfirmedBorrowing,
-  createLinkedDevices,
+  createLenderAndBorrower,
   createProposal,
-  getBorrowing,
 } from '../support/sharedBorrowings';
-
-function pressButton(name: string) {
-  fireEvent.press(screen.getByRole('button', { name }));
-}
+import { pressButton } from '../support/userActions';
 
 describe('the creator', () => {
   test('reads who will be asked to confirm, and who gets the note', async () => {
-    const { ada, friendId } = await createLinkedDevices();
+    const { ada, friendId } = await createLenderAndBorrower();
 
     await renderApp(ada, 'BorrowingEdit', { friendId });
 
@@ -44,9 +41,9 @@ describe('the creator', () => {
   test('withdraws a proposal', async () => {
     const { ada, ben, borrowingId } = await createProposal();
     await renderApp(ada, 'BorrowingEdit', { borrowingId });
-    pressButton('Withdraw borrowing');
+    await pressButton('Withdraw borrowing');
 
-    pressButton('Withdraw');
+    await pressButton('Withdraw');
 
     await screen.findByText('Borrowing withdrawn');
     await act(() => ada.sync());
@@ -58,7 +55,7 @@ describe('the creator', () => {
     const { ada, borrowingId } = await createConfirmedBorrowing();
     await renderApp(ada, 'BorrowingEdit', { borrowingId });
 
-    pressButton('Delete borrowing');
+    await pressButton('Delete borrowing');
 
     expect(
       screen.getByText(/Ben keeps theirs, marked unlinked/),
@@ -73,7 +70,7 @@ describe('the creator', () => {
     ada.platform.clock.advanceBy(60_000);
     await renderApp(ada, 'BorrowingEdit', { borrowingId });
 
-    pressButton('Share');
+    await pressButton('Share');
 
     await screen.findByText('Ben will be asked to confirm');
     await act(() => ada.sync());
@@ -81,12 +78,12 @@ describe('the creator', () => {
   });
 
   test('shares a private borrowing from the Friend page', async () => {
-    const { ada, friendId } = await createLinkedDevices();
+    const { ada, friendId } = await createLenderAndBorrower();
     await seedBorrowing(ada, friendId, { itemName: 'Tent' });
     await ada.sync();
     await renderApp(ada, 'Friend', { friendId });
 
-    pressButton('Share Tent');
+    await pressButton('Share Tent');
 
     expect(await screen.findByText('proposed')).toBeOnTheScreen();
   });
@@ -97,7 +94,7 @@ describe('the creator', () => {
     await ada.sync();
     await renderApp(ada, 'BorrowingEdit', { borrowingId });
 
-    pressButton('Mark returned');
+    await pressButton('Mark returned');
 
     await screen.findByText('Marked returned');
     await act(() => ada.sync());
@@ -123,7 +120,7 @@ describe('the recipient of a proposal', () => {
     const { ben, proposalId } = await createProposal();
     await renderApp(ben, 'BorrowingEdit', { borrowingId: proposalId });
 
-    pressButton('Confirm');
+    await pressButton('Confirm');
 
     await screen.findByRole('tab', { name: 'Home' });
     expect(getBorrowing(ben).syncState).toBe('confirmed');
@@ -135,7 +132,7 @@ describe('the recipient of a proposal', () => {
     const response = ben.network.holdNextResponse(
       `/borrowings/${proposalId}/decline`,
     );
-    pressButton('Decline');
+    await pressButton('Decline');
     await act(() => response.arrived);
 
     await act(() => ben.sync());
@@ -152,7 +149,7 @@ describe('the recipient of a proposal', () => {
       ben.goOffline();
       await renderApp(ben, 'Inbox');
 
-      pressButton(answer);
+      await pressButton(answer);
 
       expect(
         await screen.findByRole('alert', { name: 'Needs a connection' }),
@@ -169,7 +166,7 @@ describe('the recipient of a proposal', () => {
     );
     await ada.sync();
 
-    pressButton('Confirm');
+    await pressButton('Confirm');
 
     expect(await screen.findByText(/^Ada just changed this/)).toBeOnTheScreen();
     expect(screen.getByText('Ada lent you “Circe”')).toBeOnTheScreen();
@@ -182,7 +179,7 @@ describe('the recipient of a proposal', () => {
     await ada.dispatch(deleteRecord('borrowing', borrowingId));
     await ada.sync();
 
-    pressButton('Confirm');
+    await pressButton('Confirm');
 
     expect(
       await screen.findByText('This borrowing no longer needs an answer'),

@@ -1,4 +1,4 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { playbackEnded } from '../../src/store/gestures/gesturePlaybackSlice';
 import { unlinkFriend } from '../../src/store/links/linkThunks';
@@ -9,9 +9,10 @@ import {
   createLinkedDevices,
   createUnlinkedDevices,
 } from '../support/linkedDevices';
-import { pressButton } from '../support/reachOut';
 import { renderApp } from '../support/renderApp';
 import { createSignedInDevice } from '../support/testDevice';
+import { advanceLongTimers } from '../support/timers';
+import { pressButton } from '../support/userActions';
 
 const queryOverlay = () => screen.queryByLabelText('Noor sent you a hug');
 
@@ -179,10 +180,11 @@ describe('receiving', () => {
   test('removes the overlay without any input', async () => {
     const { recipient, deliverGesture } = await createLinkedDevices();
     await deliverGesture('hug');
-
     await renderApp(recipient);
-
     expect(queryOverlay()).toBeOnTheScreen();
-    await waitFor(() => expect(queryOverlay()).toBeNull());
+
+    act(() => advanceLongTimers(3_000));
+
+    expect(queryOverlay()).toBeNull();
   });
 });

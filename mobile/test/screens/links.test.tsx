@@ -1,5 +1,6 @@
 import { act, screen } from '@testing-library/react-native';
 
+import { MS_PER_DAY } from '../../src/domain/calendarDate';
 import { blockMember } from '../../src/store/links/linkThunks';
 import { updateAccount } from '../../src/store/session/sessionThunks';
 import {
@@ -7,13 +8,13 @@ import {
   createRequestedDevices,
   createUnlinkedDevices,
 } from '../support/linkedDevices';
-import { pressButton } from '../support/reachOut';
 import { renderApp } from '../support/renderApp';
+import { pressButton } from '../support/userActions';
 
 describe('the Link button', () => {
   test('returns when the request has expired', async () => {
     const { sender } = await createRequestedDevices();
-    sender.platform.clock.setNow(new Date(Date.now() + 31 * 86_400_000));
+    sender.platform.clock.advanceBy(31 * MS_PER_DAY);
     await sender.sync();
 
     await renderApp(sender, 'Friends');

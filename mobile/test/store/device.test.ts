@@ -23,6 +23,7 @@ import {
   createTestDevice,
   type TestDevice,
 } from '../support/testDevice';
+import { installFakeTimers } from '../support/timers';
 import { waitUntil } from '../support/waitUntil';
 
 const getScheduledIds = async (device: TestDevice) =>
@@ -37,9 +38,7 @@ test('today changes at local midnight', async () => {
   const device = await createTestDevice({
     now: new Date(midnight.getTime() - 5_000),
   });
-  jest.useFakeTimers({
-    doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate'],
-  });
+  installFakeTimers();
   await device.restart();
 
   device.platform.clock.setNow(midnight);

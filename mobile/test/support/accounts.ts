@@ -30,6 +30,10 @@ export async function getSmsCode(phone: string): Promise<string> {
   return (await response.json()).code;
 }
 
+export function getWrongCode(code: string): string {
+  return code === '000000' ? '111111' : '000000';
+}
+
 export async function signIn(device: TestDevice, phone: string): Promise<void> {
   await device.dispatch(requestCode(phone));
   await device.dispatch(verifyCode(phone, await getSmsCode(phone)));

@@ -1,20 +1,26 @@
 import { linkMembers } from './accounts';
 import { seedFriend } from './seedRecords';
-import { createSignedInDevice, type TestDevice } from './testDevice';
-
-// These devices sync only when the test, or an edit of their own, asks for it.
-const OPTIONS = { isRealtimeEnabled: false };
+import {
+  createOfflineDevice,
+  createSignedInDevice,
+  type TestDevice,
+} from './testDevice';
 
 export async function createDeviceWithFriend() {
-  const device = await createSignedInDevice(OPTIONS);
+  const device = await createSignedInDevice();
   const friendId = await seedFriend(device, { name: 'Maya Chen' });
   await device.sync();
   device.network.requests.length = 0;
   return { device, friendId };
 }
 
+export async function createOfflineDeviceWithFriend(now?: Date) {
+  const device = await createOfflineDevice(now);
+  return { device, friendId: await seedFriend(device, { name: 'Maya Chen' }) };
+}
+
 export function createSecondDevice(device: TestDevice): Promise<TestDevice> {
-  return createSignedInDevice({ ...OPTIONS, phone: device.phone });
+  return createSignedInDevice({ phone: device.phone });
 }
 
 /** Two devices of one member, which share one friend. */
@@ -23,15 +29,12 @@ export async function createDevicePair() {
   return { first, second: await createSecondDevice(first), friendId };
 }
 
-export async function createLinkedPair() {
-  const first = await createSignedInDevice({
-    ...OPTIONS,
-    displayName: 'Ada Park',
-  });
-  const second = await createSignedInDevice({
-    ...OPTIONS,
-    displayName: 'Noor Haddad',
-  });
+export async function createLinkedPair(
+  firstName = 'Ada Park',
+  secondName = 'Noor Haddad',
+) {
+  const first = await createSignedInDevice({ displayName: firstName });
+  const second = await createSignedInDevice({ displayName: secondName });
   return { first, second, ...(await linkMembers(first, second)) };
 }
 

@@ -2,27 +2,17 @@ import { sendGesture } from '../../src/store/gestures/gestureThunks';
 import { createRecordId } from '../../src/store/records/recordThunks';
 import { runOnlineAction } from '../../src/store/sync/syncThunks';
 import type { GestureKind } from '../../src/types/api';
-import { linkMembers, seedMemberFriend } from './accounts';
+import { seedMemberFriend } from './accounts';
+import { createLinkedPair } from './devicePairs';
 import { createSignedInDevice } from './testDevice';
 
-// In each pair the sender is Noor Haddad, and `friendId` is her record of the recipient, Ada Park.
-// Realtime is disabled, so a device pulls only when the test or a screen syncs it.
-
-async function createDevices() {
-  return {
-    sender: await createSignedInDevice({
-      displayName: 'Noor Haddad',
-      isRealtimeEnabled: false,
-    }),
-    recipient: await createSignedInDevice({
-      displayName: 'Ada Park',
-      isRealtimeEnabled: false,
-    }),
-  };
-}
+// In each pair `friendId` is the sender's record of the recipient.
+const SENDER_NAME = 'Noor Haddad';
+const RECIPIENT_NAME = 'Ada Park';
 
 export async function createUnlinkedDevices() {
-  const { sender, recipient } = await createDevices();
+  const sender = await createSignedInDevice({ displayName: SENDER_NAME });
+  const recipient = await createSignedInDevice({ displayName: RECIPIENT_NAME });
   const friendId = await seedMemberFriend(sender, recipient);
   await sender.sync();
   return { sender, recipient, friendId };
@@ -38,9 +28,12 @@ export async function createRequestedDevices() {
 }
 
 export async function createLinkedDevices() {
-  const { sender, recipient } = await createDevices();
-  const { firstFriendId: friendId, secondFriendId: recipientFriendId } =
-    await linkMembers(sender, recipient);
+  const {
+    first: sender,
+    second: recipient,
+    firstFriendId: friendId,
+    secondFriendId: recipientFriendId,
+  } = await createLinkedPair(SENDER_NAME, RECIPIENT_NAME);
 
   async function deliverGesture(kind: GestureKind): Promise<void> {
     await sender.dispatch(

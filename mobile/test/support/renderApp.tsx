@@ -1,8 +1,7 @@
 import { CommonActions } from '@react-navigation/native';
 import { act, configure, render, screen } from '@testing-library/react-native';
-import { useLayoutEffect, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { hideMessage } from 'react-native-flash-message';
 
 import App from '../../src/App';
 import { navigationRef } from '../../src/navigation/navigationRef';
@@ -12,11 +11,12 @@ import type {
   TabParamList,
 } from '../../src/types/navigation';
 import type { TestDevice } from './testDevice';
+import { discardLongTimers, suspendLongTimers } from './timers';
 
 type ParamList = RootStackParamList & TabParamList;
 
 // The screens wait for a real server.
-configure({ asyncUtilTimeout: 10_000 });
+configure({ asyncUtilTimeout: 30_000 });
 
 // Real sockets and timers update the app between test steps, where no `act` can wrap them.
 // `render`, `fireEvent` and `act` still enable the flag while they run.
@@ -24,15 +24,11 @@ beforeEach(() => {
   Object.assign(globalThis, { IS_REACT_ACT_ENVIRONMENT: false });
 });
 
+beforeAll(suspendLongTimers);
+afterEach(discardLongTimers);
+
 function FakeDatePicker(props: DatePickerProps): ReactElement | null {
   return props.isVisible ? <View testID="datePicker" {...props} /> : null;
-}
-
-function TestApp({ device }: { device: TestDevice }): ReactElement {
-  // A toast's timer would otherwise outlive the test.
-  useLayoutEffect(() => hideMessage, []);
-
-  return <App services={device} />;
 }
 
 /** Renders the whole app, and navigates from its first screen to the route `name`, if given. */
@@ -42,7 +38,7 @@ export async function renderApp<Name extends keyof ParamList>(
   params?: ParamList[Name],
 ): Promise<void> {
   device.platform.DatePicker = FakeDatePicker;
-  render(<TestApp device={device} />);
+  render(<App services={device} />);
   await act(() => device.start());
   if (name) {
     await act(async () =>

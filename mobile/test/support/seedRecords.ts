@@ -1,4 +1,4 @@
-import { getLocalTime } from '../../src/domain/calendarDate';
+import { addDays, getLocalTime } from '../../src/domain/calendarDate';
 import { selectToday } from '../../src/store/device/deviceSelectors';
 import {
   createRecord,
@@ -140,4 +140,39 @@ export function seedContacts(
       })),
     ),
   );
+}
+
+/** Saves `count` friends, named "Friend 1" and upwards, in one transaction. */
+export function seedFriends(device: TestDevice, count: number): Promise<void> {
+  const fields = createFriendFields(device.select(selectToday));
+  return device.dispatch(
+    saveRecordEdits(
+      Array.from({ length: count }, (_, index) => ({
+        type: 'create',
+        entity: 'friend',
+        id: createRecordId(),
+        fields: { ...fields, name: `Friend ${index + 1}` },
+      })),
+    ),
+  );
+}
+
+/** A friend with a 14-day interval and no contact. */
+export function seedOverdueFriend(
+  device: TestDevice,
+  name: string,
+  overdueDayCount: number,
+  overrides: Partial<RecordFields<'friend'>> = {},
+): Promise<string> {
+  const intervalDays = 14;
+  const createdDate = addDays(
+    device.select(selectToday),
+    -intervalDays - overdueDayCount,
+  );
+  return seedFriend(device, {
+    name,
+    intervalDays,
+    createdDate,
+    ...overrides,
+  });
 }

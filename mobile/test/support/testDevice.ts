@@ -16,7 +16,7 @@ import { FaultProxy } from './FaultProxy';
 
 export interface TestDeviceOptions {
   now?: Date;
-  /** false: no server event starts a sync, so the test decides when this device pulls. */
+  /** Default: false. No server event then starts a sync, so the test decides when this device pulls. */
   isRealtimeEnabled?: boolean;
 }
 
@@ -108,7 +108,7 @@ export async function createTestDevice(
   options: TestDeviceOptions = {},
 ): Promise<TestDevice> {
   const network = new FaultProxy(getServerUrl());
-  network.isRealtimeEnabled = options.isRealtimeEnabled ?? true;
+  network.isRealtimeEnabled = options.isRealtimeEnabled ?? false;
   const platform = createFakePlatformServices(
     await network.listen(),
     await createSqlite(),
@@ -132,5 +132,14 @@ export async function createSignedInDevice(
     await device.dispatch(updateAccount({ displayName }));
   }
   await device.sync();
+  return device;
+}
+
+/** No sync changes its state between two steps of a test. Default `now`: 2026-06-15, 09:00. */
+export async function createOfflineDevice(
+  now = new Date(2026, 5, 15, 9),
+): Promise<TestDevice> {
+  const device = await createSignedInDevice({ now });
+  device.goOffline();
   return device;
 }

@@ -15,7 +15,7 @@ import {
   reconnectDevices,
 } from '../support/devicePairs';
 import { seedFriend, seedSpecialDate } from '../support/seedRecords';
-import { type TestDevice } from '../support/testDevice';
+import type { TestDevice } from '../support/testDevice';
 
 const HOUR_MS = 3_600_000;
 

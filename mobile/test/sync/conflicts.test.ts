@@ -2,7 +2,6 @@ import {
   selectFriendById,
   selectFriendName,
 } from '../../src/store/friends/friendSelectors';
-import { selectIncomingProposals } from '../../src/store/inbox/inboxSelectors';
 import {
   selectBorrowings,
   selectFriends,
@@ -32,6 +31,7 @@ import {
   seedLoveRec,
   seedSpecialDate,
 } from '../support/seedRecords';
+import { createConfirmedBorrowing } from '../support/sharedBorrowings';
 
 test('edits to different fields both persist', async () => {
   const { first, second, friendId } = await createDevicePair();
@@ -108,19 +108,19 @@ test('an edit that is uploaded late reaches a device that has pulled since it wa
 });
 
 test('a stale due date edit does not reopen a borrowing that the other member marked returned', async () => {
-  const { first, second, borrowingId, copyId } =
+  const { ada, ben, borrowingId, proposalId } =
     await createConfirmedBorrowing();
-  disconnectDevices(second, first);
+  disconnectDevices(ben, ada);
 
-  await second.dispatch(
-    updateRecord('borrowing', copyId, { status: 'returned' }),
+  await ben.dispatch(
+    updateRecord('borrowing', proposalId, { status: 'returned' }),
   );
-  await first.dispatch(
+  await ada.dispatch(
     updateRecord('borrowing', borrowingId, { dueDate: '2199-01-01' }),
   );
-  await reconnectDevices(second, first);
+  await reconnectDevices(ben, ada);
 
-  for (const device of [first, second]) {
+  for (const device of [ada, ben]) {
     expect(device.select(selectBorrowings)).toMatchObject([
       { status: 'returned', dueDate: '2199-01-01' },
     ]);
@@ -199,45 +199,27 @@ describe('deleting a friend', () => {
   });
 
   test('leaves a shared copy offline as the server will', async () => {
-    const { first, firstFriendId } = await createConfirmedBorrowing();
-    first.goOffline();
-    await first.dispatch(deleteRecord('friend', firstFriendId));
-    const [{ syncState, sharedWithUserId }] = first.select(selectBorrowings);
+    const { ada, friendId } = await createConfirmedBorrowing();
+    ada.goOffline();
+    await ada.dispatch(deleteRecord('friend', friendId));
+    const [{ syncState, sharedWithUserId }] = ada.select(selectBorrowings);
 
-    await first.goOnline();
+    await ada.goOnline();
 
     expect(syncState).toBe('unlinked');
-    expect(first.select(selectBorrowings)).toMatchObject([
+    expect(ada.select(selectBorrowings)).toMatchObject([
       { syncState, sharedWithUserId },
     ]);
   });
 
   test('keeps its name for a shared copy, also on a new device after a restart', async () => {
-    const { first, firstFriendId } = await createConfirmedBorrowing();
-    await first.dispatch(deleteRecord('friend', firstFriendId));
-    await first.sync();
+    const { ada, friendId } = await createConfirmedBorrowing();
+    await ada.dispatch(deleteRecord('friend', friendId));
+    await ada.sync();
 
-    const newDevice = await createSecondDevice(first);
+    const newDevice = await createSecondDevice(ada);
     await newDevice.restart();
 
-    expect(newDevice.select(selectFriendName, firstFriendId)).toBe(
-      'Noor Haddad',
-    );
+    expect(newDevice.select(selectFriendName, friendId)).toBe('Ben Cole');
   });
 });
-
-async function createConfirmedBorrowing() {
-  const pair = await createLinkedPair();
-  const { first, second, firstFriendId } = pair;
-  const borrowingId = await seedBorrowing(first, firstFriendId, {
-    sharedWithUserId: second.userId,
-  });
-  await first.sync();
-  await second.sync();
-  const [{ id: copyId, updatedAt }] = second.select(selectIncomingProposals);
-  await second.dispatch(
-    runOnlineAction(api => api.confirmBorrowing(copyId, { updatedAt })),
-  );
-  await first.sync();
-  return { ...pair, borrowingId, copyId };
-}

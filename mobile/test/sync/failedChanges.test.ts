@@ -29,7 +29,7 @@ import {
   seedFriend,
   seedSpecialDate,
 } from '../support/seedRecords';
-import { type TestDevice } from '../support/testDevice';
+import type { TestDevice } from '../support/testDevice';
 
 const getFailedChange = (device: TestDevice) =>
   device.select(selectFailedChanges)[0];

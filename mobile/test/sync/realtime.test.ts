@@ -5,10 +5,14 @@ import { selectSessionStatus } from '../../src/store/session/sessionSelectors';
 import { runOnlineAction } from '../../src/store/sync/syncThunks';
 import { linkMembers, revokeOtherSessions } from '../support/accounts';
 import { seedFriend } from '../support/seedRecords';
-import { createSignedInDevice, type TestDevice } from '../support/testDevice';
+import {
+  createSignedInDevice,
+  type TestDevice,
+  type TestDeviceOptions,
+} from '../support/testDevice';
 import { waitUntil } from '../support/waitUntil';
 
-async function createLinkedMembers(options: { isRealtimeEnabled: boolean }) {
+async function createLinkedMembers(options?: TestDeviceOptions) {
   const sender = await createSignedInDevice({ displayName: 'Noor Haddad' });
   const recipient = await createSignedInDevice(options);
   const { firstFriendId: friendId } = await linkMembers(sender, recipient);
@@ -26,7 +30,10 @@ const getDisplayed = (device: TestDevice) =>
 
 test('an edit reaches a connected second device without a manual sync', async () => {
   const first = await createSignedInDevice();
-  const second = await createSignedInDevice({ phone: first.phone });
+  const second = await createSignedInDevice({
+    phone: first.phone,
+    isRealtimeEnabled: true,
+  });
 
   const friendId = await seedFriend(first, { name: 'Jun Park' });
   await waitUntil(
@@ -40,7 +47,6 @@ test('a return to the foreground pulls what was missed', async () => {
   const first = await createSignedInDevice();
   const second = await createSignedInDevice({
     phone: first.phone,
-    isRealtimeEnabled: false,
   });
   second.platform.appLifecycle.setIsForeground(false);
   const friendId = await seedFriend(first, { name: 'Jun Park' });
@@ -55,9 +61,7 @@ test('a return to the foreground pulls what was missed', async () => {
 });
 
 test('a received push starts a sync', async () => {
-  const { recipient, sendHug } = await createLinkedMembers({
-    isRealtimeEnabled: false,
-  });
+  const { recipient, sendHug } = await createLinkedMembers();
   await sendHug();
 
   recipient.platform.pushGateway.triggerReceive({
@@ -82,9 +86,7 @@ test('a gesture that arrives by socket, push and pull is displayed once', async 
 });
 
 test('a background refresh displays a gesture that arrived while the app was closed', async () => {
-  const { recipient, sendHug } = await createLinkedMembers({
-    isRealtimeEnabled: false,
-  });
+  const { recipient, sendHug } = await createLinkedMembers();
   recipient.platform.appLifecycle.setIsForeground(false);
   await recipient.restart();
   await sendHug();
@@ -95,9 +97,7 @@ test('a background refresh displays a gesture that arrived while the app was clo
 });
 
 test("a device's first sync displays no notification", async () => {
-  const { recipient, sendHug } = await createLinkedMembers({
-    isRealtimeEnabled: false,
-  });
+  const { recipient, sendHug } = await createLinkedMembers();
   await sendHug();
 
   const newDevice = await createSignedInDevice({ phone: recipient.phone });
@@ -108,7 +108,10 @@ test("a device's first sync displays no notification", async () => {
 
 test('a connected device signs out when another device revokes its session', async () => {
   const first = await createSignedInDevice();
-  const second = await createSignedInDevice({ phone: first.phone });
+  const second = await createSignedInDevice({
+    phone: first.phone,
+    isRealtimeEnabled: true,
+  });
 
   await revokeOtherSessions(first);
   await waitUntil(() => second.select(selectSessionStatus) !== 'signedIn');

@@ -24,6 +24,7 @@ import {
   seedContacts,
 } from '../support/seedRecords';
 import { createTestDevice, type TestDevice } from '../support/testDevice';
+import { installFakeTimers } from '../support/timers';
 import { waitUntil } from '../support/waitUntil';
 
 const getPushSizes = (device: TestDevice): number[] =>
@@ -65,9 +66,7 @@ describe('the retry timer', () => {
     friendId: string,
     response: { status: number; retryAfterSeconds?: number },
   ) {
-    jest.useFakeTimers({
-      doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate'],
-    });
+    installFakeTimers();
     device.network.failNext('/sync/push', response);
     await seedContact(device, friendId);
     await waitForSyncFailure(device);
@@ -175,7 +174,7 @@ test('an interrupted first sync resumes after its last saved page', async () => 
   const { device, friendId } = await createBackgroundDevice();
   await seedContacts(device, friendId, LIMITS.pullPageSize);
   await device.sync();
-  const second = await createTestDevice({ isRealtimeEnabled: false });
+  const second = await createTestDevice();
   second.network.passNext('/sync/pull');
   second.network.failNext('/sync/pull', {
     status: 429,

@@ -2,7 +2,7 @@ import type { ReminderInput } from '../../src/domain/reminders/reminderInput';
 import { getReminderSchedule } from '../../src/domain/reminders/reminderSchedule';
 import type { ScheduledNotification } from '../../src/platform/notifications';
 import type { Borrowing, SpecialDate } from '../../src/types/api';
-import { formatLocalTime, parseLocalTime } from '../support/timeZones';
+import { formatLocalTime, parseLocalTime } from './timeZones';
 import { buildFriend, buildReminderInput, buildSpecialDate } from './builders';
 
 const DATES_ONLY_FRIEND = buildFriend({ isReachOutEnabled: false });

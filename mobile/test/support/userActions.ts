@@ -1,13 +1,11 @@
 import { Picker } from '@react-native-picker/picker';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
-import { pressButton } from './reachOut';
 import { getCurrentRoute } from './renderApp';
 
-export function enterText(label: string, text: string): Promise<void> {
-  return act(async () =>
-    fireEvent.changeText(screen.getByLabelText(label), text),
-  );
+export async function enterText(label: string, text: string): Promise<void> {
+  const input = await screen.findByLabelText(label);
+  await act(async () => fireEvent.changeText(input, text));
 }
 
 export async function pressControl(
@@ -16,6 +14,14 @@ export async function pressControl(
 ): Promise<void> {
   const control = await screen.findByRole(role, { name });
   await act(async () => fireEvent.press(control));
+}
+
+export function pressButton(name: string | RegExp): Promise<void> {
+  return pressControl('button', name);
+}
+
+export function selectOption(name: string | RegExp): Promise<void> {
+  return pressControl('radio', name);
 }
 
 /** Opens the wheel of the `PickerRow` labelled `label`, selects the option at `index`, and closes it. */
@@ -27,11 +33,6 @@ export async function selectPickerIndex(
   const picker = await waitFor(() => screen.UNSAFE_getByType(Picker));
   await act(async () => fireEvent(picker, 'valueChange', undefined, index));
   await pressButton('Done');
-  await waitUntilSheetCloses();
-}
-
-/** Also keeps the sheet's exit timer from outliving the test. */
-export async function waitUntilSheetCloses(): Promise<void> {
   await waitFor(() => expect(screen.queryByText('Done')).not.toBeOnTheScreen());
 }
 
@@ -40,4 +41,11 @@ export async function saveAndClose(): Promise<void> {
   const formRouteName = getCurrentRoute().name;
   await pressButton('Save');
   await waitFor(() => expect(getCurrentRoute().name).not.toBe(formRouteName));
+}
+
+/** Also keeps the sheet's exit timer from outliving the test. */
+export async function waitUntilLogSheetCloses(): Promise<void> {
+  await waitFor(() =>
+    expect(screen.queryByLabelText('Note')).not.toBeOnTheScreen(),
+  );
 }
