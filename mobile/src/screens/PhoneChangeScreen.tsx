@@ -19,7 +19,7 @@ import OfflineBanner from '../components/settings/OfflineBanner';
 import {
   usePhoneChangeForm,
   type PhoneChangeValues,
-} from '../components/settings/phoneChangeForm';
+} from '../components/settings/usePhoneChangeForm';
 import { formatPhone } from '../domain/phone';
 import { useAsyncPress } from '../hooks/useAsyncPress';
 import { useDiscardGuard } from '../hooks/useDiscardGuard';

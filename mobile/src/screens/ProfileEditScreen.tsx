@@ -8,7 +8,7 @@ import ProfileFields from '../components/auth/ProfileFields';
 import {
   useProfileForm,
   type ProfileValues,
-} from '../components/auth/profileForm';
+} from '../components/auth/useProfileForm';
 import Button from '../components/common/Button';
 import FieldError from '../components/common/FieldError';
 import Hint from '../components/common/Hint';

@@ -11,7 +11,7 @@ import ProfileFields from '../components/auth/ProfileFields';
 import {
   useProfileForm,
   type ProfileValues,
-} from '../components/auth/profileForm';
+} from '../components/auth/useProfileForm';
 import Banner from '../components/common/Banner';
 import Button from '../components/common/Button';
 import FieldError from '../components/common/FieldError';

@@ -13,7 +13,7 @@ import DateRow from '../common/DateRow';
 import RowGroup from '../common/RowGroup';
 import SwitchRow from '../common/SwitchRow';
 import TextField from '../common/TextField';
-import type { ProfileValues } from './profileForm';
+import type { ProfileValues } from './useProfileForm';
 
 const INITIAL_PICKER_DATE = '1995-01-01';
 

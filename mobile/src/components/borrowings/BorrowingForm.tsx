@@ -9,6 +9,7 @@ import {
   isShared,
 } from '../../domain/borrowingSharing';
 import { formatLeadingName } from '../../domain/names';
+import { useFirstName } from '../../hooks/useFirstName';
 import { selectFriendById } from '../../store/friends/friendSelectors';
 import { useAppSelector } from '../../store/hooks';
 import { updateRecord } from '../../store/records/recordThunks';
@@ -19,15 +20,14 @@ import NavigationHeader from '../common/NavigationHeader';
 import Screen from '../common/Screen';
 import { showToast } from '../common/showToast';
 import type { Action } from '../common/types';
-import { useUndoAction } from '../contacts/useUndoAction';
 import SaveFooter from '../records/SaveFooter';
+import { useUndoAction } from '../records/useUndoAction';
 import DeleteBorrowingButton from './DeleteBorrowingButton';
 import DetailRows from './DetailRows';
 import NoteField from './NoteField';
 import SharingBanner from './SharingBanner';
 import SubjectFields from './SubjectFields';
 import { useBorrowingForm } from './useBorrowingForm';
-import { useFirstName } from './useFirstName';
 
 const TITLE_BY_STATUS = { open: 'Borrowing', returned: 'Settled borrowing' };
 

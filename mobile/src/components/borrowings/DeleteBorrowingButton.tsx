@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 
+import { useFirstName } from '../../hooks/useFirstName';
 import type { Borrowing, SyncState } from '../../types/api';
 import DeleteRecordButton from '../records/DeleteRecordButton';
-import { useFirstName } from './useFirstName';
 
 interface DeleteBorrowingButtonProps {
   borrowing: Borrowing;

@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { getErrorCode } from '../../api/ApiError';
 import { getErrorMessage } from '../../api/errorMessages';
 import { formatLeadingName } from '../../domain/names';
+import { useFirstName } from '../../hooks/useFirstName';
 import {
   confirmProposal,
   declineProposal,
@@ -16,7 +17,6 @@ import type { Borrowing } from '../../types/api';
 import Hint from '../common/Hint';
 import OnlineButton from '../common/OnlineButton';
 import { showErrorToast, showToast } from '../common/showToast';
-import { useFirstName } from './useFirstName';
 
 interface ProposalActionsProps {
   proposal: Borrowing;

@@ -16,7 +16,7 @@ import { updateRecord } from '../../store/records/recordThunks';
 import { RecordNotFoundError } from '../../sync/localEdits';
 import { LIMITS, type Connect } from '../../types/api';
 import { showToast } from '../common/showToast';
-import { useUndoAction } from './useUndoAction';
+import { useUndoAction } from '../records/useUndoAction';
 
 const contactSchema = z.object({
   localDate: z.string(),

@@ -24,13 +24,13 @@ import NavigationHeader from '../common/NavigationHeader';
 import Screen from '../common/Screen';
 import SaveFooter from '../records/SaveFooter';
 import DeleteFriendButton from './DeleteFriendButton';
+import FriendIdentityFields from './FriendIdentityFields';
+import FriendReminderFields from './FriendReminderFields';
 import {
   createFriendSchema,
   getChangedDetails,
   getInitialValues,
-} from './friendFormSchema';
-import FriendIdentityFields from './FriendIdentityFields';
-import FriendReminderFields from './FriendReminderFields';
+} from './friendSchema';
 
 interface FriendFormProps {
   /** Undefined for a new friend. */

@@ -20,7 +20,7 @@ import {
   findDuplicateFriend,
   type FriendFormValues,
   type PhoneContext,
-} from './friendFormSchema';
+} from './friendSchema';
 
 interface FriendIdentityFieldsProps {
   friendId: string;

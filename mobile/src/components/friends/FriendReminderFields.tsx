@@ -10,7 +10,7 @@ import type { Friend } from '../../types/api';
 import Hint from '../common/Hint';
 import RowGroup from '../common/RowGroup';
 import SwitchRow from '../common/SwitchRow';
-import type { FriendFormValues } from './friendFormSchema';
+import type { FriendFormValues } from './friendSchema';
 import IntervalField from './IntervalField';
 import { intervalSchema } from './intervalSchema';
 

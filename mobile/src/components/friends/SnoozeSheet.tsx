@@ -14,7 +14,7 @@ import type { AppThunk } from '../../store/store';
 import { LIMITS, type Friend } from '../../types/api';
 import MenuSheet, { type MenuItem } from '../common/MenuSheet';
 import { showErrorToast, showToast } from '../common/showToast';
-import { useUndoAction } from '../contacts/useUndoAction';
+import { useUndoAction } from '../records/useUndoAction';
 
 interface SnoozeSheetProps {
   friend: Friend;

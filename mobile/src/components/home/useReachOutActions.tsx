@@ -15,8 +15,8 @@ import { useAppDispatch, usePlatform } from '../../store/hooks';
 import type { Friend } from '../../types/api';
 import { showErrorToast, showToast } from '../common/showToast';
 import { useLogContactSheet } from '../contacts/useLogContactSheet';
-import { useUndoAction } from '../contacts/useUndoAction';
 import SnoozeSheet from '../friends/SnoozeSheet';
+import { useUndoAction } from '../records/useUndoAction';
 
 export interface ReachOutActions {
   openFriend: (friend: Friend) => void;

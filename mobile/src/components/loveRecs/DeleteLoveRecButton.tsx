@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 
 import { getLoveRecSharing } from '../../domain/loveRecs';
+import { useFirstName } from '../../hooks/useFirstName';
 import type { LoveRec } from '../../types/api';
-import { useFirstName } from '../borrowings/useFirstName';
 import DeleteRecordButton from '../records/DeleteRecordButton';
 import { TYPE_NOUNS } from './loveRecOptions';
 

@@ -6,8 +6,8 @@ import {
   getLoveRecSharing,
   type LoveRecSharing,
 } from '../../domain/loveRecs';
+import { useFirstName } from '../../hooks/useFirstName';
 import type { LoveRec } from '../../types/api';
-import { useFirstName } from '../borrowings/useFirstName';
 import Badge from '../common/Badge';
 import IconTile from '../common/IconTile';
 import ListRow from '../common/ListRow';

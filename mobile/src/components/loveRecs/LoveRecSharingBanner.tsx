@@ -3,8 +3,8 @@ import Unlink from 'lucide-react-native/icons/unlink';
 import type { ReactElement } from 'react';
 
 import { getLoveRecSharing } from '../../domain/loveRecs';
+import { useFirstName } from '../../hooks/useFirstName';
 import type { LoveRec } from '../../types/api';
-import { useFirstName } from '../borrowings/useFirstName';
 import Banner from '../common/Banner';
 
 interface LoveRecSharingBannerProps {
