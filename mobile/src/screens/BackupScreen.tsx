@@ -15,7 +15,7 @@ import ErrorState from '../components/common/ErrorState';
 import NavigationHeader from '../components/common/NavigationHeader';
 import Screen from '../components/common/Screen';
 import { showToast } from '../components/common/showToast';
-import FirstSyncState from '../components/home/FirstSyncState';
+import FirstSyncState from '../components/sync/FirstSyncState';
 import { getLocalDate } from '../domain/calendarDate';
 import { formatLongDate } from '../domain/dateText';
 import { formatCount } from '../domain/text';

@@ -14,7 +14,7 @@ import IconButton from '../components/common/IconButton';
 import LargeHeader from '../components/common/LargeHeader';
 import Orbit, { type Satellite } from '../components/common/Orbit';
 import Screen from '../components/common/Screen';
-import FirstSyncState from '../components/home/FirstSyncState';
+import FirstSyncState from '../components/sync/FirstSyncState';
 import {
   filterBorrowings,
   type BorrowingFilter,

@@ -11,7 +11,7 @@ import CandidateList from '../components/contactImport/CandidateList';
 import ImportSheet from '../components/contactImport/ImportSheet';
 import SelectionFooter from '../components/contactImport/SelectionFooter';
 import { useAddressBook } from '../components/contactImport/useAddressBook';
-import FirstSyncState from '../components/home/FirstSyncState';
+import FirstSyncState from '../components/sync/FirstSyncState';
 import { formatCount } from '../domain/text';
 import { useDiscardGuard } from '../hooks/useDiscardGuard';
 import { useAppSelector, usePlatform } from '../store/hooks';

@@ -10,7 +10,7 @@ import Orbit from '../components/common/Orbit';
 import { FRIEND_SATELLITES } from '../components/common/satellites';
 import Screen from '../components/common/Screen';
 import FriendList from '../components/friends/FriendList';
-import FirstSyncState from '../components/home/FirstSyncState';
+import FirstSyncState from '../components/sync/FirstSyncState';
 import { useAppSelector } from '../store/hooks';
 import { selectFriends } from '../store/records/recordSelectors';
 import { selectIsFirstSyncComplete } from '../store/sync/syncSelectors';

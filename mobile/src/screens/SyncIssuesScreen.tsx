@@ -8,7 +8,7 @@ import EmptyState from '../components/common/EmptyState';
 import NavigationHeader from '../components/common/NavigationHeader';
 import Screen from '../components/common/Screen';
 import { showErrorToast } from '../components/common/showToast';
-import FailedChangeCard from '../components/syncIssues/FailedChangeCard';
+import FailedChangeCard from '../components/sync/FailedChangeCard';
 import { useListProps } from '../hooks/useListProps';
 import { useAppDispatch, useAppSelector, usePlatform } from '../store/hooks';
 import { discardFailedChange } from '../store/sync/failedChangeThunks';

@@ -7,7 +7,7 @@ import { selectIsFirstSyncComplete } from '../../store/sync/syncSelectors';
 import EmptyState from '../common/EmptyState';
 import NavigationHeader from '../common/NavigationHeader';
 import Screen from '../common/Screen';
-import FirstSyncState from '../home/FirstSyncState';
+import FirstSyncState from '../sync/FirstSyncState';
 
 /** Replaces a screen whose friend was deleted, usually on another device. */
 export default function FriendNotFound(): ReactElement {
