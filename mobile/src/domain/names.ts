@@ -1,4 +1,4 @@
-import { formatCount } from './text';
+import { formatCount, formatList } from './text';
 
 const LETTER_PATTERN = /\p{Letter}\p{Mark}*/u;
 // Hermes has no Intl.Segmenter. This matches a flag, or a character with its modifiers and joined emoji.
@@ -58,16 +58,13 @@ export function compareNames(left: string, right: string): number {
 
 /** "Maya", "Maya and Jun", "Maya, Jun and Sam", "Maya, Jun and 2 others". */
 export function formatFirstNames(people: readonly { name: string }[]): string {
-  const parts = people
-    .slice(0, MAX_LISTED_NAME_COUNT)
+  const isTruncated = people.length > MAX_LISTED_NAME_COUNT;
+  const firstNames = people
+    .slice(0, isTruncated ? MAX_LISTED_NAME_COUNT - 1 : MAX_LISTED_NAME_COUNT)
     .map(person => getFirstName(person.name));
-  const lastPart = parts.pop() ?? '';
-  if (parts.length === 0) {
-    return lastPart;
-  }
-  const ending =
-    people.length > MAX_LISTED_NAME_COUNT
-      ? formatCount(people.length - parts.length, 'other')
-      : lastPart;
-  return `${parts.join(', ')} and ${ending}`;
+  return formatList(
+    isTruncated
+      ? [...firstNames, formatCount(people.length - firstNames.length, 'other')]
+      : firstNames,
+  );
 }

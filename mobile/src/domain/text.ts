@@ -74,16 +74,28 @@ export function groupDigits(digits: string, separator = ','): string {
   return digits.replace(/\B(?=(\d{3})+$)/g, separator);
 }
 
+/** "2,000". */
+export function formatNumber(value: number): string {
+  return groupDigits(String(value));
+}
+
 /** "1 day", "2,000 friends". */
 export function formatCount(
   count: number,
   singular: string,
   plural = `${singular}s`,
 ): string {
-  return `${groupDigits(String(count))} ${count === 1 ? singular : plural}`;
+  return `${formatNumber(count)} ${count === 1 ? singular : plural}`;
 }
 
 /** "Due 3", or "Due" when `count` is 0. */
 export function appendCount(label: string, count: number): string {
-  return count === 0 ? label : `${label} ${groupDigits(String(count))}`;
+  return count === 0 ? label : `${label} ${formatNumber(count)}`;
+}
+
+/** "a", "a and b", "a, b and c". */
+export function formatList(items: readonly string[]): string {
+  return items.length > 1
+    ? `${items.slice(0, -1).join(', ')} and ${items.at(-1)}`
+    : items.join('');
 }

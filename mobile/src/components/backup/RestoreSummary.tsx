@@ -12,7 +12,7 @@ import UsersRound from 'lucide-react-native/icons/users-round';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { formatCount, groupDigits } from '../../domain/text';
+import { formatCount, formatNumber } from '../../domain/text';
 import type { RestorePlan } from '../../store/backup/planRestore';
 import type { WritableEntity } from '../../types/records';
 import GroupRow from '../common/GroupRow';
@@ -46,7 +46,7 @@ export default function RestoreSummary({
               key={entity}
               icon={icon}
               label={label}
-              value={groupDigits(String(countByEntity[entity]))}
+              value={formatNumber(countByEntity[entity] ?? 0)}
             />
           ),
         )}

@@ -1,6 +1,6 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { groupDigits } from '../../domain/text';
+import { formatNumber } from '../../domain/text';
 import { radii, sizes, spacing } from '../../theme/metrics';
 import type { Theme } from '../../theme/theme';
 import { typography } from '../../theme/typography';
@@ -75,7 +75,7 @@ export default function TextField({
               color={value.length > characterLimit ? 'danger' : 'textSecondary'}
               style={styles.counter}
             >
-              {`${groupDigits(String(value.length))} / ${groupDigits(String(characterLimit))}`}
+              {`${formatNumber(value.length)} / ${formatNumber(characterLimit)}`}
             </AppText>
           )}
         </View>

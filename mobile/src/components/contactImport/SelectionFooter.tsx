@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { formatCount, groupDigits } from '../../domain/text';
+import { formatCount, formatNumber } from '../../domain/text';
 import { useAppSelector } from '../../store/hooks';
 import { selectFriends } from '../../store/records/recordSelectors';
 import { LIMITS } from '../../types/api';
@@ -16,7 +16,7 @@ interface SelectionFooterProps {
 function formatLimitMessage(availableCount: number): string {
   const limitText = `Fondly holds ${formatCount(LIMITS.friendCount, 'friend')}`;
   return availableCount > 0
-    ? `${limitText}, so choose ${groupDigits(String(availableCount))} at most.`
+    ? `${limitText}, so choose ${formatNumber(availableCount)} at most.`
     : `${limitText}, and your list is full. Delete someone to make room.`;
 }
 

@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { UPCOMING_DAY_COUNT } from '../../domain/specialDates';
-import { groupDigits } from '../../domain/text';
+import { formatNumber } from '../../domain/text';
 import { selectUpcomingOccurrences } from '../../store/dates/dateSelectors';
 import { useAppSelector } from '../../store/hooks';
 import Button from '../common/Button';
@@ -39,7 +39,7 @@ export default function UpcomingDatesSection(): ReactElement {
       ))}
       {hiddenCount > 0 && (
         <Button
-          label={`${groupDigits(String(hiddenCount))} more in the next ${UPCOMING_DAY_COUNT} days`}
+          label={`${formatNumber(hiddenCount)} more in the next ${UPCOMING_DAY_COUNT} days`}
           variant="text"
           size="small"
           onPress={openDates}

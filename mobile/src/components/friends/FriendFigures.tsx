@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { formatDay } from '../../domain/dateText';
 import { hasReachOuts } from '../../domain/dueDates';
-import { groupDigits } from '../../domain/text';
+import { formatNumber } from '../../domain/text';
 import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { selectToday } from '../../store/device/deviceSelectors';
 import type { FriendSummary } from '../../store/friends/friendSelectors';
@@ -43,7 +43,7 @@ export default function FriendFigures({
     },
     {
       label: 'Catch-ups',
-      value: contactCount === null ? '–' : groupDigits(String(contactCount)),
+      value: contactCount === null ? '–' : formatNumber(contactCount),
     },
   ];
 

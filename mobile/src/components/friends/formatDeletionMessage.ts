@@ -1,5 +1,5 @@
 import { getFirstName } from '../../domain/names';
-import { formatCount } from '../../domain/text';
+import { formatCount, formatList } from '../../domain/text';
 import type { DeletionSummary } from '../../store/friends/friendThunks';
 import type { Friend } from '../../types/api';
 
@@ -17,13 +17,9 @@ function formatDeletedRecords({
     const count = deletedCountByEntity[entity];
     return count ? [formatCount(count, singular, plural)] : [];
   });
-  const lastCount = counts.pop();
-  if (!lastCount) {
-    return 'This can’t be undone.';
-  }
-  const list =
-    counts.length > 0 ? `${counts.join(', ')} and ${lastCount}` : lastCount;
-  return `This also deletes ${list}, and can’t be undone.`;
+  return counts.length === 0
+    ? 'This can’t be undone.'
+    : `This also deletes ${formatList(counts)}, and can’t be undone.`;
 }
 
 export function formatDeletionMessage(

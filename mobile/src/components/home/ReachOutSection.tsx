@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { isOnBreak } from '../../domain/dueDates';
-import { groupDigits } from '../../domain/text';
+import { formatNumber } from '../../domain/text';
 import { selectDueContext } from '../../store/friends/friendSelectors';
 import { selectDueFriends } from '../../store/home/homeSelectors';
 import { useAppSelector } from '../../store/hooks';
@@ -37,7 +37,7 @@ export default function ReachOutSection({
   }
 
   const showAllAction = {
-    label: `Show all ${groupDigits(String(dueFriends.length))}`,
+    label: `Show all ${formatNumber(dueFriends.length)}`,
     onPress: () => navigation.navigate('DueFriends'),
   };
 

@@ -4,7 +4,7 @@ import CloudAlert from 'lucide-react-native/icons/cloud-alert';
 import Download from 'lucide-react-native/icons/download';
 import type { ReactElement } from 'react';
 
-import { groupDigits } from '../../domain/text';
+import { formatNumber } from '../../domain/text';
 import { useAppSelector } from '../../store/hooks';
 import { selectFailedChanges } from '../../store/sync/syncSelectors';
 import GroupRow from '../common/GroupRow';
@@ -33,7 +33,7 @@ export default function DataSection(): ReactElement {
         <GroupRow
           icon={CloudAlert}
           label="Changes to review"
-          value={groupDigits(String(failedCount))}
+          value={formatNumber(failedCount)}
           onPress={() => navigation.navigate('SyncIssues')}
         />
       )}

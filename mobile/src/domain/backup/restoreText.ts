@@ -1,7 +1,7 @@
 import type { z } from 'zod';
 
 import { LIMITS } from '../../types/api';
-import { cleanLine, formatCount, groupDigits, truncateText } from '../text';
+import { cleanLine, formatCount, formatNumber, truncateText } from '../text';
 import { MAX_BACKUP_BYTES } from './backupFile';
 import type { ListName } from './recordSchemas';
 import type { FieldProblem, RestoreProblem } from './RestoreError';
@@ -60,7 +60,7 @@ function formatFieldProblem({ record, field, reason }: FieldProblem): string {
     return statement;
   }
   const title = truncateText(cleanLine(record.title ?? ''), MAX_TITLE_LENGTH);
-  const position = `${RECORD_LABELS[record.listName]} ${groupDigits(String(record.index + 1))}`;
+  const position = `${RECORD_LABELS[record.listName]} ${formatNumber(record.index + 1)}`;
   return `In ${position}${title && ` (${title})`}, ${statement}`;
 }
 
