@@ -1,8 +1,6 @@
 import type { NumberSeparators } from '../platform/device';
 import { getCurrencyExponent, getCurrencySymbol } from './currencies';
-import { groupDigits } from './text';
-
-const NO_BREAK_SPACE = '\u00a0';
+import { groupDigits, NO_BREAK_SPACE } from './text';
 
 function formatDigits(
   amountMinor: number,

@@ -1,4 +1,6 @@
-import { formatCount, formatList } from './text';
+import { formatCount, formatList, LEFT_TO_RIGHT_MARK } from './text';
+
+export const UNKNOWN_FRIEND_NAME = 'A friend';
 
 const LETTER_PATTERN = /\p{Letter}\p{Mark}*/u;
 // Hermes has no Intl.Segmenter. This matches a flag, or a character with its modifiers and joined emoji.
@@ -7,7 +9,6 @@ const GRAPHEME_PATTERN =
 const ARABIC_PATTERN = /\p{Script=Arabic}/u;
 const ZERO_WIDTH_NON_JOINER = '\u200c';
 const RIGHT_TO_LEFT_PATTERN = /[\u0590-\u08ff]/;
-const LEFT_TO_RIGHT_MARK = '\u200e';
 const TITLE_PATTERN = /^(?:dr|mr|mrs|ms|mx|prof)\.?$/i;
 const MAX_LISTED_NAME_COUNT = 3;
 

@@ -7,7 +7,7 @@ import type {
 import { formatBorrowingSubject } from './borrowings';
 import type { CalendarDate } from './calendarDate';
 import { formatShortDate } from './dateText';
-import { formatLeadingName, getFirstName } from './names';
+import { formatLeadingName, getFirstName, UNKNOWN_FRIEND_NAME } from './names';
 import { formatPhone } from './phone';
 import type { ReceivedEvent } from './receivedEvents';
 
@@ -21,8 +21,6 @@ export interface EventTextContext {
   separators: NumberSeparators;
   today: CalendarDate;
 }
-
-const UNKNOWN_FRIEND_NAME = 'A friend';
 
 const GESTURE_PHRASES: Record<GestureKind, string> = {
   hug: 'sent you a hug',

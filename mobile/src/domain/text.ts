@@ -1,5 +1,8 @@
 import deburr from 'es-toolkit/compat/deburr';
 
+export const NO_BREAK_SPACE = '\u00a0';
+export const LEFT_TO_RIGHT_MARK = '\u200e';
+
 const NON_ASCII_PATTERN = /[^\t\n -~]/;
 const SURROGATE_PATTERN = /[\ud800-\udbff][\udc00-\udfff]|[\ud800-\udfff]/g;
 const LINE_BREAK_PATTERN = /\r\n?|[\v\f\u0085\u2028\u2029]/g;

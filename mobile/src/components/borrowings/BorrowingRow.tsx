@@ -7,6 +7,7 @@ import {
   formatBorrowingTitle,
 } from '../../domain/borrowings';
 import { getSharingState } from '../../domain/borrowingSharing';
+import { LEFT_TO_RIGHT_MARK, NO_BREAK_SPACE } from '../../domain/text';
 import { selectToday } from '../../store/device/deviceSelectors';
 import { selectFriendName } from '../../store/friends/friendSelectors';
 import { useAppSelector, usePlatform } from '../../store/hooks';
@@ -22,10 +23,6 @@ import {
   KIND_ICONS,
 } from './borrowingDisplay';
 import { SHARING_DISPLAYS } from './sharingDisplay';
-
-/** Keeps the day of the month from joining a right-to-left name. */
-const LEFT_TO_RIGHT_MARK = '\u200e';
-const NO_BREAK_SPACE = '\u00a0';
 
 interface BorrowingRowProps {
   borrowing: Borrowing;
@@ -60,6 +57,7 @@ function BorrowingRow({
     <Badge label={badgeLabel} icon={icon} tone={tone} />
   );
 
+  // LEFT_TO_RIGHT_MARK separates the day of the month from a right-to-left name.
   return (
     <ListRow
       title={title}

@@ -14,6 +14,7 @@ import {
   formatReapplyLabel,
   getFailedDetails,
 } from '../../domain/failedChangeText';
+import { UNKNOWN_FRIEND_NAME } from '../../domain/names';
 import { selectNowMs, selectToday } from '../../store/device/deviceSelectors';
 import { selectFriendById } from '../../store/friends/friendSelectors';
 import {
@@ -81,7 +82,7 @@ export default memo(function FailedChangeCard({
     return (
       selectFriendById(store.getState(), friendId)?.name ??
       failedChange.friendName ??
-      'A friend'
+      UNKNOWN_FRIEND_NAME
     );
   }
 

@@ -6,7 +6,7 @@ import {
   type DueContext,
   type FriendDueState,
 } from '../../domain/dueDates';
-import { compareNames } from '../../domain/names';
+import { compareNames, UNKNOWN_FRIEND_NAME } from '../../domain/names';
 import type { Friend } from '../../types/api';
 import type { LatestContact } from '../../types/records';
 import { selectToday } from '../device/deviceSelectors';
@@ -16,8 +16,6 @@ import type { RootState } from '../store';
 export interface FriendSummary extends FriendDueState {
   latestContact: LatestContact | undefined;
 }
-
-const UNKNOWN_FRIEND_NAME = 'A friend';
 
 export const selectLatestContacts = (
   state: RootState,
