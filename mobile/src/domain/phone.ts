@@ -110,3 +110,11 @@ export function formatNationalPhone(phone: string): string {
     ? phoneNumber.formatNational()
     : formatPhone(phone);
 }
+
+/** The country of the member's own number, or else the device's region. */
+export function getDefaultCountry(
+  ownPhone: string | undefined,
+  regionCode: string,
+): CountryCode {
+  return getPhoneCountry(ownPhone ?? '') ?? toCountryCode(regionCode);
+}

@@ -4,11 +4,11 @@ import type { ReactElement } from 'react';
 import { useController, type Control } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 
+import { MIN_CALENDAR_DATE } from '../../domain/calendarDate';
 import { formatShortDate } from '../../domain/dateText';
 import { selectToday } from '../../store/device/deviceSelectors';
 import { useAppSelector } from '../../store/hooks';
 import { spacing } from '../../theme/metrics';
-import { LIMITS } from '../../types/api';
 import DateRow from '../common/DateRow';
 import RowGroup from '../common/RowGroup';
 import SwitchRow from '../common/SwitchRow';
@@ -58,7 +58,7 @@ export default function ProfileFields({
             birthday.value ? formatShortDate(birthday.value, today) : 'Optional'
           }
           value={birthday.value ?? INITIAL_PICKER_DATE}
-          minimumDate={`${LIMITS.minYear}-01-01`}
+          minimumDate={MIN_CALENDAR_DATE}
           maximumDate={today}
           onChange={birthday.onChange}
           onClear={birthday.value ? () => birthday.onChange(null) : undefined}

@@ -2,18 +2,11 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm, type UseFormReturn } from 'react-hook-form';
 import { z } from 'zod';
 
-import { cleanLine } from '../../domain/text';
-import { LIMITS, type User } from '../../types/api';
+import type { User } from '../../types/api';
+import { shortTextSchema } from '../records/fieldSchemas';
 
 const profileSchema = z.object({
-  displayName: z
-    .string()
-    .overwrite(cleanLine)
-    .min(1, 'Enter your name')
-    .max(
-      LIMITS.shortTextLength,
-      `Keep it to ${LIMITS.shortTextLength} characters`,
-    ),
+  displayName: shortTextSchema.min(1, 'Enter your name'),
   birthday: z.string().nullable(),
   shareBirthday: z.boolean(),
 });

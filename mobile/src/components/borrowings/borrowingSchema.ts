@@ -8,14 +8,15 @@ import { formatAmountForEditing } from '../../domain/amountText';
 import { cleanLine } from '../../domain/text';
 import type { NumberSeparators } from '../../platform/device';
 import type { BorrowingFields } from '../../store/borrowings/borrowingThunks';
+import { BORROWING_DIRECTIONS, BORROWING_KINDS } from '../../types/enumValues';
 import { noteSchema, shortTextSchema } from '../records/fieldSchemas';
 
 const itemNameSchema = shortTextSchema.min(1, 'Enter what it is');
 
 const valuesSchema = z.object({
   friendId: z.string(),
-  direction: z.enum(['lent', 'borrowed']),
-  kind: z.enum(['money', 'item']),
+  direction: z.enum(BORROWING_DIRECTIONS),
+  kind: z.enum(BORROWING_KINDS),
   amountText: z.string(),
   currency: z.string(),
   itemName: z.string().overwrite(cleanLine),

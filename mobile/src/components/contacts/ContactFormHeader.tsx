@@ -2,7 +2,7 @@ import Calendar from 'lucide-react-native/icons/calendar';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { joinDateParts } from '../../domain/calendarDate';
+import { MIN_CALENDAR_DATE } from '../../domain/calendarDate';
 import { formatDay } from '../../domain/dateText';
 import { useDatePicker } from '../../hooks/useDatePicker';
 import { useIsLargeText } from '../../hooks/useIsLargeText';
@@ -10,7 +10,6 @@ import { selectToday } from '../../store/device/deviceSelectors';
 import { selectFriendName } from '../../store/friends/friendSelectors';
 import { useAppSelector } from '../../store/hooks';
 import { spacing } from '../../theme/metrics';
-import { LIMITS } from '../../types/api';
 import AppText from '../common/AppText';
 import Avatar from '../common/Avatar';
 import Button from '../common/Button';
@@ -21,8 +20,6 @@ interface ContactFormHeaderProps {
   date: string;
   onDateChange: (date: string) => void;
 }
-
-const MINIMUM_DATE = joinDateParts({ year: LIMITS.minYear, month: 1, day: 1 });
 
 export default function ContactFormHeader({
   title,
@@ -36,7 +33,7 @@ export default function ContactFormHeader({
   const { openDatePicker, datePicker } = useDatePicker({
     title: 'When was it?',
     value: date,
-    minimumDate: MINIMUM_DATE,
+    minimumDate: MIN_CALENDAR_DATE,
     maximumDate: today,
     onChange: onDateChange,
   });

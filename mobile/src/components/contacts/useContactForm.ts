@@ -4,7 +4,6 @@ import { z } from 'zod';
 
 import { getContactTime } from '../../domain/contacts';
 import { getFirstName } from '../../domain/names';
-import { cleanText, formatCount } from '../../domain/text';
 import {
   logContact,
   undoLogContact,
@@ -14,21 +13,17 @@ import { selectFriendById } from '../../store/friends/friendSelectors';
 import { useAppDispatch, useAppSelector, usePlatform } from '../../store/hooks';
 import { updateRecord } from '../../store/records/recordThunks';
 import { RecordNotFoundError } from '../../sync/localEdits';
-import { LIMITS, type Connect } from '../../types/api';
+import type { Connect } from '../../types/api';
+import { CONTACT_TYPES } from '../../types/enumValues';
 import { showToast } from '../common/showToast';
+import { noteSchema } from '../records/fieldSchemas';
 import { useUndoAction } from '../records/useUndoAction';
 
 const contactSchema = z.object({
   localDate: z.string(),
-  type: z.enum(['call', 'message', 'meet', 'other']),
+  type: z.enum(CONTACT_TYPES),
   mood: z.number().nullable(),
-  note: z
-    .string()
-    .overwrite(cleanText)
-    .max(
-      LIMITS.noteLength,
-      `Keep it to ${formatCount(LIMITS.noteLength, 'character')}`,
-    ),
+  note: noteSchema,
 });
 
 export type ContactValues = z.infer<typeof contactSchema>;

@@ -15,6 +15,7 @@ import { selectToday } from '../../store/device/deviceSelectors';
 import { selectFriendName } from '../../store/friends/friendSelectors';
 import type { RootState } from '../../store/store';
 import { LIMITS, type SpecialDate } from '../../types/api';
+import { DATE_KINDS } from '../../types/enumValues';
 import type { RecordFields } from '../../types/records';
 import { createFriendIdSchema, shortTextSchema } from '../records/fieldSchemas';
 
@@ -105,7 +106,7 @@ export function createDateSchema(
   return z
     .object({
       friendId: createFriendIdSchema(getState, storedDate?.friendId),
-      kind: z.enum(['birthday', 'friendiversary', 'other']),
+      kind: z.enum(DATE_KINDS),
       label: shortTextSchema,
       month: z.number(),
       day: z.number(),

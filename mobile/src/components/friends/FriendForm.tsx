@@ -8,7 +8,7 @@ import { useState, type ReactElement } from 'react';
 import { FormProvider, useForm } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
 
-import { getPhoneCountry, toCountryCode } from '../../domain/phone';
+import { getDefaultCountry } from '../../domain/phone';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import {
   createFriend,
@@ -60,9 +60,7 @@ export default function FriendForm({
     ownPhone,
     initialPhone: initialFriend?.phone ?? null,
   };
-  const defaultCountry =
-    (ownPhone && getPhoneCountry(ownPhone)) ||
-    toCountryCode(locale.getCountryCode());
+  const defaultCountry = getDefaultCountry(ownPhone, locale.getCountryCode());
   const form = useForm({
     resolver: zodResolver(createFriendSchema(phoneContext)),
     defaultValues: getInitialValues(initialFriend, defaultCountry),

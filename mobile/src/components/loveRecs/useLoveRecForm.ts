@@ -8,6 +8,12 @@ import {
 } from '../../store/loveRecs/saveLoveRec';
 import type { LoveRec } from '../../types/api';
 import {
+  LOVE_REC_CATEGORIES,
+  LOVE_REC_DIRECTIONS,
+  LOVE_REC_STATUSES,
+  LOVE_REC_TYPES,
+} from '../../types/enumValues';
+import {
   createFriendIdSchema,
   noteSchema,
   shortTextSchema,
@@ -15,12 +21,12 @@ import {
 import { useRecordForm, type RecordForm } from '../records/useRecordForm';
 
 const contentSchema = z.object({
-  type: z.enum(['love', 'rec']),
-  direction: z.enum(['given', 'received']),
+  type: z.enum(LOVE_REC_TYPES),
+  direction: z.enum(LOVE_REC_DIRECTIONS),
   title: shortTextSchema.min(1, 'Enter a title'),
-  category: z.enum(['book', 'film', 'music', 'place', 'other']),
+  category: z.enum(LOVE_REC_CATEGORIES),
   note: noteSchema,
-  status: z.enum(['new', 'tried', 'liked']),
+  status: z.enum(LOVE_REC_STATUSES),
   isShared: z.boolean(),
 });
 

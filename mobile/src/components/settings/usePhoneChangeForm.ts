@@ -3,10 +3,9 @@ import { useForm, type UseFormReturn } from 'react-hook-form';
 import { z } from 'zod';
 
 import {
-  getPhoneCountry,
+  getDefaultCountry,
   parsePhone,
   PHONE_ERROR_MESSAGES,
-  toCountryCode,
 } from '../../domain/phone';
 import { usePlatform } from '../../store/hooks';
 import type { PhoneFieldValue } from '../common/PhoneField';
@@ -42,8 +41,7 @@ export function usePhoneChangeForm(
   currentPhone: string,
 ): UseFormReturn<PhoneChangeInput, unknown, PhoneChangeValues> {
   const { locale } = usePlatform();
-  const country =
-    getPhoneCountry(currentPhone) ?? toCountryCode(locale.getCountryCode());
+  const country = getDefaultCountry(currentPhone, locale.getCountryCode());
 
   return useForm({
     resolver: zodResolver(createPhoneChangeSchema(currentPhone)),

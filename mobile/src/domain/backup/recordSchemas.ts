@@ -1,6 +1,16 @@
 import { z } from 'zod';
 
 import { LIMITS } from '../../types/api';
+import {
+  BORROWING_DIRECTIONS,
+  BORROWING_KINDS,
+  CONTACT_TYPES,
+  DATE_KINDS,
+  LOVE_REC_CATEGORIES,
+  LOVE_REC_DIRECTIONS,
+  LOVE_REC_STATUSES,
+  LOVE_REC_TYPES,
+} from '../../types/enumValues';
 import { isSupportedYear, isValidMonthDay } from '../calendarDate';
 import { LEAD_DAYS_OPTIONS } from '../specialDates';
 
@@ -64,7 +74,7 @@ const connectSchema = z.object({
   ...childShape,
   at: dateTimeSchema,
   localDate: dateSchema,
-  type: z.enum(['call', 'message', 'meet', 'other']),
+  type: z.enum(CONTACT_TYPES),
   mood: z.int().min(1).max(5).nullable(),
   note: noteSchema,
 });
@@ -72,7 +82,7 @@ const connectSchema = z.object({
 const specialDateSchema = z
   .object({
     ...childShape,
-    kind: z.enum(['birthday', 'friendiversary', 'other']),
+    kind: z.enum(DATE_KINDS),
     label: shortTextSchema,
     month: z.int().min(1).max(12),
     day: z.int().min(1).max(31),
@@ -93,8 +103,8 @@ const KIND_BY_FIELD = [
 const borrowingSchema = z
   .object({
     ...childShape,
-    direction: z.enum(['lent', 'borrowed']),
-    kind: z.enum(['money', 'item']),
+    direction: z.enum(BORROWING_DIRECTIONS),
+    kind: z.enum(BORROWING_KINDS),
     amountMinor: z.int().min(1).max(LIMITS.maxAmountMinor).nullable(),
     currency: z
       .string()
@@ -130,13 +140,13 @@ const borrowingSchema = z
 
 const loveRecSchema = z.object({
   ...childShape,
-  type: z.enum(['love', 'rec']),
+  type: z.enum(LOVE_REC_TYPES),
   about: z.enum(['me', 'friend']),
   title: requiredTextSchema,
-  category: z.enum(['book', 'film', 'music', 'place', 'other']),
+  category: z.enum(LOVE_REC_CATEGORIES),
   note: noteSchema,
-  direction: z.enum(['given', 'received']),
-  status: z.enum(['new', 'tried', 'liked']),
+  direction: z.enum(LOVE_REC_DIRECTIONS),
+  status: z.enum(LOVE_REC_STATUSES),
   createdAt: dateTimeSchema,
 });
 

@@ -6,7 +6,7 @@ import {
 } from '../../domain/addressBookImport';
 import type { CalendarDate } from '../../domain/calendarDate';
 import { mapInBatches } from '../../domain/mapInBatches';
-import { getPhoneCountry, toCountryCode } from '../../domain/phone';
+import { getDefaultCountry } from '../../domain/phone';
 import { DEFAULT_LEAD_DAYS } from '../../domain/specialDates';
 import type { RecordEdit } from '../../types/records';
 import { selectToday } from '../device/deviceSelectors';
@@ -21,9 +21,10 @@ const PARSE_BATCH_SIZE = 100;
 export function loadImportCandidates(): AppThunk<ImportCandidate[]> {
   return async (_dispatch, getState, { platform }) => {
     const ownPhone = requireUser(getState()).phone;
-    const country =
-      getPhoneCountry(ownPhone) ??
-      toCountryCode(platform.locale.getCountryCode());
+    const country = getDefaultCountry(
+      ownPhone,
+      platform.locale.getCountryCode(),
+    );
     const entries = await mapInBatches(
       await platform.addressBook.getEntries(),
       PARSE_BATCH_SIZE,
