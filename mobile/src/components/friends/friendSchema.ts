@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { DEFAULT_INTERVAL_DAYS } from '../../domain/intervals';
+import { DEFAULT_FRIEND_FIELDS } from '../../domain/friendDefaults';
 import {
   formatNationalPhone,
   getPhoneCountry,
@@ -80,6 +80,8 @@ export function getInitialValues(
   friend: Friend | undefined,
   defaultCountry: CountryCode,
 ): FriendFormValues {
+  const { intervalDays, isReachOutEnabled, showZodiac } =
+    friend ?? DEFAULT_FRIEND_FIELDS;
   return {
     name: friend?.name ?? '',
     phone: friend?.phone
@@ -88,9 +90,9 @@ export function getInitialValues(
           text: formatNationalPhone(friend.phone),
         }
       : { country: defaultCountry, text: '' },
-    intervalDays: friend?.intervalDays ?? DEFAULT_INTERVAL_DAYS,
-    isReachOutEnabled: friend?.isReachOutEnabled ?? true,
-    showZodiac: friend?.showZodiac ?? false,
+    intervalDays,
+    isReachOutEnabled,
+    showZodiac,
   };
 }
 

@@ -4,7 +4,7 @@ import type { Backup } from '../../domain/backup/parseBackup';
 import type { BackupRecord } from '../../domain/backup/recordSchemas';
 import { RestoreError } from '../../domain/backup/RestoreError';
 import { isIncomingProposal } from '../../domain/borrowings';
-import { DEFAULT_INTERVAL_DAYS } from '../../domain/intervals';
+import { DEFAULT_FRIEND_FIELDS } from '../../domain/friendDefaults';
 import type { FieldValues } from '../../sync/fields';
 import { getRestoredId } from '../../sync/reapply';
 import { LIMITS } from '../../types/api';
@@ -77,16 +77,11 @@ function createArchivedFriend(
   exportedAt: string,
 ): BackupRecord<'friend'> {
   return {
+    ...DEFAULT_FRIEND_FIELDS,
     id,
     name,
-    phone: null,
-    intervalDays: DEFAULT_INTERVAL_DAYS,
-    showZodiac: false,
     createdDate: exportedAt.slice(0, 'YYYY-MM-DD'.length),
-    isReachOutEnabled: true,
-    dueDateOverride: null,
     archivedAt: exportedAt,
-    linkedBirthdayLeadDays: null,
   };
 }
 

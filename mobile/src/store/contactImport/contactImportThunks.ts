@@ -5,6 +5,7 @@ import {
   type ImportCandidate,
 } from '../../domain/addressBookImport';
 import type { CalendarDate } from '../../domain/calendarDate';
+import { DEFAULT_FRIEND_FIELDS } from '../../domain/friendDefaults';
 import { mapInBatches } from '../../domain/mapInBatches';
 import { getDefaultCountry } from '../../domain/phone';
 import { DEFAULT_LEAD_DAYS } from '../../domain/specialDates';
@@ -52,15 +53,7 @@ function createImportEdits(
       type: 'create',
       entity: 'friend',
       id: friendId,
-      fields: {
-        ...schedule,
-        name,
-        phone,
-        showZodiac: false,
-        isReachOutEnabled: true,
-        archivedAt: null,
-        linkedBirthdayLeadDays: null,
-      },
+      fields: { ...DEFAULT_FRIEND_FIELDS, ...schedule, name, phone },
     },
   ];
   if (birthday) {

@@ -1,5 +1,6 @@
 import countBy from 'es-toolkit/compat/countBy';
 
+import { DEFAULT_FRIEND_FIELDS } from '../../domain/friendDefaults';
 import { readDeletionCascade } from '../../sync/friendDeletion';
 import type { Friend } from '../../types/api';
 import { isLiveChange, type Entity } from '../../types/records';
@@ -28,11 +29,9 @@ export function createFriend(
       createRecord(
         'friend',
         {
+          ...DEFAULT_FRIEND_FIELDS,
           ...details,
           createdDate: selectToday(getState()),
-          dueDateOverride: null,
-          archivedAt: null,
-          linkedBirthdayLeadDays: null,
         },
         friendId,
       ),
