@@ -8,8 +8,8 @@ import FriendForm from '../components/friends/FriendForm';
 import FriendNotFound from '../components/friends/FriendNotFound';
 import { useLastRecord } from '../components/records/useLastRecord';
 import { formatCount } from '../domain/text';
+import { selectFriendCount } from '../store/friends/friendSelectors';
 import { useAppSelector } from '../store/hooks';
-import { selectFriends } from '../store/records/recordSelectors';
 import { LIMITS } from '../types/api';
 import type { RootStackScreenProps } from '../types/navigation';
 
@@ -19,7 +19,7 @@ export default function FriendEditScreen({
 }: RootStackScreenProps<'FriendEdit'>): ReactElement {
   const friendId = route.params?.friendId;
   const { record: friend, isDeleted } = useLastRecord('friend', friendId);
-  const friendCount = useAppSelector(state => selectFriends(state).length);
+  const friendCount = useAppSelector(selectFriendCount);
   // Fixed at mount, so that reaching the limit never removes a form that is in use.
   const [isListFull] = useState(friendCount >= LIMITS.friendCount);
 

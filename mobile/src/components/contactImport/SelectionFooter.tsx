@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 
 import { formatCount, formatNumber } from '../../domain/text';
+import { selectFriendCount } from '../../store/friends/friendSelectors';
 import { useAppSelector } from '../../store/hooks';
-import { selectFriends } from '../../store/records/recordSelectors';
 import { LIMITS } from '../../types/api';
 import AppText from '../common/AppText';
 import Button from '../common/Button';
@@ -24,7 +24,7 @@ export default function SelectionFooter({
   selectedCount,
   onContinue,
 }: SelectionFooterProps): ReactElement {
-  const friendCount = useAppSelector(state => selectFriends(state).length);
+  const friendCount = useAppSelector(selectFriendCount);
 
   const availableCount = LIMITS.friendCount - friendCount;
   const isOverLimit = Math.max(selectedCount, 1) > availableCount;

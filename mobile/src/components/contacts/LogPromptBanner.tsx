@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { getFirstName } from '../../domain/names';
+import { selectLogPrompt } from '../../store/contacts/contactSelectors';
 import { logPromptDismissed } from '../../store/contacts/logPromptSlice';
 import { selectFriendById } from '../../store/friends/friendSelectors';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
@@ -11,7 +12,7 @@ import { useLogContactSheet } from './useLogContactSheet';
 /** Offers to log the call or message that the member has returned from. */
 export default function LogPromptBanner(): ReactElement {
   const dispatch = useAppDispatch();
-  const prompt = useAppSelector(state => state.logPrompt);
+  const prompt = useAppSelector(selectLogPrompt);
   const friend = useAppSelector(state =>
     selectFriendById(state, prompt?.friendId),
   );

@@ -2,6 +2,7 @@ import { useCallback, useEffect, useState } from 'react';
 
 import type { ContactLogPage } from '../../database/connects';
 import { loadContactLog } from '../../store/contacts/contactLogThunks';
+import { selectContactLogRevisions } from '../../store/contacts/contactSelectors';
 import { useAppDispatch, useAppSelector, usePlatform } from '../../store/hooks';
 import type { Connect } from '../../types/api';
 
@@ -23,7 +24,7 @@ export function useContactLog(friendId: string): ContactLog {
   const dispatch = useAppDispatch();
   const { crashReporter } = usePlatform();
   const revision = useAppSelector(
-    state => state.records.contactLogRevisions[friendId],
+    state => selectContactLogRevisions(state)[friendId],
   );
   const [limit, setLimit] = useState(PAGE_SIZE);
   const [page, setPage] = useState(EMPTY_PAGE);

@@ -3,6 +3,7 @@ import { useEffect, useMemo, useState } from 'react';
 import type { NoteMatch } from '../../database/connects';
 import { createSearchMatcher } from '../../domain/search';
 import { searchContactNotes } from '../../store/contacts/contactLogThunks';
+import { selectContactLogRevisions } from '../../store/contacts/contactSelectors';
 import {
   selectFriendSummariesByName,
   type FriendSummary,
@@ -28,7 +29,7 @@ const BLANK_SEARCH: NoteSearch = { query: '', matches: [] };
 function useNoteSearch(query: string): NoteSearch {
   const dispatch = useAppDispatch();
   const { crashReporter } = usePlatform();
-  const revisions = useAppSelector(state => state.records.contactLogRevisions);
+  const revisions = useAppSelector(selectContactLogRevisions);
   const [search, setSearch] = useState(BLANK_SEARCH);
 
   useEffect(() => {

@@ -9,6 +9,7 @@ import { parseBackup, type Backup } from '../../domain/backup/parseBackup';
 import { RestoreError } from '../../domain/backup/RestoreError';
 import { yieldToEventLoop } from '../../domain/mapInBatches';
 import { selectToday } from '../device/deviceSelectors';
+import { selectDeletedFriendNames } from '../friends/friendSelectors';
 import {
   loadAllRecords,
   loadDeletedIds,
@@ -23,7 +24,7 @@ export function exportBackup(): AppThunk<'saved' | 'cancelled'> {
   return async (dispatch, getState, { platform }) => {
     const text = serializeBackup(
       await dispatch(loadAllRecords()),
-      getState().records.deletedFriendNames,
+      selectDeletedFriendNames(getState()),
       platform.clock.getNow(),
     );
     return platform.files.saveTextFile(

@@ -13,6 +13,7 @@ import {
   selectToday,
 } from '../device/deviceSelectors';
 import {
+  selectDeletedFriendNames,
   selectFriendName,
   selectLatestContacts,
   selectRemindersPausedUntil,
@@ -89,7 +90,7 @@ export function createNotificationEffects(
       }
       return {
         friends: selectFriends(state),
-        deletedFriendNames: state.records.deletedFriendNames,
+        deletedFriendNames: selectDeletedFriendNames(state),
         lastContactDateByFriendId: Object.fromEntries(
           Object.values(selectLatestContacts(state)).map(contact => [
             contact.friendId,

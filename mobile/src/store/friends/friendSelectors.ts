@@ -94,5 +94,12 @@ export const selectFriendSummariesByDueDate = createSelector(
 /** Also names a deleted friend that a shared copy still refers to. */
 export const selectFriendName = (state: RootState, friendId: string): string =>
   selectFriendById(state, friendId)?.name ??
-  state.records.deletedFriendNames[friendId] ??
+  selectDeletedFriendNames(state)[friendId] ??
   UNKNOWN_FRIEND_NAME;
+
+export const selectDeletedFriendNames = (
+  state: RootState,
+): Record<string, string> => state.records.deletedFriendNames;
+
+export const selectFriendCount = (state: RootState): number =>
+  selectFriends(state).length;
