@@ -7,10 +7,10 @@ import ConfirmDialog from '../components/common/ConfirmDialog';
 import EmptyState from '../components/common/EmptyState';
 import NavigationHeader from '../components/common/NavigationHeader';
 import Screen from '../components/common/Screen';
-import { showErrorToast } from '../components/common/showToast';
+import { useSaveEdit } from '../components/records/useSaveEdit';
 import FailedChangeCard from '../components/sync/FailedChangeCard';
 import { useListProps } from '../hooks/useListProps';
-import { useAppDispatch, useAppSelector, usePlatform } from '../store/hooks';
+import { useAppSelector } from '../store/hooks';
 import { discardFailedChange } from '../store/sync/failedChangeThunks';
 import { selectFailedChanges } from '../store/sync/syncSelectors';
 import type { RootStackScreenProps } from '../types/navigation';
@@ -19,8 +19,7 @@ import type { FailedChange } from '../types/records';
 export default function SyncIssuesScreen({
   navigation,
 }: RootStackScreenProps<'SyncIssues'>): ReactElement {
-  const dispatch = useAppDispatch();
-  const { crashReporter } = usePlatform();
+  const saveEdit = useSaveEdit('discardFailedChange');
   const listProps = useListProps();
   const failedChanges = useAppSelector(selectFailedChanges);
   const [changeToDiscard, setChangeToDiscard] = useState<FailedChange | null>(
@@ -28,12 +27,9 @@ export default function SyncIssuesScreen({
   );
 
   async function handleDiscard(failedChange: FailedChange): Promise<void> {
-    try {
-      await dispatch(discardFailedChange(failedChange));
-    } catch (error) {
-      crashReporter.reportError(error, 'discardFailedChange');
-      showErrorToast('Couldn’t discard it. Try again.');
-    }
+    await saveEdit(discardFailedChange(failedChange), {
+      failureMessage: 'Couldn’t discard it. Try again.',
+    });
     setChangeToDiscard(null);
   }
 

@@ -2,11 +2,11 @@ import type { ReactElement } from 'react';
 
 import { formatBorrowingTitle } from '../../domain/borrowings';
 import { formatLeadingName, getFirstName } from '../../domain/names';
-import { useAppDispatch, usePlatform } from '../../store/hooks';
+import { usePlatform } from '../../store/hooks';
 import { updateRecord } from '../../store/records/recordThunks';
 import type { Borrowing, Friend } from '../../types/api';
 import Button from '../common/Button';
-import { showErrorToast, showToast } from '../common/showToast';
+import { useSaveEdit } from '../records/useSaveEdit';
 
 interface ShareButtonProps {
   borrowing: Borrowing;
@@ -17,23 +17,19 @@ export default function ShareButton({
   borrowing,
   friend,
 }: ShareButtonProps): ReactElement {
-  const dispatch = useAppDispatch();
-  const { crashReporter, locale } = usePlatform();
+  const saveEdit = useSaveEdit('shareBorrowing');
+  const { locale } = usePlatform();
 
-  async function shareBorrowing(): Promise<void> {
-    try {
-      await dispatch(
-        updateRecord('borrowing', borrowing.id, {
-          sharedWithUserId: friend.linkedUserId,
-        }),
-      );
-      showToast(
-        `${formatLeadingName(getFirstName(friend.name))} will be asked to confirm`,
-      );
-    } catch (error) {
-      crashReporter.reportError(error, 'shareBorrowing');
-      showErrorToast('Couldn’t share that. Try again.');
-    }
+  function shareBorrowing(): Promise<void> {
+    return saveEdit(
+      updateRecord('borrowing', borrowing.id, {
+        sharedWithUserId: friend.linkedUserId,
+      }),
+      {
+        successMessage: `${formatLeadingName(getFirstName(friend.name))} will be asked to confirm`,
+        failureMessage: 'Couldn’t share that. Try again.',
+      },
+    );
   }
 
   return (

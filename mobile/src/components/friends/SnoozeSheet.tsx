@@ -8,12 +8,12 @@ import { getSnoozeOptions } from '../../domain/dueDates';
 import { getFirstName } from '../../domain/names';
 import { useDatePicker } from '../../hooks/useDatePicker';
 import { selectToday } from '../../store/device/deviceSelectors';
-import { useAppDispatch, useAppSelector, usePlatform } from '../../store/hooks';
+import { useAppSelector } from '../../store/hooks';
 import { updateRecord } from '../../store/records/recordThunks';
 import type { AppThunk } from '../../store/store';
 import { LIMITS, type Friend } from '../../types/api';
 import MenuSheet, { type MenuItem } from '../common/MenuSheet';
-import { showErrorToast, showToast } from '../common/showToast';
+import { useSaveEdit } from '../records/useSaveEdit';
 import { useUndoAction } from '../records/useUndoAction';
 
 interface SnoozeSheetProps {
@@ -27,8 +27,7 @@ export default function SnoozeSheet({
   isVisible,
   onClose,
 }: SnoozeSheetProps): ReactElement {
-  const dispatch = useAppDispatch();
-  const { crashReporter } = usePlatform();
+  const saveEdit = useSaveEdit('snoozeFriend');
   const createUndoAction = useUndoAction();
   const today = useAppSelector(selectToday);
   const tomorrow = addDays(today, 1);
@@ -44,16 +43,12 @@ export default function SnoozeSheet({
     return updateRecord('friend', friend.id, { dueDateOverride });
   }
 
-  async function snoozeUntil(date: string): Promise<void> {
-    try {
-      await dispatch(setOverride(date));
-      showToast(`Snoozed until ${formatLongDate(date, today)}`, [
-        createUndoAction(setOverride(friend.dueDateOverride)),
-      ]);
-    } catch (error) {
-      crashReporter.reportError(error, 'snoozeFriend');
-      showErrorToast('Couldn’t snooze. Try again.');
-    }
+  function snoozeUntil(date: string): Promise<void> {
+    return saveEdit(setOverride(date), {
+      successMessage: `Snoozed until ${formatLongDate(date, today)}`,
+      successActions: [createUndoAction(setOverride(friend.dueDateOverride))],
+      failureMessage: 'Couldn’t snooze. Try again.',
+    });
   }
 
   const items: MenuItem[] = [

@@ -2,12 +2,11 @@ import Trash2 from 'lucide-react-native/icons/trash-2';
 import { useState, type ReactElement } from 'react';
 
 import { capitalizeText } from '../../domain/text';
-import { useAppDispatch, usePlatform } from '../../store/hooks';
 import { deleteRecord } from '../../store/records/recordThunks';
 import type { WritableEntity } from '../../types/records';
 import ConfirmDialog from '../common/ConfirmDialog';
 import IconButton from '../common/IconButton';
-import { showErrorToast, showToast } from '../common/showToast';
+import { useSaveEdit } from './useSaveEdit';
 
 const PARTICIPLES = { Delete: 'deleted', Withdraw: 'withdrawn' };
 
@@ -30,20 +29,16 @@ export default function DeleteRecordButton({
   message,
   onConfirmed,
 }: DeleteRecordButtonProps): ReactElement {
-  const dispatch = useAppDispatch();
-  const { crashReporter } = usePlatform();
+  const saveEdit = useSaveEdit('deleteRecord');
   const [isDialogVisible, setIsDialogVisible] = useState(false);
 
-  async function handleConfirm(): Promise<void> {
+  function handleConfirm(): Promise<void> {
     setIsDialogVisible(false);
     onConfirmed();
-    try {
-      await dispatch(deleteRecord(entity, id));
-      showToast(`${capitalizeText(noun)} ${PARTICIPLES[verb]}`);
-    } catch (error) {
-      crashReporter.reportError(error, 'deleteRecord');
-      showErrorToast('Couldn’t delete that. Try again.');
-    }
+    return saveEdit(deleteRecord(entity, id), {
+      successMessage: `${capitalizeText(noun)} ${PARTICIPLES[verb]}`,
+      failureMessage: 'Couldn’t delete that. Try again.',
+    });
   }
 
   return (

@@ -1,24 +1,19 @@
 import { useCallback } from 'react';
 
-import { useAppDispatch, usePlatform } from '../../store/hooks';
 import type { AppThunk } from '../../store/store';
-import { showErrorToast } from '../common/showToast';
 import type { Action } from '../common/types';
+import { useSaveEdit } from './useSaveEdit';
 
 /** Returns a function that builds a toast's Undo button from the thunk that reverts an edit. */
 export function useUndoAction(): (undoThunk: AppThunk) => Action {
-  const dispatch = useAppDispatch();
-  const { crashReporter } = usePlatform();
+  const saveEdit = useSaveEdit('undoEdit');
 
   return useCallback(
     undoThunk => ({
       label: 'Undo',
       onPress: () =>
-        dispatch(undoThunk).catch(error => {
-          crashReporter.reportError(error, 'undoEdit');
-          showErrorToast('Couldn’t undo that');
-        }),
+        saveEdit(undoThunk, { failureMessage: 'Couldn’t undo that' }),
     }),
-    [crashReporter, dispatch],
+    [saveEdit],
   );
 }

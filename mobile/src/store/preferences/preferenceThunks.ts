@@ -10,17 +10,19 @@ export function updatePreferences(patch: Partial<Preferences>): AppThunk {
   };
 }
 
+/** Restores the previous toggles if the new ones cannot be stored. */
 export function setNotificationToggle(
   category: NotificationCategory,
   isEnabled: boolean,
 ): AppThunk {
-  return (dispatch, getState) =>
-    dispatch(
-      updatePreferences({
-        notificationToggles: {
-          ...selectNotificationToggles(getState()),
-          [category]: isEnabled,
-        },
-      }),
-    );
+  return async (dispatch, getState) => {
+    const previousToggles = selectNotificationToggles(getState());
+    const notificationToggles = { ...previousToggles, [category]: isEnabled };
+    try {
+      await dispatch(updatePreferences({ notificationToggles }));
+    } catch (error) {
+      dispatch(preferencesChanged({ notificationToggles: previousToggles }));
+      throw error;
+    }
+  };
 }
