@@ -17,6 +17,7 @@ import type { Connect } from '../../types/api';
 import { CONTACT_TYPES } from '../../types/enumValues';
 import { showToast } from '../common/showToast';
 import { noteSchema } from '../records/fieldSchemas';
+import { SAVE_FAILED_MESSAGE } from '../records/useSaveEdit';
 import { useUndoAction } from '../records/useUndoAction';
 
 const contactSchema = z.object({
@@ -109,7 +110,7 @@ export function useContactForm(
         });
       } else {
         crashReporter.reportError(error, 'saveContact');
-        form.setError('root', { message: 'Couldn’t save. Try again.' });
+        form.setError('root', { message: SAVE_FAILED_MESSAGE });
       }
     }
   }

@@ -1,11 +1,10 @@
 import Lock from 'lucide-react-native/icons/lock';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { formatMonthDay } from '../../domain/dateText';
 import { formatLeadingName, getFirstName } from '../../domain/names';
 import type { VisibleDate } from '../../domain/specialDates';
-import { useAppDispatch, usePlatform } from '../../store/hooks';
 import { updateRecord } from '../../store/records/recordThunks';
 import { spacing } from '../../theme/metrics';
 import type { LeadDays } from '../../types/api';
@@ -15,6 +14,7 @@ import FieldError from '../common/FieldError';
 import IconTile from '../common/IconTile';
 import ListRow from '../common/ListRow';
 import Sheet from '../common/Sheet';
+import { useInstantSave } from '../records/useInstantSave';
 import { REMINDER_OPTIONS } from './dateOptions';
 import DateReminderHint from './DateReminderHint';
 
@@ -30,23 +30,15 @@ export default function SharedBirthdaySheet({
   isVisible,
   onClose,
 }: SharedBirthdaySheetProps): ReactElement {
-  const dispatch = useAppDispatch();
-  const { crashReporter } = usePlatform();
-  const [errorMessage, setErrorMessage] = useState<string>();
+  const { saveEdit, errorMessage } = useInstantSave('saveLeadDays');
 
   const { friend } = birthday;
   const firstName = getFirstName(friend.name);
 
-  async function saveLeadDays(leadDays: LeadDays): Promise<void> {
-    setErrorMessage(undefined);
-    try {
-      await dispatch(
-        updateRecord('friend', friend.id, { linkedBirthdayLeadDays: leadDays }),
-      );
-    } catch (error) {
-      crashReporter.reportError(error, 'saveLeadDays');
-      setErrorMessage('Couldn’t save. Try again.');
-    }
+  function saveLeadDays(leadDays: LeadDays): Promise<void> {
+    return saveEdit(
+      updateRecord('friend', friend.id, { linkedBirthdayLeadDays: leadDays }),
+    );
   }
 
   return (

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import Lock from 'lucide-react-native/icons/lock';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { getLocalDate } from '../../domain/calendarDate';
@@ -10,7 +10,7 @@ import { getFirstName } from '../../domain/names';
 import { capitalizeText } from '../../domain/text';
 import { selectToday } from '../../store/device/deviceSelectors';
 import { selectFriendName } from '../../store/friends/friendSelectors';
-import { useAppDispatch, useAppSelector, usePlatform } from '../../store/hooks';
+import { useAppSelector } from '../../store/hooks';
 import { updateRecord } from '../../store/records/recordThunks';
 import { spacing } from '../../theme/metrics';
 import type { LoveRec } from '../../types/api';
@@ -23,6 +23,7 @@ import IconTile from '../common/IconTile';
 import ListRow from '../common/ListRow';
 import NavigationHeader from '../common/NavigationHeader';
 import Screen from '../common/Screen';
+import { useInstantSave } from '../records/useInstantSave';
 import DeleteLoveRecButton from './DeleteLoveRecButton';
 import { CATEGORY_ICONS, TYPE_NOUNS } from './loveRecOptions';
 import StatusField from './StatusField';
@@ -36,22 +37,14 @@ export default function ReceivedLoveRec({
   loveRec,
 }: ReceivedLoveRecProps): ReactElement {
   const navigation = useNavigation();
-  const dispatch = useAppDispatch();
-  const { crashReporter } = usePlatform();
+  const { saveEdit, errorMessage } = useInstantSave('saveLoveRecStatus');
   const today = useAppSelector(selectToday);
   const friendName = useAppSelector(state =>
     selectFriendName(state, loveRec.friendId),
   );
-  const [errorMessage, setErrorMessage] = useState<string>();
 
-  async function saveStatus(status: LoveRec['status']): Promise<void> {
-    setErrorMessage(undefined);
-    try {
-      await dispatch(updateRecord('loveRec', loveRec.id, { status }));
-    } catch (error) {
-      crashReporter.reportError(error, 'saveLoveRecStatus');
-      setErrorMessage('Couldn’t save. Try again.');
-    }
+  function saveStatus(status: LoveRec['status']): Promise<void> {
+    return saveEdit(updateRecord('loveRec', loveRec.id, { status }));
   }
 
   const { friendId, type, title, category, note, createdAt } = loveRec;

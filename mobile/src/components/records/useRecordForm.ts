@@ -10,6 +10,7 @@ import { Keyboard } from 'react-native';
 
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import { usePlatform } from '../../store/hooks';
+import { SAVE_FAILED_MESSAGE } from './useSaveEdit';
 
 type SaveValues<Values> = (values: Values) => Promise<unknown>;
 
@@ -63,7 +64,7 @@ export function useRecordForm<Values extends FieldValues>({
         await save(validValues);
       } catch (error) {
         crashReporter.reportError(error, 'saveRecord');
-        form.setError('root', { message: 'Couldn’t save. Try again.' });
+        form.setError('root', { message: SAVE_FAILED_MESSAGE });
         return;
       }
       haptics.trigger('success');

@@ -35,6 +35,7 @@ import Button from '../common/Button';
 import Card from '../common/Card';
 import IconTile from '../common/IconTile';
 import { showErrorToast, showToast } from '../common/showToast';
+import { SAVE_FAILED_MESSAGE } from '../records/useSaveEdit';
 import FailedDetailRow from './FailedDetailRow';
 
 interface FailedChangeCardProps {
@@ -73,7 +74,7 @@ export default memo(function FailedChangeCard({
         showErrorToast('This friend is no longer on your list');
       } else {
         crashReporter.reportError(error, 'reapplyFailedChange');
-        showErrorToast('Couldn’t save. Try again.');
+        showErrorToast(SAVE_FAILED_MESSAGE);
       }
     }
   }
