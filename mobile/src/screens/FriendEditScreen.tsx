@@ -42,11 +42,5 @@ export default function FriendEditScreen({
       </Screen>
     );
   }
-  return (
-    <FriendForm
-      key={friendId}
-      friend={friend}
-      isDeleted={friend !== undefined && isDeleted}
-    />
-  );
+  return <FriendForm key={friendId} friend={friend} isDeleted={isDeleted} />;
 }

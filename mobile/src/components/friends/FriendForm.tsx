@@ -1,23 +1,7 @@
-import { zodResolver } from '@hookform/resolvers/zod';
-import {
-  StackActions,
-  useNavigation,
-  useNavigationState,
-} from '@react-navigation/native';
-import { useState, type ReactElement } from 'react';
-import { FormProvider, useForm } from 'react-hook-form';
+import type { ReactElement } from 'react';
+import { FormProvider } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
 
-import { getDefaultCountry } from '../../domain/phone';
-import { useDiscardGuard } from '../../hooks/useDiscardGuard';
-import {
-  createFriend,
-  type FriendDetails,
-} from '../../store/friends/friendThunks';
-import { useAppDispatch, useAppSelector, usePlatform } from '../../store/hooks';
-import { selectFriends } from '../../store/records/recordSelectors';
-import { createRecordId, updateRecord } from '../../store/records/recordThunks';
-import { selectUser } from '../../store/session/sessionSelectors';
 import { spacing } from '../../theme/metrics';
 import type { Friend } from '../../types/api';
 import NavigationHeader from '../common/NavigationHeader';
@@ -26,11 +10,7 @@ import SaveFooter from '../records/SaveFooter';
 import DeleteFriendButton from './DeleteFriendButton';
 import FriendIdentityFields from './FriendIdentityFields';
 import FriendReminderFields from './FriendReminderFields';
-import {
-  createFriendSchema,
-  getChangedDetails,
-  getInitialValues,
-} from './friendSchema';
+import { useFriendForm } from './useFriendForm';
 
 interface FriendFormProps {
   /** Undefined for a new friend. */
@@ -43,58 +23,14 @@ export default function FriendForm({
   friend,
   isDeleted,
 }: FriendFormProps): ReactElement {
-  const navigation = useNavigation();
-  const isOpenedFromTab = useNavigationState(
-    ({ routes, index }) => routes[index - 1]?.name === 'Tabs',
-  );
-  const dispatch = useAppDispatch();
-  const { crashReporter, haptics, locale } = usePlatform();
-  const ownPhone = useAppSelector(selectUser)?.phone;
-  const friends = useAppSelector(selectFriends);
-  const [initialFriend] = useState(friend);
-  const [friendId] = useState(() => friend?.id ?? createRecordId());
-
-  const otherFriends = friends.filter(({ id }) => id !== friendId);
-  const phoneContext = {
-    otherFriends,
-    ownPhone,
-    initialPhone: initialFriend?.phone ?? null,
-  };
-  const defaultCountry = getDefaultCountry(ownPhone, locale.getCountryCode());
-  const form = useForm({
-    resolver: zodResolver(createFriendSchema(phoneContext)),
-    defaultValues: getInitialValues(initialFriend, defaultCountry),
-  });
-  const { isDirty, errors } = form.formState;
-  const { discardDialog, disableGuard } = useDiscardGuard(
-    isDirty && !isDeleted,
-  );
-
-  async function handleSave(details: FriendDetails): Promise<void> {
-    try {
-      await dispatch(
-        initialFriend
-          ? updateRecord(
-              'friend',
-              friendId,
-              getChangedDetails(details, initialFriend),
-            )
-          : createFriend(friendId, details),
-      );
-    } catch (error) {
-      crashReporter.reportError(error, 'saveFriend');
-      form.setError('root', { message: 'Couldn’t save. Try again.' });
-      return;
-    }
-    haptics.trigger('success');
-    disableGuard();
-    // A new friend's page comes next, unless another form is waiting for that friend.
-    if (!initialFriend && isOpenedFromTab) {
-      navigation.dispatch(StackActions.replace('Friend', { friendId }));
-    } else {
-      navigation.goBack();
-    }
-  }
+  const {
+    form,
+    friendId,
+    phoneContext,
+    discardDialog,
+    submitForm,
+    disableGuard,
+  } = useFriendForm(friend, isDeleted);
 
   return (
     <Screen
@@ -117,8 +53,8 @@ export default function FriendForm({
         <SaveFooter
           noun="friend"
           isDeleted={isDeleted}
-          error={errors.root?.message}
-          onSave={form.handleSubmit(handleSave)}
+          error={form.formState.errors.root?.message}
+          onSave={submitForm}
         />
       }
       contentStyle={styles.content}
@@ -129,7 +65,7 @@ export default function FriendForm({
           friend={friend}
           phoneContext={phoneContext}
         />
-        <FriendReminderFields otherFriends={otherFriends} />
+        <FriendReminderFields otherFriends={phoneContext.otherFriends} />
       </FormProvider>
       {discardDialog}
     </Screen>

@@ -16,5 +16,8 @@ export function useLastRecord<Name extends StoredEntity>(
     setLastVersion(record);
   }
 
-  return { record: record ?? lastVersion, isDeleted: !record };
+  return {
+    record: record ?? lastVersion,
+    isDeleted: !record && lastVersion !== undefined,
+  };
 }

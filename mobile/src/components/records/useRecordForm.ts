@@ -14,28 +14,40 @@ import { SAVE_FAILED_MESSAGE } from './useSaveEdit';
 
 type SaveValues<Values> = (values: Values) => Promise<unknown>;
 
-interface RecordFormOptions<Values extends FieldValues> {
-  resolver: Resolver<Values>;
+/** `Values` are the inputs, and `ValidValues` are the output of the schema. */
+interface RecordFormOptions<Values extends FieldValues, ValidValues> {
+  resolver: Resolver<Values, unknown, ValidValues>;
   /** An input that the member has not changed follows these, so a save does not revert another device's edit. */
   values: Values;
-  saveValues: SaveValues<Values>;
+  saveValues: SaveValues<ValidValues>;
+  /** A sync has deleted the record, so the screen closes without the discard dialog. */
+  isDeleted?: boolean;
+  /** Defaults to `navigation.goBack`. */
+  navigateAfterSave?: () => void;
 }
 
-export interface RecordForm<Values extends FieldValues> {
-  form: UseFormReturn<Values>;
+export interface RecordForm<Values extends FieldValues, ValidValues = Values> {
+  form: UseFormReturn<Values, unknown, ValidValues>;
   discardDialog: ReactNode;
   /** Validates, calls `save` (by default `saveValues`) and closes the screen. A failed save becomes the form's root error. */
-  submitForm: (save?: SaveValues<Values>) => Promise<void>;
+  submitForm: (save?: SaveValues<ValidValues>) => Promise<void>;
   /** Leaves without the discard dialog. */
   closeScreen: () => void;
+  /** Call it before leaving the screen in any other way. */
+  disableGuard: () => void;
 }
 
 /** The form of a screen that adds or edits one record. */
-export function useRecordForm<Values extends FieldValues>({
+export function useRecordForm<
+  Values extends FieldValues,
+  ValidValues = Values,
+>({
   resolver,
   values,
   saveValues,
-}: RecordFormOptions<Values>): RecordForm<Values> {
+  isDeleted = false,
+  navigateAfterSave,
+}: RecordFormOptions<Values, ValidValues>): RecordForm<Values, ValidValues> {
   const navigation = useNavigation();
   const { crashReporter, haptics } = usePlatform();
   const form = useForm({
@@ -48,7 +60,7 @@ export function useRecordForm<Values extends FieldValues>({
     },
   });
   const { discardDialog, disableGuard } = useDiscardGuard(
-    form.formState.isDirty,
+    form.formState.isDirty && !isDeleted,
   );
 
   function closeScreen(): void {
@@ -68,9 +80,14 @@ export function useRecordForm<Values extends FieldValues>({
         return;
       }
       haptics.trigger('success');
-      closeScreen();
+      disableGuard();
+      if (navigateAfterSave) {
+        navigateAfterSave();
+      } else {
+        navigation.goBack();
+      }
     })();
   }
 
-  return { form, discardDialog, submitForm, closeScreen };
+  return { form, discardDialog, submitForm, closeScreen, disableGuard };
 }
