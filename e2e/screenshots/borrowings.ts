@@ -178,7 +178,11 @@ test('version conflict', async ({ api, openDevice }) => {
     ...fields,
     amountMinor: 1_800,
   });
-  const device = await openDevice({ phone: member.phone });
+  // A notification would cover the header.
+  const device = await openDevice({
+    phone: member.phone,
+    settings: { notificationPermission: 'denied' },
+  });
   const { page } = device;
   // Without a socket the device does not learn of the edit until it confirms.
   await page.routeWebSocket(/socket\.io/, () => undefined);

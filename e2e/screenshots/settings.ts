@@ -16,13 +16,10 @@ test('settings with the sample account', async ({ openDevice }) => {
   const { page } = device;
   await device.navigate('Settings');
   await expect(page.getByText('Up to date')).toBeVisible();
-  await captureScreen(page, 'settings/top');
-
-  await page.getByText('Version').scrollIntoViewIfNeeded();
-  await captureScreen(page, 'settings/bottom');
+  await captureScreen(page, 'settings/main');
 
   await pressButton(page, 'Sign out');
-  await captureScreen(page, 'settings/signOut');
+  await captureScreen(page, 'settings/sign-out');
   await pressButton(page, 'Cancel');
 
   await device.navigate('ProfileEdit');
@@ -51,11 +48,12 @@ test('settings on a break, then offline', async ({ api, openDevice }) => {
   await device.setOnline(false);
   await page.getByRole('switch', { name: 'Let friends find me' }).click();
   await captureScreen(page, 'settings/offline');
+  await expect(page.getByRole('alert')).toBeHidden();
   await device.navigate('Devices');
   await expect(page.getByText('That didn’t load')).toBeVisible();
-  await captureScreen(page, 'settings/devicesOffline');
+  await captureScreen(page, 'settings/devices-offline');
   await device.navigate('NotificationSettings');
-  await captureScreen(page, 'settings/notificationsDenied');
+  await captureScreen(page, 'settings/notifications-denied');
 });
 
 test('sign-out with an unsent change', async ({ api, openDevice }) => {
@@ -68,7 +66,7 @@ test('sign-out with an unsent change', async ({ api, openDevice }) => {
   await pressButton(page, 'Save');
   await expect(page.getByRole('textbox', { name: 'Name' })).toBeHidden();
   await device.navigate('Settings');
-  await captureScreen(page, 'settings/rightToLeftName');
+  await captureScreen(page, 'settings/right-to-left-name');
 
   await pressButton(page, 'Sign out');
   await page
@@ -76,7 +74,7 @@ test('sign-out with an unsent change', async ({ api, openDevice }) => {
     .getByText('Sign out', { exact: true })
     .click();
   await expect(page.getByText('1 change isn’t synced')).toBeVisible();
-  await captureScreen(page, 'settings/signOutWarning');
+  await captureScreen(page, 'settings/sign-out-warning');
 });
 
 test('devices, phone change and deletion', async ({ api, openDevice }) => {
@@ -87,22 +85,22 @@ test('devices, phone change and deletion', async ({ api, openDevice }) => {
   await expect(page.getByText('This device')).toBeVisible();
   await captureScreen(page, 'settings/devices');
   await pressButton(page, 'Sign out Test client');
-  await captureScreen(page, 'settings/deviceSignOut');
+  await captureScreen(page, 'settings/device-sign-out');
   await pressButton(page, 'Cancel');
 
   await device.navigate('PhoneChange');
-  await captureScreen(page, 'settings/phoneChange');
+  await captureScreen(page, 'settings/phone-change');
   await page.getByLabel('New phone number').fill(phone);
   await pressButton(page, 'Send me a code');
-  await captureScreen(page, 'settings/phoneChangeError');
+  await captureScreen(page, 'settings/phone-change-error');
   await page.getByLabel('New phone number').fill(createPhone());
   await pressButton(page, 'Send me a code');
   await expect(page.getByText('Check your texts')).toBeVisible();
-  await captureScreen(page, 'settings/phoneChangeCode');
+  await captureScreen(page, 'settings/phone-change-code');
 
   await device.navigate('AccountDeletion');
   await captureScreen(page, 'settings/deletion');
   await pressButton(page, 'Send a code to confirm');
   await expect(page.getByText('Confirm it’s you')).toBeVisible();
-  await captureScreen(page, 'settings/deletionCode');
+  await captureScreen(page, 'settings/deletion-code');
 });

@@ -19,17 +19,17 @@ test('Welcome', async ({ openDevice }) => {
   const { page } = device;
 
   await page.getByLabel('Your phone number').fill('2025550123');
-  await captureScreen(page, 'signIn/welcome');
+  await captureScreen(page, 'sign-in/welcome');
 
   await submitPhone(page, '202555');
-  await captureError(page, 'signIn/welcome-invalid');
+  await captureError(page, 'sign-in/welcome-invalid');
 
   await device.setOnline(false);
   await submitPhone(page, '2025550123');
-  await captureError(page, 'signIn/welcome-offline');
+  await captureError(page, 'sign-in/welcome-offline');
 
   await page.getByRole('button', { name: /^Country/ }).click();
-  await captureScreen(page, 'signIn/welcome-countries');
+  await captureScreen(page, 'sign-in/welcome-countries');
 });
 
 test('Welcome after a revoked session', async ({ api, openDevice }) => {
@@ -46,7 +46,7 @@ test('Welcome after a revoked session', async ({ api, openDevice }) => {
   await device.launch();
 
   await expect(device.page.getByText('You were signed out')).toBeVisible();
-  await captureScreen(device.page, 'signIn/welcome-signed-out');
+  await captureScreen(device.page, 'sign-in/welcome-signed-out');
 });
 
 test('Code', async ({ api, openDevice }) => {
@@ -56,19 +56,19 @@ test('Code', async ({ api, openDevice }) => {
 
   await submitPhone(page, phone);
   await codeInput.fill('481');
-  await captureScreen(page, 'signIn/code');
+  await captureScreen(page, 'sign-in/code');
 
   const wrongCode =
     (await api.getLastCode(phone)) === '000000' ? '111111' : '000000';
   await codeInput.fill(wrongCode);
-  await captureError(page, 'signIn/code-wrong');
+  await captureError(page, 'sign-in/code-wrong');
 
   await page.route('/auth/verify', route =>
     route.fulfill({ status: 400, json: { error: { code: 'code_expired' } } }),
   );
   await codeInput.fill(wrongCode);
   await page.clock.fastForward('10:00');
-  await captureError(page, 'signIn/code-expired');
+  await captureError(page, 'sign-in/code-expired');
 });
 
 test('Profile setup', async ({ openDevice }) => {
@@ -78,18 +78,18 @@ test('Profile setup', async ({ openDevice }) => {
   });
   const { page } = device;
   const continueButton = page.getByRole('button', { name: 'Continue' });
-  await captureScreen(page, 'signIn/profile-empty');
+  await captureScreen(page, 'sign-in/profile-empty');
 
   await continueButton.click();
-  await captureError(page, 'signIn/profile-invalid');
+  await captureError(page, 'sign-in/profile-invalid');
 
   await page.getByLabel('Your name').fill('Alex Rivera');
   await page.getByRole('button', { name: 'Birthday, Optional' }).click();
   await device.pickDate('1994-09-23');
   await page.getByRole('switch', { name: 'Share my birthday' }).click();
-  await captureScreen(page, 'signIn/profile-full');
+  await captureScreen(page, 'sign-in/profile-full');
 
   await device.setOnline(false);
   await continueButton.click();
-  await captureError(page, 'signIn/profile-offline');
+  await captureError(page, 'sign-in/profile-offline');
 });

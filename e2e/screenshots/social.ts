@@ -1,7 +1,7 @@
 import type { Locator } from '@playwright/test';
 
 import { SAMPLE_PHONE } from '../support/Api';
-import { captureScreen } from '../support/captureScreen';
+import { capturePausedFrame, captureScreen } from '../support/captureScreen';
 import { getDateFromToday } from '../support/dates';
 import { expect, test } from '../support/fixtures';
 import {
@@ -36,7 +36,11 @@ test('empty inbox', async ({ api, openDevice }) => {
 test('unread items', async ({ api, openDevice }) => {
   const alex = await api.createMember();
   const jun = await api.createMember({ displayName: 'Jun Lee' });
-  const { page } = await openDevice(alex);
+  // A notification would cover the header.
+  const { page } = await openDevice({
+    phone: alex.phone,
+    settings: { notificationPermission: 'denied' },
+  });
   const { otherFriendId } = await alex.linkWith(jun);
   await sendGesture(jun, otherFriendId, 'hug');
   await jun.addLoveRec(otherFriendId, {
@@ -121,7 +125,7 @@ async function captureAnimationFrame(
   await page.clock.pauseAt(Date.now() + 60_000);
   await button.click();
   await page.clock.runFor(elapsedMs);
-  await page.screenshot({ path: `screenshots/social/${name}.dark.390.png` });
+  await capturePausedFrame(page, `social/${name}`);
 }
 
 for (const { kind, label, title } of [

@@ -34,22 +34,22 @@ test('choose from contacts', async ({ api, openDevice }) => {
   const { page } = device;
   await device.navigate('ContactImport');
   await expect(page.getByText('Skip the typing')).toBeVisible();
-  await captureScreen(page, 'import/not-asked');
+  await captureScreen(page, 'contact-import/not-asked');
 
   await page.getByRole('button', { name: 'Show my contacts' }).click();
   for (const name of ['Aaliyah', 'Bríd', 'Chloé', 'Daniel']) {
     await page.getByRole('checkbox', { name }).click();
   }
-  await captureScreen(page, 'import/list');
+  await captureScreen(page, 'contact-import/list');
 
   await page.getByRole('searchbox').fill('xylophone');
   await expect(page.getByText('No matches')).toBeVisible();
-  await captureScreen(page, 'import/no-results');
+  await captureScreen(page, 'contact-import/no-results');
 
   await page.getByRole('button', { name: 'Show all contacts' }).click();
   await page.getByRole('button', { name: /^Continue with/ }).click();
   await expect(page.getByText('How often?')).toBeVisible();
-  await captureScreen(page, 'import/interval');
+  await captureScreen(page, 'contact-import/interval');
 });
 
 const IMPORT_STATES = [
@@ -71,7 +71,7 @@ for (const [
     });
     await device.navigate('ContactImport');
     await expect(device.page.getByText(expectedText)).toBeVisible();
-    await captureScreen(device.page, `import/${name}`);
+    await captureScreen(device.page, `contact-import/${name}`);
   });
 }
 
@@ -86,7 +86,7 @@ test('friend limit', async ({ openDevice }) => {
   await device.navigate('ContactImport');
   await device.page.getByRole('button', { name: 'Select all' }).click();
   await expect(device.page.getByRole('alert')).toBeVisible();
-  await captureScreen(device.page, 'import/limit');
+  await captureScreen(device.page, 'contact-import/limit');
 });
 
 test('export and restore', async ({ api, openDevice }) => {
