@@ -1,17 +1,13 @@
-import MessageSquareMore from 'lucide-react-native/icons/message-square-more';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
-import AuthHeading from '../components/auth/AuthHeading';
 import CodeEntry from '../components/auth/CodeEntry';
-import IconTile from '../components/common/IconTile';
+import CodeHeading from '../components/auth/CodeHeading';
 import NavigationHeader from '../components/common/NavigationHeader';
 import Screen from '../components/common/Screen';
-import { formatPhone } from '../domain/phone';
 import { useAppDispatch } from '../store/hooks';
 import { verifyCode } from '../store/session/sessionThunks';
 import { spacing } from '../theme/metrics';
-import { LIMITS } from '../types/api';
 import type { RootStackScreenProps } from '../types/navigation';
 
 export default function CodeScreen({
@@ -22,11 +18,7 @@ export default function CodeScreen({
 
   return (
     <Screen header={<NavigationHeader />} contentStyle={styles.content}>
-      <AuthHeading
-        illustration={<IconTile icon={MessageSquareMore} size={64} />}
-        title="Check your texts"
-        message={`We sent a ${LIMITS.codeLength}-digit code to\n${formatPhone(phone)}`}
-      />
+      <CodeHeading phone={phone} />
       <CodeEntry
         phone={phone}
         resendAtMs={resendAtMs}

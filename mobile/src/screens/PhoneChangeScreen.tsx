@@ -1,4 +1,3 @@
-import MessageSquareMore from 'lucide-react-native/icons/message-square-more';
 import Phone from 'lucide-react-native/icons/phone';
 import { useState, type ReactElement } from 'react';
 import { useController } from 'react-hook-form';
@@ -8,6 +7,7 @@ import { getErrorCode } from '../api/ApiError';
 import AuthHeading from '../components/auth/AuthHeading';
 import CodeEntry from '../components/auth/CodeEntry';
 import { getCodeErrorMessage } from '../components/auth/codeErrors';
+import CodeHeading from '../components/auth/CodeHeading';
 import { useSendCode } from '../components/auth/useSendCode';
 import Button from '../components/common/Button';
 import IconTile from '../components/common/IconTile';
@@ -27,7 +27,6 @@ import { useAppDispatch, useAppSelector } from '../store/hooks';
 import { selectUser } from '../store/session/sessionSelectors';
 import { changePhone } from '../store/session/sessionThunks';
 import { spacing } from '../theme/metrics';
-import { LIMITS } from '../types/api';
 import type { RootStackScreenProps } from '../types/navigation';
 
 interface SentCode {
@@ -83,11 +82,7 @@ export default function PhoneChangeScreen({
         header={<NavigationHeader onDismiss={() => setSentCode(null)} />}
         contentStyle={styles.content}
       >
-        <AuthHeading
-          illustration={<IconTile icon={MessageSquareMore} size={64} />}
-          title="Check your texts"
-          message={`We sent a ${LIMITS.codeLength}-digit code to\n${formatPhone(sentCode.phone)}`}
-        />
+        <CodeHeading phone={sentCode.phone} />
         <CodeEntry
           {...sentCode}
           submitLabel="Change my number"

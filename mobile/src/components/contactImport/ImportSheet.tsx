@@ -1,5 +1,4 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import BatteryMedium from 'lucide-react-native/icons/battery-medium';
 import CalendarRange from 'lucide-react-native/icons/calendar-range';
 import { useState, type ReactElement } from 'react';
 import { useController, useForm } from 'react-hook-form';
@@ -7,10 +6,7 @@ import { StyleSheet } from 'react-native';
 import { z } from 'zod';
 
 import type { ImportCandidate } from '../../domain/addressBookImport';
-import {
-  DEFAULT_INTERVAL_DAYS,
-  formatCatchUpLoad,
-} from '../../domain/intervals';
+import { DEFAULT_INTERVAL_DAYS } from '../../domain/intervals';
 import { formatFirstNames } from '../../domain/names';
 import { formatCount } from '../../domain/text';
 import { importCandidates } from '../../store/contactImport/contactImportThunks';
@@ -21,6 +17,7 @@ import Button from '../common/Button';
 import FieldError from '../common/FieldError';
 import Hint from '../common/Hint';
 import Sheet from '../common/Sheet';
+import CatchUpLoadHint from '../friends/CatchUpLoadHint';
 import IntervalField from '../friends/IntervalField';
 import { intervalSchema } from '../friends/intervalSchema';
 
@@ -72,20 +69,14 @@ export default function ImportSheet({
     }
   }
 
-  function renderOutlook(): ReactElement {
-    const newFriend = {
-      intervalDays: interval.value,
-      isReachOutEnabled: true,
-      archivedAt: null,
-    };
-    const newFriends = isImported ? [] : candidates.map(() => newFriend);
+  function renderHints(): ReactElement {
     const period = formatCount(interval.value, 'day');
     return (
       <>
-        <Hint
-          icon={BatteryMedium}
-          iconColor="success"
-          text={`In all, that’s ${formatCatchUpLoad([...friends, ...newFriends])}.`}
+        <CatchUpLoadHint
+          otherFriends={friends}
+          friendCount={isImported ? 0 : candidates.length}
+          intervalDays={interval.value}
         />
         <Hint
           icon={CalendarRange}
@@ -112,7 +103,7 @@ export default function ImportSheet({
         error={formState.errors.intervalDays?.message}
         onChange={interval.onChange}
       />
-      {intervalSchema.safeParse(interval.value).success && renderOutlook()}
+      {intervalSchema.safeParse(interval.value).success && renderHints()}
       <FieldError message={formState.errors.root?.message} />
       <Button
         label={`Add ${formatCount(candidates.length, 'friend')}`}

@@ -1,15 +1,13 @@
-import BatteryMedium from 'lucide-react-native/icons/battery-medium';
 import Bell from 'lucide-react-native/icons/bell';
 import MoonStar from 'lucide-react-native/icons/moon-star';
 import type { ReactElement } from 'react';
 import { useController, useFormContext } from 'react-hook-form';
 import { View } from 'react-native';
 
-import { formatCatchUpLoad } from '../../domain/intervals';
 import type { Friend } from '../../types/api';
-import Hint from '../common/Hint';
 import RowGroup from '../common/RowGroup';
 import SwitchRow from '../common/SwitchRow';
+import CatchUpLoadHint from './CatchUpLoadHint';
 import type { FriendFormValues } from './friendSchema';
 import IntervalField from './IntervalField';
 import { intervalSchema } from './intervalSchema';
@@ -33,11 +31,6 @@ export default function FriendReminderFields({
   const { field: zodiac } = useController({ control, name: 'showZodiac' });
 
   const isIntervalValid = intervalSchema.safeParse(interval.value).success;
-  const editedFriend = {
-    intervalDays: interval.value,
-    isReachOutEnabled: true,
-    archivedAt: null,
-  };
 
   function handleReachOutChange(isEnabled: boolean): void {
     // A hidden field cannot show why it blocks the save.
@@ -68,10 +61,10 @@ export default function FriendReminderFields({
             onChange={interval.onChange}
           />
           {isIntervalValid && (
-            <Hint
-              icon={BatteryMedium}
-              iconColor="success"
-              text={`In all, that’s ${formatCatchUpLoad([...otherFriends, editedFriend])}.`}
+            <CatchUpLoadHint
+              otherFriends={otherFriends}
+              friendCount={1}
+              intervalDays={interval.value}
             />
           )}
         </View>
