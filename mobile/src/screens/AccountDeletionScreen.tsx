@@ -5,7 +5,6 @@ import UsersRound from 'lucide-react-native/icons/users-round';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import AuthHeading from '../components/auth/AuthHeading';
 import CodeEntry from '../components/auth/CodeEntry';
 import { getCodeErrorMessage } from '../components/auth/codeErrors';
 import { useSendCode } from '../components/auth/useSendCode';
@@ -16,6 +15,7 @@ import IconTile from '../components/common/IconTile';
 import NavigationHeader from '../components/common/NavigationHeader';
 import RowGroup from '../components/common/RowGroup';
 import Screen from '../components/common/Screen';
+import ScreenHeading from '../components/common/ScreenHeading';
 import { showToast } from '../components/common/showToast';
 import InfoCard from '../components/settings/InfoCard';
 import OfflineBanner from '../components/settings/OfflineBanner';
@@ -61,7 +61,7 @@ export default function AccountDeletionScreen({
         header={<NavigationHeader onDismiss={() => setResendAtMs(null)} />}
         contentStyle={styles.content}
       >
-        <AuthHeading
+        <ScreenHeading
           illustration={illustration}
           title="Confirm it’s you"
           message={`Enter the code we sent to\n${formatPhone(user.phone)}`}
@@ -92,7 +92,7 @@ export default function AccountDeletionScreen({
         </>
       }
     >
-      <AuthHeading
+      <ScreenHeading
         illustration={illustration}
         title="Delete your account?"
         message="It happens at once and can’t be undone."

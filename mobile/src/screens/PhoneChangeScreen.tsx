@@ -4,7 +4,6 @@ import { useController } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
 
 import { getErrorCode } from '../api/ApiError';
-import AuthHeading from '../components/auth/AuthHeading';
 import CodeEntry from '../components/auth/CodeEntry';
 import { getCodeErrorMessage } from '../components/auth/codeErrors';
 import CodeHeading from '../components/auth/CodeHeading';
@@ -14,6 +13,7 @@ import IconTile from '../components/common/IconTile';
 import NavigationHeader from '../components/common/NavigationHeader';
 import PhoneField from '../components/common/PhoneField';
 import Screen from '../components/common/Screen';
+import ScreenHeading from '../components/common/ScreenHeading';
 import { showToast } from '../components/common/showToast';
 import OfflineBanner from '../components/settings/OfflineBanner';
 import {
@@ -105,7 +105,7 @@ export default function PhoneChangeScreen({
         />
       }
     >
-      <AuthHeading
+      <ScreenHeading
         illustration={<IconTile icon={Phone} size={64} />}
         title="Change your number"
         message={`You sign in with ${formatPhone(currentPhone)}`}

@@ -8,10 +8,10 @@ import UserRoundSearch from 'lucide-react-native/icons/user-round-search';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import AuthHeading from '../components/auth/AuthHeading';
 import IconTile from '../components/common/IconTile';
 import NavigationHeader from '../components/common/NavigationHeader';
 import Screen from '../components/common/Screen';
+import ScreenHeading from '../components/common/ScreenHeading';
 import InfoCard from '../components/settings/InfoCard';
 import { spacing } from '../theme/metrics';
 
@@ -19,7 +19,7 @@ import { spacing } from '../theme/metrics';
 export default function PrivacyScreen(): ReactElement {
   return (
     <Screen header={<NavigationHeader />} contentStyle={styles.content}>
-      <AuthHeading
+      <ScreenHeading
         illustration={<IconTile icon={ShieldCheck} tone="success" size={64} />}
         title="Your privacy"
         message={'No ads. No feed.\nYour data is never sold.'}

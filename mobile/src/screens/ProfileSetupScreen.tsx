@@ -4,7 +4,6 @@ import { useWatch } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
 
 import { getErrorMessage } from '../api/errorMessages';
-import AuthHeading from '../components/auth/AuthHeading';
 
 import MemberAvatar from '../components/auth/MemberAvatar';
 import ProfileFields from '../components/auth/ProfileFields';
@@ -17,6 +16,7 @@ import Button from '../components/common/Button';
 import FieldError from '../components/common/FieldError';
 import NavigationHeader from '../components/common/NavigationHeader';
 import Screen from '../components/common/Screen';
+import ScreenHeading from '../components/common/ScreenHeading';
 import { cleanLine } from '../domain/text';
 import { selectNotificationPermission } from '../store/device/deviceSelectors';
 import { requestNotificationPermission } from '../store/device/deviceThunks';
@@ -56,7 +56,7 @@ export default function ProfileSetupScreen(): ReactElement {
         </>
       }
     >
-      <AuthHeading
+      <ScreenHeading
         illustration={<MemberAvatar name={displayName} size={76} />}
         title="Nice to meet you"
         message="Friends see your name when you ask to link with them."

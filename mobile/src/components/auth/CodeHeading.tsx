@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { formatPhone } from '../../domain/phone';
 import { LIMITS } from '../../types/api';
 import IconTile from '../common/IconTile';
-import AuthHeading from './AuthHeading';
+import ScreenHeading from '../common/ScreenHeading';
 
 interface CodeHeadingProps {
   phone: string;
@@ -12,7 +12,7 @@ interface CodeHeadingProps {
 
 export default function CodeHeading({ phone }: CodeHeadingProps): ReactElement {
   return (
-    <AuthHeading
+    <ScreenHeading
       illustration={<IconTile icon={MessageSquareMore} size={64} />}
       title="Check your texts"
       message={`We sent a ${LIMITS.codeLength}-digit code to\n${formatPhone(phone)}`}

@@ -2,19 +2,19 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '../../theme/metrics';
-import AppText from '../common/AppText';
+import AppText from './AppText';
 
-interface AuthHeadingProps {
+interface ScreenHeadingProps {
   illustration: ReactNode;
   title: string;
   message: string;
 }
 
-export default function AuthHeading({
+export default function ScreenHeading({
   illustration,
   title,
   message,
-}: AuthHeadingProps): ReactElement {
+}: ScreenHeadingProps): ReactElement {
   return (
     <View style={styles.heading}>
       {illustration}
