@@ -1,4 +1,5 @@
 import { selectFailedChanges } from '../../src/store/sync/syncSelectors';
+import { LIMITS } from '../../src/types/api';
 import { getOriginKey } from './fieldValues';
 import { getLiveRecords, type ServerState } from './serverState';
 import type { Edit, Simulation, Values } from './Simulation';
@@ -119,7 +120,7 @@ function checkDeletion(state: ServerState, { device, entity, record }: Edit) {
     .map(({ id }) => `${device.name} deleted ${id}, which still exists`);
 }
 
-/** An edit is superseded only by an edit from another device, whatever the clocks say. */
+/** An edit is superseded only by an edit from another device, whatever the clock skew. */
 function checkFailedChanges(simulation: Simulation) {
   return simulation.devices.flatMap(device =>
     device.app
@@ -143,6 +144,19 @@ function checkFailedChanges(simulation: Simulation) {
   );
 }
 
+/** A record that is dated in the future would beat every edit until then. */
+function checkTimestamps({ nowMs }: Simulation, state: ServerState) {
+  return [...state.values()]
+    .flat()
+    .filter(
+      ({ record }) => Date.parse(record.updatedAt) > nowMs + LIMITS.clockSkewMs,
+    )
+    .map(
+      ({ record }) =>
+        `${record.id} has updatedAt ${record.updatedAt}, after the server time`,
+    );
+}
+
 /** Every value is stored, replaced by a later edit or a deletion, or shown to its author. */
 export function checkEdits(
   simulation: Simulation,
@@ -155,5 +169,6 @@ export function checkEdits(
         : checkValues(simulation, state, edit),
     ),
     ...checkFailedChanges(simulation),
+    ...checkTimestamps(simulation, state),
   ];
 }
