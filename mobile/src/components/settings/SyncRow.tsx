@@ -4,9 +4,9 @@ import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import type { ReactElement } from 'react';
 
 import { getErrorMessage } from '../../api/errorMessages';
-import { formatCount } from '../../domain/text';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import {
+  isSyncInterrupted,
   selectSyncStatus,
   selectUnsentCount,
   type SyncStatus,
@@ -15,22 +15,16 @@ import { syncNow } from '../../store/sync/syncThunks';
 import GroupRow from '../common/GroupRow';
 import IconButton from '../common/IconButton';
 import { showErrorToast } from '../common/showToast';
-
-const STATUS_TEXTS: Record<SyncStatus, string> = {
-  idle: 'Up to date',
-  syncing: 'Syncing…',
-  failed: 'Can’t sync right now',
-  offline: 'Offline',
-};
+import { formatUnsentCount, SYNC_STATUS_LABELS } from '../sync/syncStatusText';
 
 function formatSyncStatus(status: SyncStatus, unsentCount: number): string {
   if (unsentCount === 0) {
-    return STATUS_TEXTS[status];
+    return SYNC_STATUS_LABELS[status];
   }
-  const unsentText = `${formatCount(unsentCount, 'change')} to send`;
+  const unsentText = formatUnsentCount(unsentCount);
   return status === 'idle'
     ? unsentText
-    : `${STATUS_TEXTS[status]} · ${unsentText}`;
+    : `${SYNC_STATUS_LABELS[status]} · ${unsentText}`;
 }
 
 export default function SyncRow(): ReactElement {
@@ -46,7 +40,7 @@ export default function SyncRow(): ReactElement {
 
   return (
     <GroupRow
-      icon={status === 'offline' || status === 'failed' ? CloudOff : CloudCheck}
+      icon={isSyncInterrupted(status) ? CloudOff : CloudCheck}
       label="Sync"
       description={formatSyncStatus(status, unsentCount)}
       action={

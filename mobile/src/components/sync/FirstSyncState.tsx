@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { formatCount } from '../../domain/text';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import {
+  isSyncInterrupted,
   selectFirstSyncPulledCount,
   selectSyncStatus,
 } from '../../store/sync/syncSelectors';
@@ -17,7 +18,7 @@ export default function FirstSyncState(): ReactElement {
   const status = useAppSelector(selectSyncStatus);
   const pulledCount = useAppSelector(selectFirstSyncPulledCount);
 
-  if (status === 'offline' || status === 'failed') {
+  if (isSyncInterrupted(status)) {
     return (
       <ErrorState
         title="Your friends aren’t here yet"

@@ -8,6 +8,7 @@ import {
 import { selectFriends } from '../records/recordSelectors';
 import type { RootState } from '../store';
 import {
+  isSyncInterrupted,
   selectIsFirstSyncComplete,
   selectSyncStatus,
 } from '../sync/syncSelectors';
@@ -23,8 +24,7 @@ export function selectHomeContent(state: RootState): HomeContent {
   if (selectIsFirstSyncComplete(state)) {
     return hasFriends ? 'friends' : 'noFriends';
   }
-  const status = selectSyncStatus(state);
-  const isInterrupted = status === 'offline' || status === 'failed';
+  const isInterrupted = isSyncInterrupted(selectSyncStatus(state));
   return hasFriends && isInterrupted ? 'friends' : 'firstSync';
 }
 

@@ -3,6 +3,10 @@ import type { RootState } from '../store';
 
 export type SyncStatus = 'idle' | 'syncing' | 'failed' | 'offline';
 
+export function isSyncInterrupted(status: SyncStatus): boolean {
+  return status === 'offline' || status === 'failed';
+}
+
 export const selectSyncStatus = (state: RootState): SyncStatus =>
   state.device.isOnline ? state.sync.status : 'offline';
 
