@@ -1,7 +1,7 @@
 import Heart from 'lucide-react-native/icons/heart';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import { useState, type ReactElement } from 'react';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { getErrorCode } from '../../api/ApiError';
 import { getErrorMessage, OFFLINE_MESSAGE } from '../../api/errorMessages';
@@ -11,6 +11,7 @@ import { selectIsOnline } from '../../store/device/deviceSelectors';
 import { useAppSelector } from '../../store/hooks';
 import { spacing } from '../../theme/metrics';
 import type { Friend, GestureKind } from '../../types/api';
+import { announceMessage } from '../common/announceMessage';
 import Hint from '../common/Hint';
 import { showErrorToast } from '../common/showToast';
 import GestureButton from './GestureButton';
@@ -36,7 +37,7 @@ export default function GestureButtons({
     switch (getErrorCode(error)) {
       case 'gesture_limit_reached':
         setIsAtLimit(true);
-        AccessibilityInfo.announceForAccessibility(limitMessage);
+        announceMessage(limitMessage);
         break;
       case 'not_linked':
         showErrorToast(`You and ${firstName} are no longer linked.`);
