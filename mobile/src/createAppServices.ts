@@ -90,7 +90,8 @@ export function createAppServices(platform: PlatformServices): AppServices {
     apiUrl,
     getIsOnline: () => selectIsOnline(store.getState()),
     getSessionToken: tokenStorage.getToken,
-    onUnauthorized: () => runReported('expireSession', expireSession()),
+    onUnauthorized: () =>
+      dispatchAndReportError('expireSession', expireSession()),
   });
   const api = createApi(httpClient);
   const socketClient = createSocketClient({
@@ -111,16 +112,16 @@ export function createAppServices(platform: PlatformServices): AppServices {
       onPagePulled(page) {
         store.dispatch(pagePulled(page));
         notificationEffects.displayPulledEvents(page);
-        runReported('receiveInboxItems', receiveInboxItems(page));
+        dispatchAndReportError('receiveInboxItems', receiveInboxItems(page));
       },
       onSyncSucceeded(syncedAtMs) {
         store.dispatch(syncSucceeded(syncedAtMs));
         enqueueAfterSync(async () => {
-          await runReported(
+          await dispatchAndReportError(
             'registerPushToken',
             registerPushToken(pushGateway),
           );
-          await runReported('runDiscovery', runDiscovery());
+          await dispatchAndReportError('runDiscovery', runDiscovery());
         });
       },
       onSyncFailed(error) {
@@ -154,7 +155,10 @@ export function createAppServices(platform: PlatformServices): AppServices {
     }
   }
 
-  function runReported(operation: string, thunk: AppThunk): Promise<void> {
+  function dispatchAndReportError(
+    operation: string,
+    thunk: AppThunk,
+  ): Promise<void> {
     return store.dispatch(thunk).catch(error => reportError(error, operation));
   }
 
@@ -162,7 +166,7 @@ export function createAppServices(platform: PlatformServices): AppServices {
     store.dispatch(requestSync());
   }
 
-  function subscribe(): Unsubscribe[] {
+  function subscribeAll(): Unsubscribe[] {
     return [
       notificationEffects.watchStore(),
       pushGateway.onReceive(triggerSync),
@@ -175,7 +179,10 @@ export function createAppServices(platform: PlatformServices): AppServices {
       }),
       watchSelector(store, selectCanRevokeSession, canRevoke => {
         if (canRevoke) {
-          runReported('retrySessionRevocation', retrySessionRevocation());
+          dispatchAndReportError(
+            'retrySessionRevocation',
+            retrySessionRevocation(),
+          );
         }
       }),
       watchDevice(store.dispatch, platform),
@@ -189,7 +196,7 @@ export function createAppServices(platform: PlatformServices): AppServices {
 
   async function loadStoredState(): Promise<void> {
     try {
-      subscriptions = subscribe();
+      subscriptions = subscribeAll();
       const [preferences] = await Promise.all([
         preferencesStorage.load(),
         migrateDatabase(database),
@@ -221,7 +228,7 @@ export function createAppServices(platform: PlatformServices): AppServices {
 
   async function runBackgroundRefresh(): Promise<void> {
     await start();
-    await runReported('refreshDevice', refreshDevice());
+    await dispatchAndReportError('refreshDevice', refreshDevice());
     await store.dispatch(requestSync());
     await waitForQueuedTasks();
   }

@@ -49,36 +49,37 @@ export interface Api {
 }
 
 export function createApi(httpClient: HttpClient): Api {
-  const send = <Body>(method: string, url: string, data?: object) =>
+  const sendRequest = <Body>(method: string, url: string, data?: object) =>
     httpClient.sendRequest<Body>({ method, url, data });
 
   return {
-    getHealth: () => send('get', '/health'),
-    requestCode: body => send('post', '/auth/code', body),
-    verifyCode: body => send('post', '/auth/verify', body),
-    logOut: () => send('post', '/auth/logout'),
-    updateAccount: body => send('patch', '/account', body),
-    setPushToken: body => send('put', '/account/push-token', body),
-    changePhone: body => send('put', '/account/phone', body),
-    listSessions: () => send('get', '/account/sessions'),
-    revokeSession: id => send('delete', `/account/sessions/${id}`),
-    deleteAccount: body => send('delete', '/account', body),
-    pushChanges: changes => send('post', '/sync/push', { changes }),
+    getHealth: () => sendRequest('get', '/health'),
+    requestCode: body => sendRequest('post', '/auth/code', body),
+    verifyCode: body => sendRequest('post', '/auth/verify', body),
+    logOut: () => sendRequest('post', '/auth/logout'),
+    updateAccount: body => sendRequest('patch', '/account', body),
+    setPushToken: body => sendRequest('put', '/account/push-token', body),
+    changePhone: body => sendRequest('put', '/account/phone', body),
+    listSessions: () => sendRequest('get', '/account/sessions'),
+    revokeSession: id => sendRequest('delete', `/account/sessions/${id}`),
+    deleteAccount: body => sendRequest('delete', '/account', body),
+    pushChanges: changes => sendRequest('post', '/sync/push', { changes }),
     pullChanges: params =>
       httpClient.sendRequest({ url: '/sync/pull', params }),
-    getDiscoverySalt: () => send('get', '/discovery/salt'),
-    matchPhoneHashes: body => send('post', '/discovery/match', body),
-    createLinkRequest: body => send('post', '/links', body),
-    cancelLinkRequest: id => send('delete', `/links/${id}`),
-    acceptLinkRequest: (id, body) => send('post', `/links/${id}/accept`, body),
-    declineLinkRequest: id => send('post', `/links/${id}/decline`),
-    unlinkFriend: id => send('delete', `/friends/${id}/link`),
-    listBlocks: () => send('get', '/blocks'),
-    blockMember: body => send('post', '/blocks', body),
-    unblockMember: id => send('delete', `/blocks/${id}`),
-    sendGesture: body => send('post', '/gestures', body),
+    getDiscoverySalt: () => sendRequest('get', '/discovery/salt'),
+    matchPhoneHashes: body => sendRequest('post', '/discovery/match', body),
+    createLinkRequest: body => sendRequest('post', '/links', body),
+    cancelLinkRequest: id => sendRequest('delete', `/links/${id}`),
+    acceptLinkRequest: (id, body) =>
+      sendRequest('post', `/links/${id}/accept`, body),
+    declineLinkRequest: id => sendRequest('post', `/links/${id}/decline`),
+    unlinkFriend: id => sendRequest('delete', `/friends/${id}/link`),
+    listBlocks: () => sendRequest('get', '/blocks'),
+    blockMember: body => sendRequest('post', '/blocks', body),
+    unblockMember: id => sendRequest('delete', `/blocks/${id}`),
+    sendGesture: body => sendRequest('post', '/gestures', body),
     confirmBorrowing: (id, body) =>
-      send('post', `/borrowings/${id}/confirm`, body),
-    declineBorrowing: id => send('post', `/borrowings/${id}/decline`),
+      sendRequest('post', `/borrowings/${id}/confirm`, body),
+    declineBorrowing: id => sendRequest('post', `/borrowings/${id}/decline`),
   };
 }

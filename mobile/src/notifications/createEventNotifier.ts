@@ -58,7 +58,7 @@ export function createEventNotifier({
 }: EventNotifierOptions): EventNotifier {
   const reportError = (error: unknown) =>
     crashReporter.reportError(error, 'displayEvents');
-  const enqueue = createTaskQueue();
+  const enqueueTask = createTaskQueue();
   const historyStorage = createJsonStorage<{ ids: string[] }>(
     keyValueStorage,
     'displayedEvents',
@@ -107,7 +107,7 @@ export function createEventNotifier({
 
   return {
     displayEvents: events =>
-      enqueue(() => displayNewEvents(events)).catch(reportError),
-    clearHistory: () => enqueue(historyStorage.clear).catch(reportError),
+      enqueueTask(() => displayNewEvents(events)).catch(reportError),
+    clearHistory: () => enqueueTask(historyStorage.clear).catch(reportError),
   };
 }

@@ -72,7 +72,7 @@ export function createReminderReconciler({
 }: ReminderReconcilerOptions): ReminderReconciler {
   const reportError = (error: unknown) =>
     crashReporter.reportError(error, 'reconcileReminders');
-  const enqueue = createTaskQueue();
+  const enqueueTask = createTaskQueue();
   const triggerStorage = createJsonStorage<{ triggers: Trigger[] }>(
     keyValueStorage,
     'reminderTriggers',
@@ -141,7 +141,7 @@ export function createReminderReconciler({
 
   return {
     reconcile() {
-      queuedPass ??= enqueue(() => {
+      queuedPass ??= enqueueTask(() => {
         queuedPass = null;
         return runPass();
       }).catch(reportError);
@@ -150,7 +150,7 @@ export function createReminderReconciler({
     cancelAll() {
       // A later call of reconcile needs a pass that runs after the cancellation.
       queuedPass = null;
-      return enqueue(async () => {
+      return enqueueTask(async () => {
         await localNotifications.cancelAll();
         await triggerStorage.clear();
       }).catch(reportError);

@@ -39,14 +39,16 @@ export default function SnoozeSheet({
     onChange: snoozeUntil,
   });
 
-  function setOverride(dueDateOverride: string | null): AppThunk {
+  function createSnoozeEdit(dueDateOverride: string | null): AppThunk {
     return updateRecord('friend', friend.id, { dueDateOverride });
   }
 
   function snoozeUntil(date: string): Promise<void> {
-    return saveEdit(setOverride(date), {
+    return saveEdit(createSnoozeEdit(date), {
       successMessage: `Snoozed until ${formatLongDate(date, today)}`,
-      successActions: [createUndoAction(setOverride(friend.dueDateOverride))],
+      successActions: [
+        createUndoAction(createSnoozeEdit(friend.dueDateOverride)),
+      ],
       failureMessage: 'Couldn’t snooze. Try again.',
     });
   }

@@ -40,7 +40,7 @@ export default function GestureButton({
   const { haptics } = usePlatform();
   const isOnline = useAppSelector(selectIsOnline);
   const [pressCount, setPressCount] = useState(0);
-  const { isSent, send } = useSendGesture(friendId, kind);
+  const { isSent, submitGesture } = useSendGesture(friendId, kind);
   const detectDoubleTap = useDoubleTapDetector();
   const { isPending, handlePress } = useAsyncPress(handleSend);
 
@@ -54,7 +54,7 @@ export default function GestureButton({
     haptics.trigger(haptic);
     setPressCount(count => count + 1);
     try {
-      await send();
+      await submitGesture();
       announceMessage('Sent');
       onSent();
     } catch (error) {

@@ -19,7 +19,7 @@ export interface Particle {
   motion: Motion;
 }
 
-const scaleBoth = (keyframes: number[]) => ({
+const createUniformScale = (keyframes: number[]) => ({
   scaleX: keyframes,
   scaleY: keyframes,
 });
@@ -46,7 +46,7 @@ function createRipple(start: number): Particle {
     motion: {
       range: [start, start + 0.5],
       opacity: [0, 0.6, 0.3, 0],
-      ...scaleBoth([0.4, 0.7, 0.9, 1]),
+      ...createUniformScale([0.4, 0.7, 0.9, 1]),
     },
   };
 }
@@ -77,7 +77,7 @@ function createTwinkle(
     motion: {
       range: [start, start + 0.55],
       opacity: [0, 1, 1, 0],
-      ...scaleBoth([0.2, 1.1, 0.9, 0.2]),
+      ...createUniformScale([0.2, 1.1, 0.9, 0.2]),
       x: [x * 0.8, x],
       y: [y * 0.8, y],
       degrees: [0, 90],
@@ -102,7 +102,7 @@ export const GESTURE_MOTIONS: Record<
   love_surge: {
     iconMotion: {
       range: [0, 0.8],
-      ...scaleBoth([1, 1.3, 0.95, 1.4, 1, 1.1, 1]),
+      ...createUniformScale([1, 1.3, 0.95, 1.4, 1, 1.1, 1]),
     },
     particles: [
       createRipple(0.05),
@@ -120,7 +120,7 @@ export const GESTURE_MOTIONS: Record<
       range: [0, 1],
       y: [0, -0.1, -0.14, -0.08, 0],
       degrees: [0, -16, 14, -6, 0],
-      ...scaleBoth([1, 1.15, 1.2, 1.1, 1]),
+      ...createUniformScale([1, 1.15, 1.2, 1.1, 1]),
     },
     particles: [
       createTwinkle(-1.15, -0.2, 0.42, 0),

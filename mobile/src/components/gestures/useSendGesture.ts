@@ -10,7 +10,7 @@ const SENT_DURATION_MS = 2500;
 interface GestureSender {
   isSent: boolean;
   /** Rejects with the error of the call. */
-  send: () => Promise<void>;
+  submitGesture: () => Promise<void>;
 }
 
 export function useSendGesture(
@@ -29,7 +29,7 @@ export function useSendGesture(
     }
   }, [sentId]);
 
-  async function send(): Promise<void> {
+  async function submitGesture(): Promise<void> {
     const id = unconfirmedIdRef.current ?? createRecordId();
     unconfirmedIdRef.current = id;
     setSentId(null);
@@ -38,5 +38,5 @@ export function useSendGesture(
     setSentId(id);
   }
 
-  return { isSent: sentId !== null, send };
+  return { isSent: sentId !== null, submitGesture };
 }

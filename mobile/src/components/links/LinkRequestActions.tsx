@@ -35,7 +35,7 @@ export default function LinkRequestActions({
   const senderName = request.fromDisplayName;
   const needsChoice = !matchingFriend && unlinkedFriends.length > 0;
 
-  async function accept(friend?: Friend): Promise<void> {
+  async function handleAccept(friend?: Friend): Promise<void> {
     setIsChoiceVisible(false);
     setPendingAnswer('accept');
     await runLinkAction(async () => {
@@ -46,7 +46,7 @@ export default function LinkRequestActions({
     setPendingAnswer(null);
   }
 
-  async function decline(): Promise<void> {
+  async function handleDecline(): Promise<void> {
     setPendingAnswer('decline');
     await runLinkAction(async () => {
       await dispatch(declineLinkRequest(request.id));
@@ -66,7 +66,9 @@ export default function LinkRequestActions({
           isDisabled={pendingAnswer === 'decline'}
           style={styles.button}
           onPress={() =>
-            needsChoice ? setIsChoiceVisible(true) : accept(matchingFriend)
+            needsChoice
+              ? setIsChoiceVisible(true)
+              : handleAccept(matchingFriend)
           }
         />
         <OnlineButton
@@ -76,7 +78,7 @@ export default function LinkRequestActions({
           size="medium"
           isDisabled={pendingAnswer === 'accept'}
           style={styles.button}
-          onPress={decline}
+          onPress={handleDecline}
         />
       </View>
       {needsChoice && (
@@ -84,7 +86,7 @@ export default function LinkRequestActions({
           request={request}
           friends={unlinkedFriends}
           isVisible={isChoiceVisible}
-          onSelect={accept}
+          onSelect={handleAccept}
           onClose={() => setIsChoiceVisible(false)}
         />
       )}

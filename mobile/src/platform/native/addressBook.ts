@@ -61,7 +61,7 @@ export function createAddressBook(
     );
     return {
       getPermissionStatus: permission.getStatus,
-      requestPermission: permission.request,
+      requestPermission: permission.requestPermission,
       getEntries,
     };
   }

@@ -4,7 +4,7 @@ import type { KeyValueStorage } from '../storage';
 
 export interface AndroidPermission {
   getStatus(): Promise<PermissionStatus>;
-  request(): Promise<PermissionStatus>;
+  requestPermission(): Promise<PermissionStatus>;
 }
 
 /** Android reports only whether a permission is granted, so a stored flag separates `undetermined` from `denied`. */
@@ -24,7 +24,7 @@ export function createAndroidPermission(
 
   return {
     getStatus,
-    async request() {
+    async requestPermission() {
       await PermissionsAndroid.request(permission);
       await keyValueStorage.setItem(requestedKey, 'true');
       return getStatus();

@@ -36,7 +36,7 @@ export function createNotificationPermission(
     );
     return {
       getPermissionStatus: permission.getStatus,
-      requestPermission: permission.request,
+      requestPermission: permission.requestPermission,
       openSettings,
     };
   }
