@@ -1,4 +1,5 @@
 import type { PullResponse } from '../api/endpoints';
+import { yieldToEventLoop } from '../domain/mapInBatches';
 import { writeServerChanges } from './queuedEdits';
 import { updateClockOffset, type SyncContext } from './syncContext';
 
@@ -18,13 +19,6 @@ async function fetchPage(
   } catch (error) {
     context.pullPageSize.reduceAfterError(error, limit);
     throw error;
-  }
-}
-
-/** Lets the screen render between pages. Android pauses timers in the background. */
-async function yieldToEventLoop({ appLifecycle }: SyncContext): Promise<void> {
-  if (appLifecycle.getIsForeground()) {
-    await new Promise<void>(resolve => setTimeout(resolve, 0));
   }
 }
 
@@ -60,7 +54,10 @@ export async function pullChanges(context: SyncContext): Promise<void> {
     const nextPage = fetchPage(context, page.cursor);
     // Its error is thrown below, and must not count as unhandled until then.
     nextPage.catch(() => undefined);
-    await yieldToEventLoop(context);
+    // Lets the screen render between pages. Android pauses timers in the background.
+    if (context.appLifecycle.getIsForeground()) {
+      await yieldToEventLoop();
+    }
     await savePage(context, page);
     page = await nextPage;
   }

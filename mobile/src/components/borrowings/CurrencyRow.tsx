@@ -1,3 +1,4 @@
+import partition from 'es-toolkit/compat/partition';
 import Check from 'lucide-react-native/icons/check';
 import Coins from 'lucide-react-native/icons/coins';
 import { useState, type ReactElement } from 'react';
@@ -41,10 +42,9 @@ export default function CurrencyRow({
     locale.getCurrencyCode(),
     ...borrowings.map(({ currency }) => currency),
   ]);
-  const usedFirst = [
-    ...CURRENCIES.filter(({ code }) => usedCodes.has(code)),
-    ...CURRENCIES.filter(({ code }) => !usedCodes.has(code)),
-  ];
+  const usedFirst = partition(CURRENCIES, ({ code }) =>
+    usedCodes.has(code),
+  ).flat();
 
   return (
     <View>

@@ -1,4 +1,5 @@
 import { countries } from 'countries-list';
+import partition from 'es-toolkit/compat/partition';
 import {
   getCountries,
   getCountryCallingCode,
@@ -33,10 +34,10 @@ export default function CountrySheet({
   onSelect,
   onClose,
 }: CountrySheetProps): ReactElement {
-  const selectedFirst = [
-    ...COUNTRY_OPTIONS.filter(({ code }) => code === value),
-    ...COUNTRY_OPTIONS.filter(({ code }) => code !== value),
-  ];
+  const selectedFirst = partition(
+    COUNTRY_OPTIONS,
+    ({ code }) => code === value,
+  ).flat();
 
   return (
     <SearchSheet

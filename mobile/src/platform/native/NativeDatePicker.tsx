@@ -1,17 +1,15 @@
-import moment from 'moment';
 import { type ReactElement, useCallback } from 'react';
 import { StyleSheet, Text } from 'react-native';
 import DateTimePickerModal from 'react-native-modal-datetime-picker';
+import { getLocalDate, getLocalTime } from '../../domain/calendarDate';
 import { spacing } from '../../theme/metrics';
 import { typography } from '../../theme/typography';
 import { useTheme } from '../../theme/useTheme';
 import type { DatePickerProps } from '../datePicker';
 
-const CALENDAR_DATE_FORMAT = 'YYYY-MM-DD';
-
 // Hermes and the OS can disagree about a historical UTC offset, which would move midnight to another day.
 function toLocalNoon(calendarDate: string): Date {
-  return moment(calendarDate, CALENDAR_DATE_FORMAT).hour(12).toDate();
+  return getLocalTime(calendarDate, 12);
 }
 
 export default function NativeDatePicker({
@@ -49,7 +47,7 @@ export default function NativeDatePicker({
       buttonTextColorIOS={colors.accentText}
       confirmTextIOS="Done"
       customHeaderIOS={renderHeader}
-      onConfirm={date => onConfirm(moment(date).format(CALENDAR_DATE_FORMAT))}
+      onConfirm={date => onConfirm(getLocalDate(date))}
       onCancel={onCancel}
     />
   );

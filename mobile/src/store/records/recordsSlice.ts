@@ -1,5 +1,6 @@
 import { createSlice, original, type Draft } from '@reduxjs/toolkit';
 import isEqual from 'es-toolkit/compat/isEqual';
+import keyBy from 'es-toolkit/compat/keyBy';
 
 import type { ListedEntity, WrittenChanges } from '../../database/records';
 import {
@@ -46,19 +47,6 @@ const initialState: RecordsState = {
   contactLogRevisions: {},
 };
 
-function indexBy<Item>(
-  items: readonly Item[],
-  getKey: (item: Item) => string,
-): Record<string, Item> {
-  return Object.fromEntries(items.map(item => [getKey(item), item]));
-}
-
-const indexById = <Item extends { id: string }>(items: readonly Item[]) =>
-  indexBy(items, item => item.id);
-
-const indexByFriendId = (contacts: readonly LatestContact[]) =>
-  indexBy(contacts, contact => contact.friendId);
-
 /** An equal value is not assigned, so that its row does not re-render. */
 function setEntry(
   table: Draft<Record<string, object>>,
@@ -93,7 +81,7 @@ function applyWrittenChanges(
     }
   }
 
-  const latestContactsByFriendId = indexByFriendId(latestContacts);
+  const latestContactsByFriendId = keyBy(latestContacts, 'friendId');
   for (const friendId of contactLogFriendIds) {
     setEntry(
       state.latestContacts,
@@ -113,16 +101,16 @@ export const recordsSlice = createSlice({
     builder
       .addCase(accountLoaded, (_state, { payload }) => ({
         tables: {
-          friend: indexById(payload.records.friend),
-          specialDate: indexById(payload.records.specialDate),
-          borrowing: indexById(payload.records.borrowing),
-          loveRec: indexById(payload.records.loveRec),
-          linkRequest: indexById(payload.records.linkRequest),
-          gesture: indexById(payload.records.gesture),
-          inboxNotification: indexById(payload.records.inboxNotification),
+          friend: keyBy(payload.records.friend, 'id'),
+          specialDate: keyBy(payload.records.specialDate, 'id'),
+          borrowing: keyBy(payload.records.borrowing, 'id'),
+          loveRec: keyBy(payload.records.loveRec, 'id'),
+          linkRequest: keyBy(payload.records.linkRequest, 'id'),
+          gesture: keyBy(payload.records.gesture, 'id'),
+          inboxNotification: keyBy(payload.records.inboxNotification, 'id'),
         },
         deletedFriendNames: payload.deletedFriendNames,
-        latestContacts: indexByFriendId(payload.latestContacts),
+        latestContacts: keyBy(payload.latestContacts, 'friendId'),
         contactLogRevisions: {},
       }))
       .addCase(signedOut, () => initialState)

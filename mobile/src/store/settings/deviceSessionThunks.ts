@@ -1,3 +1,5 @@
+import partition from 'es-toolkit/compat/partition';
+
 import type { Session } from '../../types/api';
 import type { AppThunk } from '../store';
 
@@ -5,10 +7,7 @@ import type { AppThunk } from '../store';
 export function fetchSessions(): AppThunk<Session[]> {
   return async (_dispatch, _getState, { api }) => {
     const { sessions } = await api.listSessions();
-    return [
-      ...sessions.filter(session => session.isCurrent),
-      ...sessions.filter(session => !session.isCurrent),
-    ];
+    return partition(sessions, session => session.isCurrent).flat();
   };
 }
 
