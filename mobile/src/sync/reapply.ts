@@ -4,12 +4,7 @@ import { readRecordsById } from '../database/records';
 import { hasTombstone } from '../database/tombstones';
 import type { SqliteConnection } from '../platform/sqlite';
 import type { FailedChange, RecordEdit } from '../types/records';
-import {
-  addGroupedFields,
-  getWritableFields,
-  pickFields,
-  type FieldValues,
-} from './fields';
+import { addGroupedFields, getWritableFields, pickFields } from './fields';
 import { RecordNotFoundError } from './localEdits';
 
 /** Deletion is final, so a deleted record returns under this id, which every device derives alike. */
@@ -38,11 +33,10 @@ async function resolveFriendId(
   return resolvedId;
 }
 
-/** Builds the edit that saves a failed change again; `overrides` replaces some of its values. */
+/** Builds the edit that saves a failed change again. */
 export async function createReapplyingEdit(
   connection: SqliteConnection,
   { change, unsavedFields }: FailedChange,
-  overrides: FieldValues,
 ): Promise<RecordEdit> {
   const { entity, record } = change;
   if (record.deletedAt !== null) {
@@ -51,18 +45,12 @@ export async function createReapplyingEdit(
   const id = await resolveId(connection, record.id);
   const [storedRecord] = await readRecordsById(connection, entity, [id]);
   if (storedRecord) {
-    const unsavedValues = pickFields(
-      record,
-      addGroupedFields(entity, unsavedFields),
-    );
-    const patch = { ...unsavedValues, ...overrides };
+    const patch = pickFields(record, addGroupedFields(entity, unsavedFields));
+
     return { type: 'update', entity, id, patch };
   }
 
-  const fields = {
-    ...pickFields(record, getWritableFields(entity, record)),
-    ...overrides,
-  };
+  const fields = pickFields(record, getWritableFields(entity, record));
   if (typeof fields.friendId === 'string') {
     fields.friendId = await resolveFriendId(connection, fields.friendId);
   }

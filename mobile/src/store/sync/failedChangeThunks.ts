@@ -1,24 +1,17 @@
 import { deleteFailedChange } from '../../database/failedChanges';
-import type { FieldValues } from '../../sync/fields';
 import { createReapplyingEdit } from '../../sync/reapply';
 import type { FailedChange } from '../../types/records';
 import { saveComputedEdits } from '../records/recordThunks';
 import type { AppThunk } from '../store';
 import { failedChangeRemoved } from './syncSlice';
 
-/**
- * Saves the change again as a new edit. If its friend no longer exists, it
- * rejects with RecordNotFoundError, unless `overrides` names another `friendId`.
- */
-export function reapplyFailedChange(
-  failedChange: FailedChange,
-  overrides: FieldValues = {},
-): AppThunk {
+/** Saves the change again as a new edit. Rejects with RecordNotFoundError if its friend no longer exists. */
+export function reapplyFailedChange(failedChange: FailedChange): AppThunk {
   return async dispatch => {
     await dispatch(
       saveComputedEdits(async connection =>
         (await deleteFailedChange(connection, failedChange.id))
-          ? [await createReapplyingEdit(connection, failedChange, overrides)]
+          ? [await createReapplyingEdit(connection, failedChange)]
           : [],
       ),
     );
