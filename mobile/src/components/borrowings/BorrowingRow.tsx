@@ -31,7 +31,7 @@ interface BorrowingRowProps {
   action?: ReactNode;
 }
 
-function BorrowingRow({
+export default memo(function BorrowingRow({
   borrowing,
   isOnFriendPage = false,
   action,
@@ -92,6 +92,4 @@ function BorrowingRow({
       onPress={() => navigation.navigate('BorrowingEdit', { borrowingId: id })}
     />
   );
-}
-
-export default memo(BorrowingRow);
+});

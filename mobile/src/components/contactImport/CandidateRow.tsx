@@ -20,7 +20,7 @@ interface CandidateRowProps {
   onToggle: (candidateId: string) => void;
 }
 
-function CandidateRow({
+export default memo(function CandidateRow({
   candidate,
   isSelected,
   onToggle,
@@ -71,9 +71,7 @@ function CandidateRow({
       onPress={() => onToggle(id)}
     />
   );
-}
-
-export default memo(CandidateRow);
+});
 
 const createStyles = ({ colors }: Theme) =>
   StyleSheet.create({

@@ -20,7 +20,9 @@ interface OccurrenceRowProps {
 }
 
 /** A date in a list of several friends. It opens the friend. */
-function OccurrenceRow({ occurrence }: OccurrenceRowProps): ReactElement {
+export default memo(function OccurrenceRow({
+  occurrence,
+}: OccurrenceRowProps): ReactElement {
   const navigation = useNavigation();
   const today = useAppSelector(selectToday);
 
@@ -48,6 +50,4 @@ function OccurrenceRow({ occurrence }: OccurrenceRowProps): ReactElement {
       }
     />
   );
-}
-
-export default memo(OccurrenceRow);
+});

@@ -27,7 +27,10 @@ interface LoveRecRowProps {
   isInMixedList?: boolean;
 }
 
-function LoveRecRow({ loveRec, isInMixedList }: LoveRecRowProps): ReactElement {
+export default memo(function LoveRecRow({
+  loveRec,
+  isInMixedList,
+}: LoveRecRowProps): ReactElement {
   const navigation = useNavigation();
   const firstName = useFirstName(loveRec.friendId);
 
@@ -55,6 +58,4 @@ function LoveRecRow({ loveRec, isInMixedList }: LoveRecRowProps): ReactElement {
       onPress={() => navigation.navigate('LoveRecEdit', { loveRecId: id })}
     />
   );
-}
-
-export default memo(LoveRecRow);
+});
