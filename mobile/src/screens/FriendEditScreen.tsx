@@ -42,5 +42,12 @@ export default function FriendEditScreen({
       </Screen>
     );
   }
-  return <FriendForm key={friendId} friend={friend} isDeleted={isDeleted} />;
+  return (
+    <FriendForm
+      key={friendId}
+      friend={friend}
+      initialName={route.params?.initialName}
+      isDeleted={isDeleted}
+    />
+  );
 }

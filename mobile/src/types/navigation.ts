@@ -21,7 +21,7 @@ export type RootStackParamList = {
   ProfileSetup: undefined;
   Tabs: NavigatorScreenParams<TabParamList> | undefined;
   Friend: { friendId: string };
-  FriendEdit: { friendId?: string } | undefined;
+  FriendEdit: { friendId?: string; initialName?: string } | undefined;
   ContactLog: { friendId: string };
   DueFriends: undefined;
   Dates: undefined;

@@ -40,6 +40,19 @@ function waitUntilClosed() {
 }
 
 describe('a new borrowing', () => {
+  test('adds a friend under the name that was typed into the friend search', async () => {
+    await renderNewBorrowing();
+    await pressButton(/^Friend,/);
+    await enterText('Search by name', 'Kwame');
+
+    await pressButton('New friend');
+    await saveAndClose();
+
+    expect(
+      await screen.findByRole('button', { name: 'Friend, Kwame' }),
+    ).toBeOnTheScreen();
+  });
+
   test('saves an amount with a decimal comma as minor units', async () => {
     const { device } = await renderNewBorrowing();
     await enterText('Amount', '86,40');

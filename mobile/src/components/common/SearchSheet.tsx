@@ -21,7 +21,7 @@ interface SearchSheetProps<Item> {
   getSearchText: (item: Item) => string;
   renderItem: (item: Item) => ReactElement;
   /** Shown above the results, whatever the query. */
-  header?: ReactElement;
+  renderHeader?: (query: string) => ReactElement;
   onClose: () => void;
 }
 
@@ -33,7 +33,7 @@ export default function SearchSheet<Item>({
   getKey,
   getSearchText,
   renderItem,
-  header,
+  renderHeader,
   onClose,
 }: SearchSheetProps<Item>): ReactElement {
   const { height } = useWindowDimensions();
@@ -66,7 +66,7 @@ export default function SearchSheet<Item>({
           renderItem={({ item }) => renderItem(item)}
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={styles.list}
-          ListHeaderComponent={header}
+          ListHeaderComponent={renderHeader?.(query)}
           ListEmptyComponent={
             terms.length === 0 ? null : (
               <EmptyState

@@ -15,12 +15,15 @@ import { useFriendForm } from './useFriendForm';
 interface FriendFormProps {
   /** Undefined for a new friend. */
   friend: Friend | undefined;
+  /** Prefills the name of a new friend. */
+  initialName: string | undefined;
   /** True when a sync deleted `friend` while the form was open. */
   isDeleted: boolean;
 }
 
 export default function FriendForm({
   friend,
+  initialName,
   isDeleted,
 }: FriendFormProps): ReactElement {
   const {
@@ -30,7 +33,7 @@ export default function FriendForm({
     discardDialog,
     submitForm,
     disableGuard,
-  } = useFriendForm(friend, isDeleted);
+  } = useFriendForm(friend, isDeleted, initialName);
 
   return (
     <Screen

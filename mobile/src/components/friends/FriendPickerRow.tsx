@@ -58,7 +58,7 @@ export default function FriendPickerRow({
   }
 
   /** Opens the friend form, and selects the new friend when this screen has the focus again. */
-  function addFriend(): void {
+  function addFriend(initialName?: string): void {
     const existingIds = new Set(friends.map(({ id }) => id));
     const unsubscribe = navigation.addListener('focus', () => {
       unsubscribe();
@@ -70,11 +70,11 @@ export default function FriendPickerRow({
       }
     });
     setIsSheetVisible(false);
-    navigation.navigate('FriendEdit');
+    navigation.navigate('FriendEdit', { initialName });
   }
 
   const hasFriends = friends.length > 0;
-  const handlePress = hasFriends ? openSheet : addFriend;
+  const handlePress = hasFriends ? openSheet : () => addFriend();
 
   return (
     <View>
@@ -92,13 +92,13 @@ export default function FriendPickerRow({
         items={friends}
         getKey={({ id }) => id}
         getSearchText={({ name }) => name}
-        header={
+        renderHeader={query => (
           <ListRow
             title="New friend"
             leading={<IconTile icon={UserRoundPlus} />}
-            onPress={addFriend}
+            onPress={() => addFriend(query)}
           />
-        }
+        )}
         renderItem={friend => (
           <ListRow
             title={friend.name}

@@ -34,6 +34,7 @@ interface FriendForm extends RecordForm<FriendFormValues, FriendDetails> {
 export function useFriendForm(
   friend: Friend | undefined,
   isDeleted: boolean,
+  initialName?: string,
 ): FriendForm {
   const navigation = useNavigation();
   const isOpenedFromTab = useNavigationState(
@@ -45,12 +46,13 @@ export function useFriendForm(
   const friends = useAppSelector(selectFriends);
   const [initialFriend] = useState(friend);
   const [friendId] = useState(() => friend?.id ?? createRecordId());
-  const [initialValues] = useState(() =>
-    getInitialValues(
+  const [initialValues] = useState(() => ({
+    ...getInitialValues(
       friend,
       getDefaultCountry(ownPhone, locale.getCountryCode()),
     ),
-  );
+    ...(initialName && { name: initialName }),
+  }));
 
   const phoneContext = {
     otherFriends: friends.filter(({ id }) => id !== friendId),

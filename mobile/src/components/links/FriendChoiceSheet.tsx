@@ -40,7 +40,7 @@ export default function FriendChoiceSheet({
       items={partition(friends, hasSenderName).flat()}
       getKey={friend => friend.id}
       getSearchText={friend => friend.name}
-      header={
+      renderHeader={() => (
         <ListRow
           title="New friend"
           subtitle={`Add ${request.fromDisplayName} to your list`}
@@ -48,7 +48,7 @@ export default function FriendChoiceSheet({
           leading={<IconTile icon={UserRoundPlus} />}
           onPress={() => onSelect()}
         />
-      }
+      )}
       renderItem={friend => (
         <ListRow
           title={friend.name}
