@@ -5,11 +5,11 @@ import { SectionList, type SectionListRenderItem } from 'react-native';
 
 import EmptyState from '../components/common/EmptyState';
 import IconButton from '../components/common/IconButton';
-import LoadingState from '../components/common/LoadingState';
 import NavigationHeader from '../components/common/NavigationHeader';
 import Screen from '../components/common/Screen';
 import SectionHeader from '../components/common/SectionHeader';
 import OccurrenceRow from '../components/dates/OccurrenceRow';
+import FirstSyncState from '../components/home/FirstSyncState';
 import type { MonthSection, Occurrence } from '../domain/specialDates';
 import { useListProps } from '../hooks/useListProps';
 import { selectMonthSections } from '../store/dates/dateSelectors';
@@ -59,7 +59,7 @@ export default function DatesScreen({
             action={addAction}
           />
         ) : (
-          <LoadingState message="Getting your dates" />
+          <FirstSyncState />
         )}
       </Screen>
     );

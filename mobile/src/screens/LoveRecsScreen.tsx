@@ -6,9 +6,9 @@ import { FlatList } from 'react-native';
 
 import EmptyState from '../components/common/EmptyState';
 import IconButton from '../components/common/IconButton';
-import LoadingState from '../components/common/LoadingState';
 import NavigationHeader from '../components/common/NavigationHeader';
 import Screen from '../components/common/Screen';
+import FirstSyncState from '../components/home/FirstSyncState';
 import LoveRecFilters from '../components/loveRecs/LoveRecFilters';
 import LoveRecRow from '../components/loveRecs/LoveRecRow';
 import { EMPTY_FILTER, filterLoveRecs } from '../domain/loveRecs';
@@ -64,7 +64,7 @@ export default function LoveRecsScreen({
             action={addAction}
           />
         ) : (
-          <LoadingState message="Getting your loves and recs" />
+          <FirstSyncState />
         )}
       </Screen>
     );

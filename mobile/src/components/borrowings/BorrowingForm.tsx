@@ -29,7 +29,10 @@ import SharingBanner from './SharingBanner';
 import SubjectFields from './SubjectFields';
 import { useBorrowingForm } from './useBorrowingForm';
 
-const TITLE_BY_STATUS = { open: 'Borrowing', returned: 'Settled borrowing' };
+const TITLE_BY_STATUS = {
+  open: 'Edit borrowing',
+  returned: 'Settled borrowing',
+};
 
 const STATUS_CHANGES = {
   open: {

@@ -4,7 +4,6 @@ import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { FriendSummary } from '../../store/friends/friendSelectors';
-import { spacing } from '../../theme/metrics';
 import Avatar from '../common/Avatar';
 import IconButton from '../common/IconButton';
 import ListRow from '../common/ListRow';
@@ -32,7 +31,6 @@ export default memo(function DueFriendRow({
           <IconButton
             icon={Clock}
             label={`Snooze ${friend.name}`}
-            variant="round"
             color="textSecondary"
             onPress={() => actions.openSnoozeSheet(friend)}
           />
@@ -49,5 +47,5 @@ export default memo(function DueFriendRow({
 });
 
 const styles = StyleSheet.create({
-  buttons: { flexDirection: 'row', gap: spacing.sm },
+  buttons: { flexDirection: 'row' },
 });

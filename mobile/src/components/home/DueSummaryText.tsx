@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 
 import type { FriendDueState } from '../../domain/dueDates';
 import { formatInterval } from '../../domain/intervals';
+import { NO_BREAK_SPACE } from '../../domain/text';
 import AppText from '../common/AppText';
 import DueStatusText from '../friends/DueStatusText';
 
@@ -13,7 +14,7 @@ export default function DueSummaryText({
   return (
     <AppText variant="footnote" color="textSecondary">
       <DueStatusText dueState={dueState} /> ·{' '}
-      {formatInterval(friend.intervalDays)}
+      {formatInterval(friend.intervalDays).replaceAll(' ', NO_BREAK_SPACE)}
     </AppText>
   );
 }

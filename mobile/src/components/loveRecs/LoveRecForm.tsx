@@ -2,7 +2,6 @@ import type { ReactElement } from 'react';
 import { useController, useWatch } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
 
-import { capitalizeText } from '../../domain/text';
 import { spacing } from '../../theme/metrics';
 import { LIMITS, type LoveRec } from '../../types/api';
 import NavigationHeader from '../common/NavigationHeader';
@@ -45,7 +44,7 @@ export default function LoveRecForm({
   const header = (
     <NavigationHeader
       variant="close"
-      title={loveRec ? capitalizeText(noun) : `New ${noun}`}
+      title={`${loveRec ? 'Edit' : 'New'} ${noun}`}
       actions={
         storedLoveRec && (
           <DeleteLoveRecButton

@@ -21,7 +21,7 @@ export default function RecordNotFound(): ReactElement {
           icon={SearchX}
           tone="neutral"
           title="No longer here"
-          message="It was deleted, perhaps on another of your devices."
+          message="It was deleted or withdrawn, perhaps on another device."
           action={{ label: 'Go back', onPress: () => navigation.goBack() }}
         />
       ) : (
