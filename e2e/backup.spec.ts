@@ -1,10 +1,11 @@
 import type { Page } from '@playwright/test';
 
 import { expect, test } from './support/fixtures';
+import { getButton } from './support/screens';
 import { chooseFile, exportFile, VERSION_1_TEXT } from './support/transfer';
 
 async function openBackup(page: Page) {
-  await page.getByRole('button', { name: 'Settings', exact: true }).click();
+  await getButton(page, 'Settings').click();
   await page.getByRole('button', { name: 'Backup' }).click();
 }
 

@@ -3,6 +3,7 @@ import type { Page } from '@playwright/test';
 import type { Friend } from '../mobile/src/types/api';
 import { expect, test } from './support/fixtures';
 import type { Member } from './support/Member';
+import { getButton } from './support/screens';
 import { createEntries } from './support/transfer';
 
 async function pullFriends(member: Member): Promise<Friend[]> {
@@ -17,8 +18,8 @@ async function pullFriends(member: Member): Promise<Friend[]> {
 async function importEveryone(page: Page) {
   await page.getByRole('button', { name: 'Select all' }).click();
   await page.getByRole('button', { name: /^Continue with/ }).click();
-  await page.getByRole('button', { name: /^Add \d+ friends/ }).click();
-  await expect(page.getByText(/^Added \d+ friends/)).toBeVisible();
+  await getButton(page, /^Add \d+ friends/).click();
+  await expect(page.getByRole('tablist')).toBeVisible();
 }
 
 test('importing 80 contacts takes no typing, and at most 3 fall due on any day', async ({

@@ -1,26 +1,24 @@
 import type { ScheduledNotification } from '../mobile/src/platform/notifications';
 import type { Device } from './support/Device';
 import { expect, test } from './support/fixtures';
+import { getButton, openFriend, openTab } from './support/screens';
 
 const JUNE_FIRST = '2027-06-01T12:00:00Z';
 
 async function getNextDateReminder(
   device: Device,
 ): Promise<ScheduledNotification | undefined> {
-  const notifications = await device.getScheduledNotifications();
-  return notifications
-    .filter(({ category }) => category === 'dates')
-    .sort((left, right) => left.triggerAtMs - right.triggerAtMs)[0];
+  return (await device.getReminders('dates'))[0];
 }
 
 async function addBirthday(
   device: Device,
-  friendId: string,
+  friendName: string,
   month: string,
   day: string,
 ): Promise<void> {
   const { page } = device;
-  await device.navigate('Friend', { friendId });
+  await openFriend(page, friendName);
   await page.getByRole('button', { name: 'Add date' }).click();
   await page
     .getByRole('combobox', { name: 'Month' })
@@ -40,14 +38,14 @@ test('acceptance check 4: a birthday on 20 June with 3 days of lead time is sche
   openDevice,
 }) => {
   const member = await api.createMember();
-  const friendId = await member.addFriend({ name: 'Maya Okafor' });
+  await member.addFriend({ name: 'Maya Okafor' });
   const device = await openDevice({
     phone: member.phone,
     now: JUNE_FIRST,
     timeZone: 'America/New_York',
   });
 
-  await addBirthday(device, friendId, 'June', '20');
+  await addBirthday(device, 'Maya Okafor', 'June', '20');
 
   await expect
     .poll(() => getNextDateReminder(device))
@@ -59,14 +57,15 @@ test('acceptance check 5: 29 February is listed as 28 February in a common year'
   openDevice,
 }) => {
   const member = await api.createMember();
-  const friendId = await member.addFriend({ name: 'Maya Okafor' });
+  await member.addFriend({ name: 'Maya Okafor' });
   const device = await openDevice({
     phone: member.phone,
     now: '2027-02-20T12:00:00Z',
   });
 
-  await addBirthday(device, friendId, 'February', '29');
-  await device.page.getByRole('button', { name: 'Back' }).click();
+  await addBirthday(device, 'Maya Okafor', 'February', '29');
+  await getButton(device.page, 'Back').click();
+  await openTab(device.page, 'Home');
 
   await expect(
     device.page.getByRole('button', { name: /^Maya’s birthday, 28 February/ }),

@@ -3,24 +3,12 @@ import type { Page } from '@playwright/test';
 import { getDateFromToday } from './support/dates';
 import type { Device } from './support/Device';
 import { expect, test } from './support/fixtures';
+import { getButton, openFriend, openTab } from './support/screens';
 
 const NOW = '2026-06-15T12:00:00Z';
 
-function getButton(page: Page, name: string | RegExp) {
-  return page.getByRole('button', { name, exact: true });
-}
-
 function getFigure(page: Page, label: string) {
   return page.getByRole('group', { name: label });
-}
-
-function openFriendsTab(page: Page) {
-  return page.getByRole('tab', { name: 'Friends' }).click();
-}
-
-async function openFriend(page: Page, name: string) {
-  await openFriendsTab(page);
-  await getButton(page, new RegExp(`^${name}`)).click();
 }
 
 test('acceptance check 2: a contact today makes a 14-day friend due in 14 days', async ({
@@ -50,7 +38,7 @@ test('an added friend appears on the second device', async ({
   const member = await api.createMember();
   const { page } = await openDevice({ phone: member.phone });
   const { page: secondPage } = await openDevice({ phone: member.phone });
-  await openFriendsTab(page);
+  await openTab(page, 'Friends');
 
   await getButton(page, 'Add friend').click();
   await page.getByRole('textbox', { name: 'Name' }).fill('Bríd Murphy');
@@ -61,7 +49,7 @@ test('an added friend appears on the second device', async ({
   await expect(
     page.getByRole('heading', { name: 'Bríd Murphy' }),
   ).toBeVisible();
-  await openFriendsTab(secondPage);
+  await openTab(secondPage, 'Friends');
   await expect(getButton(secondPage, /^Bríd Murphy/)).toContainText(
     'Due in 14 days',
   );
@@ -74,7 +62,7 @@ test('a second friend with the same number leads to the first', async ({
   const member = await api.createMember();
   await member.addFriend({ name: 'Maya Okafor', phone: '+13035550199' });
   const { page } = await openDevice({ phone: member.phone });
-  await openFriendsTab(page);
+  await openTab(page, 'Friends');
   await getButton(page, 'Add friend').click();
 
   await page.getByLabel('Phone number').fill('\u202d+1 303 555 0199\u202c');
@@ -221,7 +209,7 @@ test('search finds names, numbers and notes, whatever the case and accents', asy
     note: 'Moving to Málaga',
   });
   const { page } = await openDevice({ phone: member.phone });
-  await openFriendsTab(page);
+  await openTab(page, 'Friends');
   const rows = getButton(page, /^(Łukasz|Bríd|Jun) /);
 
   const expectedRowByQuery = {

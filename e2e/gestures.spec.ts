@@ -4,9 +4,10 @@ import type { Member } from './support/Member';
 import {
   getButton,
   getVisibleText,
+  openFriend,
   openTab,
-  sendGesture,
-} from './support/social';
+} from './support/screens';
+import { sendGesture } from './support/social';
 
 /** `friendId` is Ada's record of Noor. */
 async function createLinkedMembers(
@@ -22,10 +23,11 @@ test('acceptance check 8: a hug notifies the linked friend and offers no reply',
   api,
   openDevice,
 }) => {
-  const { ada, noor, friendId } = await createLinkedMembers(api);
+  const { ada, noor } = await createLinkedMembers(api);
   const adaDevice = await openDevice(ada);
   const noorDevice = await openDevice(noor);
-  await adaDevice.navigate('Friend', { friendId });
+  await openFriend(adaDevice.page, 'Noor Haddad');
+  await adaDevice.suspendLongTimers();
 
   await getButton(adaDevice.page, 'Hug').click();
 
@@ -49,12 +51,13 @@ test('acceptance check 8: a hug notifies the linked friend and offers no reply',
 
 test('touches pass through a received gesture', async ({ api, openDevice }) => {
   const { ada, noor, friendId } = await createLinkedMembers(api);
-  const { page } = await openDevice(noor);
+  const device = await openDevice(noor);
+  await device.suspendLongTimers();
 
   await sendGesture(ada, friendId, 'love_surge');
 
   await expect(
-    page.getByRole('status', { name: 'Ada sent a love surge' }),
+    device.page.getByRole('status', { name: 'Ada sent a love surge' }),
   ).toHaveCSS('pointer-events', 'none');
 });
 
@@ -68,12 +71,17 @@ test('with reduced motion a received gesture is still shown', async ({
   await device.page.emulateMedia({ reducedMotion: 'reduce' });
   await device.launch();
   await openTab(device.page, 'Inbox');
+  await expect(getButton(device.page, /^Ada sent you a hug/)).toBeVisible();
+  await device.pauseClock();
+  const overlay = device.page.getByRole('status', {
+    name: 'Ada sent you a hug',
+  });
 
   await getButton(device.page, /^Ada sent you a hug/).click();
+  await expect(overlay).toBeAttached();
+  await device.page.clock.runFor(1_000);
 
-  await expect(
-    device.page.getByRole('status', { name: 'Ada sent you a hug' }),
-  ).toHaveCSS('opacity', '1');
+  await expect(overlay).toHaveCSS('opacity', '1');
 });
 
 test('a gesture missed while offline is displayed once after reconnecting', async ({
@@ -107,6 +115,7 @@ test('offline, a gesture says that it needs a connection', async ({
   const device = await openDevice(ada);
   await device.navigate('Friend', { friendId });
   await device.setOnline(false);
+  await device.suspendLongTimers();
 
   await getButton(device.page, 'Hug').click();
 

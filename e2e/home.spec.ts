@@ -4,6 +4,7 @@ import { getDateFromToday } from './support/dates';
 import type { Device } from './support/Device';
 import { expect, test } from './support/fixtures';
 import type { Member } from './support/Member';
+import { getButton } from './support/screens';
 
 const INTERVAL_DAYS = 14;
 
@@ -20,19 +21,15 @@ function addOverdueFriend(
   });
 }
 
-function getButton({ page }: Device, name: string | RegExp): Locator {
-  return page.getByRole('button', { name, exact: true });
-}
-
 /** Excludes the tray, whose labels have a comma before the status. */
 function getDueRows(device: Device): Locator {
-  return getButton(device, /[^,] (\d+ days overdue|Due in \d+ days)/);
+  return getButton(device.page, /[^,] (\d+ days overdue|Due in \d+ days)/);
 }
 
 async function logContact(device: Device, note: string): Promise<void> {
-  await getButton(device, 'Log contact').click();
+  await getButton(device.page, 'Log contact').click();
   await device.page.getByRole('textbox', { name: 'Note' }).fill(note);
-  await getButton(device, 'Save').click();
+  await getButton(device.page, 'Save').click();
   await expect(device.page.getByRole('textbox', { name: 'Note' })).toBeHidden();
 }
 
@@ -40,8 +37,7 @@ async function logContact(device: Device, note: string): Promise<void> {
 async function getNextReachOutTime(
   device: Device,
 ): Promise<string | undefined> {
-  const reminders = await device.getScheduledNotifications();
-  const reminder = reminders.find(({ id }) => id.startsWith('reachOut:'));
+  const [reminder] = await device.getReminders('reachOuts');
   return reminder && new Date(reminder.triggerAtMs).toISOString();
 }
 
@@ -80,9 +76,9 @@ test('acceptance check 10: a contact logged offline survives a restart and reach
   await firstDevice.setOnline(true);
 
   await expect(unsentLine).toBeHidden();
-  await getButton(secondDevice, /Maya Okafor.*Due in/).click();
+  await getButton(secondDevice.page, /Maya Okafor.*Due in/).click();
   await expect(
-    getButton(secondDevice, /Talked on the night train/),
+    getButton(secondDevice.page, /Talked on the night train/),
   ).toBeVisible();
 });
 
@@ -114,8 +110,8 @@ test('a snooze moves the due date and the reminder', async ({
   await addOverdueFriend(member, 'Maya Okafor', 10);
   const device = await openDevice({ phone: member.phone });
 
-  await getButton(device, 'Snooze Maya Okafor').click();
-  await getButton(device, /In 3 days/).click();
+  await getButton(device.page, 'Snooze Maya Okafor').click();
+  await getButton(device.page, /In 3 days/).click();
 
   await expect(getDueRows(device)).toHaveText([/Due in 3 days/]);
   await expect
@@ -132,11 +128,11 @@ test('the clock button of a row snoozes that friend until a picked date', async 
   await addOverdueFriend(member, 'Ana Silva', 3);
   const device = await openDevice({ phone: member.phone });
 
-  await getButton(device, 'Snooze Ana Silva').click();
-  await getButton(device, 'Pick a date').click();
+  await getButton(device.page, 'Snooze Ana Silva').click();
+  await getButton(device.page, 'Pick a date').click();
   await device.pickDate(getDateFromToday(9));
 
-  await expect(getButton(device, 'Ana, Due in 9 days')).toBeVisible();
+  await expect(getButton(device.page, 'Ana, Due in 9 days')).toBeVisible();
 });
 
 test('the permission banner asks for the permission when it is undetermined', async ({
@@ -149,7 +145,7 @@ test('the permission banner asks for the permission when it is undetermined', as
     settings: { notificationPermission: 'undetermined' },
   });
 
-  await getButton(device, 'Turn on').click();
+  await getButton(device.page, 'Turn on').click();
 
   await expect(device.page.getByText('Get a gentle nudge')).toBeHidden();
 });
@@ -165,8 +161,9 @@ test('the permission banner stays until notifications are allowed in the system 
   });
   const bannerTitle = device.page.getByText('Notifications are off');
   await expect(bannerTitle).toBeVisible();
+  await device.suspendLongTimers();
 
-  await getButton(device, 'Notification settings').click();
+  await getButton(device.page, 'Notification settings').click();
   await expect(
     device.page.getByText('A phone would open the notification settings.'),
   ).toBeVisible();

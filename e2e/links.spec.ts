@@ -3,12 +3,8 @@ import { getDateFromToday } from './support/dates';
 import type { Device } from './support/Device';
 import { expect, test } from './support/fixtures';
 import type { Member } from './support/Member';
-import {
-  getButton,
-  getVisibleText,
-  openTab,
-  requestLink,
-} from './support/social';
+import { getButton, getVisibleText, openTab } from './support/screens';
+import { requestLink } from './support/social';
 
 async function createMembers(api: Api): Promise<{ ada: Member; noor: Member }> {
   return {
@@ -34,16 +30,12 @@ async function confirmFriendAction(
     .click();
 }
 
-async function getDateReminderCount(device: Device): Promise<number> {
-  const reminders = await device.getScheduledNotifications();
-  return reminders.filter(({ category }) => category === 'dates').length;
-}
-
 test('acceptance check 9: a discovered member accepts a link and shares a birthday', async ({
   api,
   openDevice,
 }) => {
   const { ada, noor } = await createMembers(api);
+  await noor.call('PATCH', '/account', { birthday: '1992-03-14' });
   await ada.addFriend({ name: 'Noor Haddad', phone: noor.phone });
   await noor.addFriend({ name: 'Ada Park', phone: ada.phone });
   const { page: adaPage } = await openDevice(ada);
@@ -60,7 +52,9 @@ test('acceptance check 9: a discovered member accepts a link and shares a birthd
 
   await expect(getVisibleText(adaPage, 'linked')).toBeVisible();
   await getButton(adaPage, /^Noor Haddad/).click();
-  await expect(getVisibleText(adaPage, /^Shared by Noor/)).toBeVisible();
+  await expect(
+    getButton(adaPage, /^Birthday.*14 March.*Shared by Noor/),
+  ).toBeVisible();
 });
 
 test('crossed requests link both members at once', async ({
@@ -143,7 +137,7 @@ test('a blocked member’s request arrives only after Unblock', async ({
   await expect(getButton(newDevice.page, 'Accept Ada Park')).toBeVisible();
 });
 
-test('a shared birthday feeds Home, reminders and zodiac', async ({
+test('a shared birthday appears on Home and has reminders', async ({
   api,
   openDevice,
 }) => {
@@ -151,7 +145,6 @@ test('a shared birthday feeds Home, reminders and zodiac', async ({
   const friendId = await ada.addFriend({
     name: 'Noor Haddad',
     phone: noor.phone,
-    showZodiac: true,
   });
   const request = await ada.call<{ id: string }>('POST', '/links', {
     friendId,
@@ -161,9 +154,17 @@ test('a shared birthday feeds Home, reminders and zodiac', async ({
   await noor.call('POST', `/links/${request.id}/accept`, {});
 
   await expect(getVisibleText(device.page, /^Noor turns/)).toBeVisible();
-  await expect.poll(() => getDateReminderCount(device)).toBeGreaterThan(0);
-  await noor.call('PATCH', '/account', { birthday: '1992-02-18' });
+  await expect.poll(() => device.getReminders('dates')).not.toEqual([]);
+});
+
+test('a shared birthday sets the zodiac sign', async ({ api, openDevice }) => {
+  const { ada, noor } = await createMembers(api);
+  const { friendId } = await ada.linkWith(noor, { showZodiac: true });
+  const device = await openDevice(ada);
   await device.navigate('Friend', { friendId });
+
+  await noor.call('PATCH', '/account', { birthday: '1992-02-18' });
+
   await expect(getVisibleText(device.page, 'Aquarius')).toBeVisible();
 });
 
@@ -182,7 +183,7 @@ test('Unlink removes the shared birthday and its reminders from the other member
 
   await expect(getButton(noorDevice.page, 'Hug')).toBeHidden();
   await expect(getVisibleText(adaDevice.page, /^Noor turns/)).toBeHidden();
-  await expect.poll(() => getDateReminderCount(adaDevice)).toBe(0);
+  await expect.poll(() => adaDevice.getReminders('dates')).toEqual([]);
 });
 
 test('a birthday disappears when its owner stops sharing it', async ({
@@ -197,7 +198,7 @@ test('a birthday disappears when its owner stops sharing it', async ({
   await noor.call('PATCH', '/account', { shareBirthday: false });
 
   await expect(getVisibleText(device.page, /^Noor turns/)).toBeHidden();
-  await expect.poll(() => getDateReminderCount(device)).toBe(0);
+  await expect.poll(() => device.getReminders('dates')).toEqual([]);
 });
 
 test('offline, the cached badge stays and Link says that it needs a connection', async ({
@@ -213,6 +214,7 @@ test('offline, the cached badge stays and Link says that it needs a connection',
   await device.setOnline(false);
   await device.launch();
   await openTab(page, 'Friends');
+  await device.suspendLongTimers();
 
   await getButton(page, 'Link with Noor Haddad').click();
 

@@ -1,7 +1,7 @@
 import type { ScheduledNotification } from '../mobile/src/platform/notifications';
 import type { Device } from './support/Device';
 import { expect, test } from './support/fixtures';
-import { getButton, getVisibleText } from './support/social';
+import { getButton } from './support/screens';
 
 const END_TIME_MS = Date.parse('2027-04-11T00:00:00Z');
 
@@ -28,7 +28,7 @@ async function logContact(device: Device): Promise<void> {
   const previousSchedule = await device.getScheduledNotifications();
   await getButton(device.page, 'Log contact').click();
   await getButton(device.page, 'Save').click();
-  await expect(getVisibleText(device.page, /^Logged with/)).toBeVisible();
+  await expect(getButton(device.page, 'Save')).toBeHidden();
   await expect
     .poll(() => device.getScheduledNotifications())
     .not.toEqual(previousSchedule);

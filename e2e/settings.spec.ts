@@ -1,14 +1,11 @@
-import type { Locator, Page } from '@playwright/test';
+import type { Page } from '@playwright/test';
 
 import { createPhone } from './support/Api';
 import { getDateFromToday } from './support/dates';
 import type { Device } from './support/Device';
 import { expect, test } from './support/fixtures';
+import { getButton } from './support/screens';
 import { enterLastCode, signInThroughScreens } from './support/signIn';
-
-function getButton(page: Page, name: string | RegExp): Locator {
-  return page.getByRole('button', { name, exact: true });
-}
 
 async function openSettings(page: Page): Promise<void> {
   await getButton(page, 'Settings').click();
@@ -23,20 +20,18 @@ async function addFriendOffline(device: Device, name: string): Promise<void> {
   await expect(nameField).toBeHidden();
 }
 
-/** Returns the dates of the pending reminders whose id starts with `kind`, earliest first. */
+/** Returns the dates of the reminders of `category`, earliest first. */
 async function getReminderDates(
   device: Device,
-  kind: 'reachOut' | 'date',
+  category: 'reachOuts' | 'dates',
 ): Promise<string[]> {
-  const notifications = await device.getScheduledNotifications();
-  return notifications
-    .filter(({ id }) => id.startsWith(`${kind}:`))
-    .map(({ triggerAtMs }) => new Date(triggerAtMs).toISOString().slice(0, 10))
-    .sort();
+  return (await device.getReminders(category)).map(({ triggerAtMs }) =>
+    new Date(triggerAtMs).toISOString().slice(0, 10),
+  );
 }
 
 async function getFirstReachOutDate(device: Device): Promise<string> {
-  return (await getReminderDates(device, 'reachOut'))[0];
+  return (await getReminderDates(device, 'reachOuts'))[0];
 }
 
 function getMonthDay(date: string): { month: number; day: number } {
@@ -89,7 +84,7 @@ test('a break stops reach-out reminders on both devices, and date reminders cont
           (await getFirstReachOutDate(device)) >= getDateFromToday(14),
       )
       .toBe(true);
-    expect(await getReminderDates(device, 'date')).toContain(birthday);
+    expect(await getReminderDates(device, 'dates')).toContain(birthday);
   }
 });
 
@@ -126,7 +121,7 @@ test('a notification toggle cancels reminders on its own device only', async ({
   await getButton(first.page, 'Notifications, On').click();
   await first.page.getByRole('switch', { name: 'Time to reach out' }).click();
 
-  await expect.poll(() => getReminderDates(first, 'reachOut')).toEqual([]);
+  await expect.poll(() => getReminderDates(first, 'reachOuts')).toEqual([]);
   await expect.poll(() => getFirstReachOutDate(second)).toBeDefined();
 });
 
@@ -171,7 +166,9 @@ test('the new number signs in to the same account after a phone change', async (
 }) => {
   const member = await api.createMember();
   const newPhone = createPhone();
-  const { page } = await openDevice({ phone: member.phone });
+  const device = await openDevice({ phone: member.phone });
+  const { page } = device;
+  await device.suspendLongTimers();
 
   await openSettings(page);
   await getButton(page, 'Phone number').click();

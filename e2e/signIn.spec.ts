@@ -2,7 +2,7 @@ import { createPhone } from './support/Api';
 import { expect, test } from './support/fixtures';
 import { signInThroughScreens } from './support/signIn';
 
-test('acceptance 1: a new account goes through Profile setup to an empty Home', async ({
+test('acceptance check 1: a new account goes through Profile setup to an empty Home', async ({
   api,
   openDevice,
 }) => {

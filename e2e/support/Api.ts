@@ -1,16 +1,18 @@
-import { randomInt } from 'node:crypto';
-
-import { expect, type APIRequestContext } from '@playwright/test';
+import { expect, test, type APIRequestContext } from '@playwright/test';
 
 import type { Schemas } from '../../mobile/src/types/api';
 import { Member } from './Member';
 
 export const SAMPLE_PHONE = '+12025550123';
 
-/** Returns a valid US number that no other test uses. */
+const PHONES_PER_WORKER = 10_000;
+let phoneCount = 0;
+
+/** Returns a valid US number that no other test of this run uses. */
 export function createPhone(): string {
-  const areaCodes = [206, 212, 213, 303, 305, 312, 404, 415, 503, 617];
-  return `+1${areaCodes[randomInt(areaCodes.length)]}${randomInt(6_000_000, 9_000_000)}`;
+  phoneCount += 1;
+  const phoneIndex = test.info().workerIndex * PHONES_PER_WORKER + phoneCount;
+  return `+1303${6_200_000 + phoneIndex}`;
 }
 
 /** The public and dev-only endpoints of the server under test. */

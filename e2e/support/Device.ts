@@ -14,6 +14,7 @@ import type {
 import type { Api } from './Api';
 
 const APP_PATH = '/phone.html';
+const MIN_LONG_DELAY_MS = 2_000;
 
 /** One phone: a browser context with its own database, storage and connection. */
 export class Device {
@@ -39,6 +40,32 @@ export class Device {
 
   async setOnline(isOnline: boolean): Promise<void> {
     await this.page.context().setOffline(!isOnline);
+    await this.page.waitForFunction(
+      expected => navigator.onLine === expected,
+      isOnline,
+    );
+  }
+
+  /** Until the next launch, a new toast, banner, "Sent" label or gesture overlay stays, however slow the test is. */
+  async suspendLongTimers(): Promise<void> {
+    await this.page.evaluate(minDelayMs => {
+      const setRealTimeout = window.setTimeout;
+      Object.assign(window, {
+        setTimeout: (callback: () => void, delayMs = 0, ...values: unknown[]) =>
+          setRealTimeout(
+            delayMs < minDelayMs ? callback : () => {},
+            delayMs,
+            ...values,
+          ),
+      });
+    }, MIN_LONG_DELAY_MS);
+  }
+
+  /** Stops timers and animations until `page.clock.runFor`. */
+  async pauseClock(): Promise<void> {
+    const nowMs = await this.page.evaluate(() => Date.now());
+    // `pauseAt` refuses a time that the running clock has already passed.
+    await this.page.clock.pauseAt(nowMs + 60_000);
   }
 
   async navigate(
@@ -74,6 +101,15 @@ export class Device {
     return this.page.evaluate(() =>
       window.fondlyPreview.getScheduledNotifications(),
     );
+  }
+
+  /** Returns the scheduled notifications of `category`, earliest first. */
+  async getReminders(
+    category: ScheduledNotification['category'],
+  ): Promise<ScheduledNotification[]> {
+    return (await this.getScheduledNotifications())
+      .filter(notification => notification.category === category)
+      .sort((left, right) => left.triggerAtMs - right.triggerAtMs);
   }
 
   getDisplayedNotifications(): Promise<LocalNotification[]> {

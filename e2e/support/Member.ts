@@ -95,10 +95,12 @@ export class Member {
   /** Gives each member a friend record of the other, and links the two records. */
   async linkWith(
     other: Member,
+    friendFields: Partial<Friend> = {},
   ): Promise<{ friendId: string; otherFriendId: string }> {
     const friendId = await this.addFriend({
       name: await other.getDisplayName(),
       phone: other.phone,
+      ...friendFields,
     });
     const otherFriendId = await other.addFriend({
       name: await this.getDisplayName(),

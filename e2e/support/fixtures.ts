@@ -2,18 +2,24 @@ import { test as base, expect, type BrowserContext } from '@playwright/test';
 
 import type { PreviewSettings } from '../../mobile/dev/previewHandle';
 import { Api } from './Api';
+import { START_TIME_MS } from './dates';
 import { Device, installApp } from './Device';
 
 export interface DeviceOptions {
   /** The account to sign in to. Default: none, so the app shows Welcome. */
   phone?: string;
-  /** The time at which the device's clock starts. Default: the real time. */
+  /** The time at which the device's clock starts. Default: START_TIME_MS. */
   now?: Date | string;
   /** An IANA name. Default: UTC. */
   timeZone?: string;
   colorScheme?: 'dark' | 'light';
   /** A device that starts signed in has the notification permission by default. */
   settings?: Partial<PreviewSettings>;
+}
+
+export interface Options {
+  /** true: a device without `now` uses the real time. */
+  hasRealClock: boolean;
 }
 
 interface Fixtures {
@@ -29,10 +35,12 @@ function getVariable(name: string): string {
   return value;
 }
 
-export const test = base.extend<Fixtures>({
+export const test = base.extend<Options & Fixtures>({
+  hasRealClock: [false, { option: true }],
+
   api: ({ request }, use) => use(new Api(request)),
 
-  openDevice: async ({ browser, api }, use) => {
+  openDevice: async ({ browser, api, hasRealClock }, use) => {
     const contexts: BrowserContext[] = [];
     const uncaughtErrors: Error[] = [];
 
@@ -53,8 +61,8 @@ export const test = base.extend<Fixtures>({
           uncaughtErrors.push(webError.error()),
         );
         await installApp(context, getVariable('E2E_PREVIEW_DIRECTORY'));
-        if (now) {
-          await context.clock.install({ time: now });
+        if (now || !hasRealClock) {
+          await context.clock.install({ time: now ?? START_TIME_MS });
         }
 
         const device = new Device(await context.newPage(), api);
