@@ -5,7 +5,7 @@ import House from 'lucide-react-native/icons/house';
 import Inbox from 'lucide-react-native/icons/inbox';
 import UsersRound from 'lucide-react-native/icons/users-round';
 import type { ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { Platform, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 
 import ScrollFade from '../components/common/ScrollFade';
@@ -19,6 +19,8 @@ import type { TabParamList } from '../types/navigation';
 import TabBarItem from './TabBarItem';
 
 const MAX_BAR_WIDTH = 350;
+// iOS has no trait for `tab` or `tablist`. VoiceOver reads the children of a `tabbar` as tabs.
+const BAR_ROLE = Platform.OS === 'ios' ? 'tabbar' : 'tablist';
 
 const TAB_ICONS: Record<keyof TabParamList, LucideIcon> = {
   Home: House,
@@ -57,7 +59,10 @@ export default function TabBar({
       <View style={[styles.base, { height: bottom + sizes.tabBar / 2 }]}>
         <ScrollFade height={sizes.tabBar / 2 + spacing.lg} />
       </View>
-      <View role="tablist" style={[styles.bar, { bottom, width }]}>
+      <View
+        accessibilityRole={BAR_ROLE}
+        style={[styles.bar, { bottom, width }]}
+      >
         {state.routes.map((route, index) => (
           <TabBarItem
             key={route.key}

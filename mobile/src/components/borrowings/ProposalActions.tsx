@@ -14,6 +14,7 @@ import { useAppDispatch, usePlatform } from '../../store/hooks';
 import type { AppThunk } from '../../store/store';
 import { spacing } from '../../theme/metrics';
 import type { Borrowing } from '../../types/api';
+import { announceMessage } from '../common/announceMessage';
 import Hint from '../common/Hint';
 import OnlineButton from '../common/OnlineButton';
 import { showErrorToast, showToast } from '../common/showToast';
@@ -37,10 +38,13 @@ export default function ProposalActions({
   const [isAnswering, setIsAnswering] = useState(false);
   const [hasConflict, setHasConflict] = useState(false);
 
+  const conflictMessage = `${formatLeadingName(firstName)} just changed this. Check the new details, then confirm.`;
+
   function showRefusal(error: unknown): void {
     switch (getErrorCode(error)) {
       case 'version_conflict':
         setHasConflict(true);
+        announceMessage(conflictMessage);
         break;
       case 'not_found':
       case 'not_pending':
@@ -77,11 +81,7 @@ export default function ProposalActions({
     <View style={styles.container}>
       {hasConflict && (
         <View accessible role="alert" style={styles.conflict}>
-          <Hint
-            icon={RefreshCw}
-            iconColor="warning"
-            text={`${formatLeadingName(firstName)} just changed this. Check the new details, then confirm.`}
-          />
+          <Hint icon={RefreshCw} iconColor="warning" text={conflictMessage} />
         </View>
       )}
       <View style={styles.buttons}>

@@ -3,6 +3,7 @@ import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import X from 'lucide-react-native/icons/x';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { sizes, spacing } from '../../theme/metrics';
 import AppText from './AppText';
 import IconButton from './IconButton';
@@ -30,10 +31,17 @@ export default function NavigationHeader({
   actionCount = 1,
 }: NavigationHeaderProps): ReactElement {
   const navigation = useNavigation();
+  const isLargeText = useIsLargeText();
+
+  // Yoga adds a side's share of the free space to its minWidth, so unequal minimums would move the title off centre.
+  const sideStyle = [
+    styles.side,
+    { minWidth: actionCount * (sizes.touchTarget + spacing.xs) },
+  ];
 
   return (
     <View style={styles.header}>
-      <View style={styles.side}>
+      <View style={sideStyle}>
         <IconButton
           {...DISMISS_BUTTONS[variant]}
           onPress={onDismiss ?? (() => navigation.goBack())}
@@ -44,22 +52,14 @@ export default function NavigationHeader({
           role="heading"
           variant="headline"
           align="center"
-          numberOfLines={1}
+          numberOfLines={isLargeText ? 2 : 1}
           maxFontSizeMultiplier={1.5}
           style={styles.title}
         >
           {title}
         </AppText>
       )}
-      <View
-        style={[
-          styles.side,
-          styles.actions,
-          { minWidth: actionCount * (sizes.touchTarget + spacing.xs) },
-        ]}
-      >
-        {actions}
-      </View>
+      <View style={[sideStyle, styles.actions]}>{actions}</View>
     </View>
   );
 }
@@ -73,7 +73,6 @@ const styles = StyleSheet.create({
   },
   side: {
     flex: 1,
-    minWidth: sizes.touchTarget,
     flexDirection: 'row',
     alignItems: 'center',
   },
@@ -81,5 +80,5 @@ const styles = StyleSheet.create({
     justifyContent: 'flex-end',
     gap: spacing.xs,
   },
-  title: { flexShrink: 1, maxWidth: '64%' },
+  title: { flexShrink: 1 },
 });
