@@ -1,12 +1,23 @@
 // Lowest layer first. A layer imports only from itself and the layers before it.
 const LAYERS = [
-  ['types'],
+  ['types', 'theme'],
   ['domain', 'platform'],
   ['database', 'api'],
   ['sync', 'notifications'],
   ['store'],
-  ['components'],
-  ['screens'],
+  ['components', 'hooks'],
+  ['screens', 'navigation'],
+];
+
+// These also run in background tasks, where React renders nothing.
+const HEADLESS_DIRECTORIES = [
+  'types',
+  'domain',
+  'database',
+  'api',
+  'sync',
+  'notifications',
+  'store',
 ];
 
 const NATIVE_ONLY_LIBRARIES = [
@@ -21,6 +32,7 @@ const NATIVE_ONLY_LIBRARIES = [
   'react-native-contacts',
   'react-native-device-info',
   'react-native-file-access',
+  'react-native-get-random-values',
   'react-native-haptic-feedback',
   'react-native-keychain',
   'react-native-localize',
@@ -35,6 +47,34 @@ const layerZones = LAYERS.slice(0, -1).map((directories, index) => ({
   message: 'A lower layer reaches a higher one only through a callback.',
 }));
 
+const isolationZones = [
+  {
+    target: './src',
+    from: ['./dev', './test'],
+    message: 'The release bundle holds no development code.',
+  },
+  {
+    target: toSourcePaths(LAYERS.flat()),
+    from: './src/App.tsx',
+    message: 'Only an entry point imports App.',
+  },
+  {
+    target: [
+      './src/!(platform)/**',
+      './src/platform/*.ts',
+      './src/*.{ts,tsx}',
+      './dev/**',
+    ],
+    from: './src/platform/native',
+    message: 'Only index.js imports a native adapter: use PlatformServices.',
+  },
+  {
+    target: toSourcePaths([...HEADLESS_DIRECTORIES, 'createAppServices.ts']),
+    from: './src/theme',
+    message: 'The theme needs React Native.',
+  },
+];
+
 const lucideRootImport = {
   name: 'lucide-react-native',
   allowTypeImports: true,
@@ -42,18 +82,21 @@ const lucideRootImport = {
     'Import lucide-react-native/icons/<name>: the root bundles every icon.',
 };
 
-const nativeOnlyImports = NATIVE_ONLY_LIBRARIES.map(name => ({
-  name,
+const nativeOnlyImports = {
+  group: NATIVE_ONLY_LIBRARIES,
   message: 'Only src/platform/native may import a native-only library.',
-}));
+};
 
-const reactImports = ['react', 'react-native', 'react-redux'].map(name => ({
-  name,
+const reactImports = {
+  group: ['react', 'react-native', 'react-native-*', 'react-redux'],
   message: 'This layer also runs without React, in background tasks.',
-}));
+};
 
-const restrictImports = paths => ({
-  '@typescript-eslint/no-restricted-imports': ['error', { paths }],
+const restrictImports = patterns => ({
+  '@typescript-eslint/no-restricted-imports': [
+    'error',
+    { paths: [lucideRootImport], patterns },
+  ],
 });
 
 module.exports = {
@@ -71,23 +114,21 @@ module.exports = {
       env: { node: true },
     },
     {
+      files: ['{src,dev}/**/*.{ts,tsx}'],
+      rules: {
+        'import/no-restricted-paths': [
+          'error',
+          { basePath: __dirname, zones: [...layerZones, ...isolationZones] },
+        ],
+      },
+    },
+    {
       files: ['src/**/*.{ts,tsx}'],
       rules: {
-        ...restrictImports([lucideRootImport, ...nativeOnlyImports]),
+        ...restrictImports([nativeOnlyImports]),
         '@typescript-eslint/explicit-module-boundary-types': 'error',
         '@typescript-eslint/no-explicit-any': 'error',
         'no-console': 'error',
-        'import/no-restricted-paths': [
-          'error',
-          {
-            basePath: __dirname,
-            zones: [
-              ...layerZones,
-              { target: './src', from: ['./dev', './test'] },
-              { target: './src/domain', from: './src/platform/native' },
-            ],
-          },
-        ],
         'no-restricted-properties': [
           'error',
           ...[
@@ -117,15 +158,13 @@ module.exports = {
       },
     },
     {
-      files: [
-        'src/{types,domain,database,api,sync,notifications}/**',
-        'src/createAppServices.ts',
-      ],
-      rules: restrictImports([...nativeOnlyImports, ...reactImports]),
+      files: [`src/{${HEADLESS_DIRECTORIES}}/**`, 'src/createAppServices.ts'],
+      excludedFiles: ['src/store/hooks.ts'],
+      rules: restrictImports([nativeOnlyImports, reactImports]),
     },
     {
       files: ['src/platform/native/**'],
-      rules: restrictImports([lucideRootImport]),
+      rules: restrictImports([]),
     },
     {
       files: ['test/**'],
