@@ -6,7 +6,7 @@ import { createSocketClient } from './api/socketClient';
 import { createDatabase } from './database/database';
 import { createJsonStorage } from './database/jsonStorage';
 import { migrateDatabase } from './database/migrations';
-import { createTaskQueue } from './database/taskQueue';
+import { createTaskQueue } from './domain/taskQueue';
 import type { Unsubscribe } from './platform/common';
 import type { PlatformServices } from './platform/PlatformServices';
 import { batchPushed, pagePulled } from './store/actions';

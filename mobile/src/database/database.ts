@@ -1,5 +1,5 @@
+import { createTaskQueue } from '../domain/taskQueue';
 import type { SqliteConnection, SqlValue } from '../platform/sqlite';
-import { createTaskQueue } from './taskQueue';
 
 type DatabaseTask<Result> = (connection: SqliteConnection) => Promise<Result>;
 

@@ -1,5 +1,4 @@
 import { createJsonStorage } from '../database/jsonStorage';
-import { createTaskQueue } from '../database/taskQueue';
 import { getLocalDate } from '../domain/calendarDate';
 import type { NotificationToggles } from '../domain/notificationToggles';
 import {
@@ -12,6 +11,7 @@ import {
   describeEvent,
   type EventTextContext,
 } from '../domain/receivedEventText';
+import { createTaskQueue } from '../domain/taskQueue';
 import type { Clock, CrashReporter } from '../platform/device';
 import type { LocalNotifications } from '../platform/notifications';
 import type { KeyValueStorage } from '../platform/storage';

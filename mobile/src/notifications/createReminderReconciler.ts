@@ -1,7 +1,6 @@
 import isEqual from 'es-toolkit/compat/isEqual';
 
 import { createJsonStorage } from '../database/jsonStorage';
-import { createTaskQueue } from '../database/taskQueue';
 import { MS_PER_DAY } from '../domain/calendarDate';
 import type { ReminderInput } from '../domain/reminders/reminderInput';
 import {
@@ -9,6 +8,7 @@ import {
   limitReminders,
 } from '../domain/reminders/reminderSchedule';
 import { MAX_PENDING_COUNT } from '../domain/reminders/triggers';
+import { createTaskQueue } from '../domain/taskQueue';
 import type { Clock, CrashReporter } from '../platform/device';
 import type {
   LocalNotifications,

@@ -11,7 +11,7 @@ import type { Api } from '../api/endpoints';
 import type { HttpClient } from '../api/httpClient';
 import type { Database } from '../database/database';
 import type { JsonStorage } from '../database/jsonStorage';
-import type { TaskQueue } from '../database/taskQueue';
+import type { TaskQueue } from '../domain/taskQueue';
 import type { PlatformServices } from '../platform/PlatformServices';
 import type { TokenStorage } from '../platform/storage';
 import type { SyncCheckpoint } from '../sync/checkpoint';

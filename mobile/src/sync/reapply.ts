@@ -1,16 +1,10 @@
-import { v5 as createNameBasedUuid } from 'uuid';
-
 import { readRecordsById } from '../database/records';
 import { hasTombstone } from '../database/tombstones';
+import { getRestoredId } from '../domain/restoredId';
 import type { SqliteConnection } from '../platform/sqlite';
 import type { FailedChange, RecordEdit } from '../types/records';
 import { addGroupedFields, getWritableFields, pickFields } from './fields';
 import { RecordNotFoundError } from './localEdits';
-
-/** Deletion is final, so a deleted record returns under this id, which every device derives alike. */
-export function getRestoredId(deletedId: string): string {
-  return createNameBasedUuid(deletedId, createNameBasedUuid.URL);
-}
 
 async function resolveId(
   connection: SqliteConnection,

@@ -4,7 +4,8 @@ import omit from 'es-toolkit/compat/omit';
 import sortBy from 'es-toolkit/compat/sortBy';
 
 import { parseBackup } from '../../src/domain/backup/parseBackup';
-import { planRestore } from '../../src/store/backup/planRestore';
+import { planRestore } from '../../src/domain/backup/planRestore';
+import { getRestoredId } from '../../src/domain/restoredId';
 import {
   selectBorrowings,
   selectFriends,
@@ -19,7 +20,6 @@ import {
   selectFailedChanges,
   selectUnsentCount,
 } from '../../src/store/sync/syncSelectors';
-import { getRestoredId } from '../../src/sync/reapply';
 import { LIMITS } from '../../src/types/api';
 import {
   editBackup,

@@ -1,3 +1,4 @@
+import { getRestoredId } from '../../src/domain/restoredId';
 import {
   selectFriendById,
   selectFriendName,
@@ -17,7 +18,6 @@ import {
   selectUnsentCount,
 } from '../../src/store/sync/syncSelectors';
 import { RecordNotFoundError } from '../../src/sync/localEdits';
-import { getRestoredId } from '../../src/sync/reapply';
 import {
   createDevicePair,
   createDeviceWithFriend,

@@ -12,8 +12,8 @@ import UsersRound from 'lucide-react-native/icons/users-round';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
+import type { RestorePlan } from '../../domain/backup/planRestore';
 import { formatCount, formatNumber } from '../../domain/text';
-import type { RestorePlan } from '../../store/backup/planRestore';
 import type { WritableEntity } from '../../types/records';
 import GroupRow from '../common/GroupRow';
 import Hint from '../common/Hint';

@@ -1,6 +1,7 @@
 import { useState } from 'react';
 
 import type { Backup } from '../../domain/backup/parseBackup';
+import type { RestorePlan } from '../../domain/backup/planRestore';
 import { RestoreError } from '../../domain/backup/RestoreError';
 import {
   describeRestoreProblem,
@@ -11,7 +12,6 @@ import {
   pickBackup,
   restoreBackup,
 } from '../../store/backup/backupThunks';
-import type { RestorePlan } from '../../store/backup/planRestore';
 import { useAppDispatch, usePlatform } from '../../store/hooks';
 
 export type RestoreState =

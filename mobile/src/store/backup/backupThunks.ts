@@ -6,6 +6,7 @@ import {
   serializeBackup,
 } from '../../domain/backup/backupFile';
 import { parseBackup, type Backup } from '../../domain/backup/parseBackup';
+import { planRestore, type RestorePlan } from '../../domain/backup/planRestore';
 import { RestoreError } from '../../domain/backup/RestoreError';
 import { yieldToEventLoop } from '../../domain/mapInBatches';
 import { selectToday } from '../device/deviceSelectors';
@@ -16,7 +17,6 @@ import {
   saveRecordEdits,
 } from '../records/recordThunks';
 import type { AppThunk } from '../store';
-import { planRestore, type RestorePlan } from './planRestore';
 
 const RESTORE_BATCH_SIZE = 1_000;
 

@@ -1,4 +1,4 @@
-import { getRestoredId } from '../../sync/reapply';
+import { getRestoredId } from '../../domain/restoredId';
 import type { FailedChange } from '../../types/records';
 import { selectFriendById } from '../friends/friendSelectors';
 import type { RootState } from '../store';

@@ -1,12 +1,5 @@
 import omit from 'es-toolkit/compat/omit';
 
-import type { Backup } from '../../domain/backup/parseBackup';
-import type { BackupRecord } from '../../domain/backup/recordSchemas';
-import { RestoreError } from '../../domain/backup/RestoreError';
-import { isIncomingProposal } from '../../domain/borrowings';
-import { DEFAULT_FRIEND_FIELDS } from '../../domain/friendDefaults';
-import type { FieldValues } from '../../sync/fields';
-import { getRestoredId } from '../../sync/reapply';
 import { LIMITS } from '../../types/api';
 import type {
   RecordEdit,
@@ -14,6 +7,12 @@ import type {
   RecordsByEntity,
   WritableRecord,
 } from '../../types/records';
+import { isIncomingProposal } from '../borrowings';
+import { DEFAULT_FRIEND_FIELDS } from '../friendDefaults';
+import { getRestoredId } from '../restoredId';
+import type { Backup } from './parseBackup';
+import type { BackupRecord } from './recordSchemas';
+import { RestoreError } from './RestoreError';
 
 export type Creation = Extract<RecordEdit, { type: 'create' }>;
 type ChildCreation = Exclude<Creation, { entity: 'friend' }>;
@@ -148,7 +147,7 @@ export function planRestore(backup: Backup, account: Account): RestorePlan {
     children: (RecordFields<Name> & { id: string; friendId: string })[],
   ): ChildCreation[] {
     return children.map(({ id, ...fields }) => {
-      const values: FieldValues = {
+      const values: object = {
         ...fields,
         friendId: getFriendId(fields.friendId),
       };
