@@ -9,7 +9,7 @@ import NavigationHeader from '../components/common/NavigationHeader';
 import Screen from '../components/common/Screen';
 import SectionHeader from '../components/common/SectionHeader';
 import OccurrenceRow from '../components/dates/OccurrenceRow';
-import FirstSyncState from '../components/home/FirstSyncState';
+import FirstSyncState from '../components/sync/FirstSyncState';
 import type { MonthSection, Occurrence } from '../domain/specialDates';
 import { useListProps } from '../hooks/useListProps';
 import { selectMonthSections } from '../store/dates/dateSelectors';

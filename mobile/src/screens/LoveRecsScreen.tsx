@@ -8,7 +8,7 @@ import EmptyState from '../components/common/EmptyState';
 import IconButton from '../components/common/IconButton';
 import NavigationHeader from '../components/common/NavigationHeader';
 import Screen from '../components/common/Screen';
-import FirstSyncState from '../components/home/FirstSyncState';
+import FirstSyncState from '../components/sync/FirstSyncState';
 import LoveRecFilters from '../components/loveRecs/LoveRecFilters';
 import LoveRecRow from '../components/loveRecs/LoveRecRow';
 import { EMPTY_FILTER, filterLoveRecs } from '../domain/loveRecs';
