@@ -2,7 +2,7 @@ import type { Route } from '@playwright/test';
 
 import { captureScreen } from '../support/captureScreen';
 import { expect, test } from '../support/fixtures';
-import { openTab } from '../support/social';
+import { openTab } from '../support/screens';
 
 const ONLINE_LISTS = [
   { name: 'settings/devices', route: 'Devices', url: '**/account/sessions' },

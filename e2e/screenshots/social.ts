@@ -4,13 +4,8 @@ import { SAMPLE_PHONE } from '../support/Api';
 import { capturePausedFrame, captureScreen } from '../support/captureScreen';
 import { getDateFromToday } from '../support/dates';
 import { expect, test } from '../support/fixtures';
-import {
-  getButton,
-  getVisibleText,
-  openTab,
-  requestLink,
-  sendGesture,
-} from '../support/social';
+import { getButton, getVisibleText, openTab } from '../support/screens';
+import { requestLink, sendGesture } from '../support/social';
 
 const LONG_NAME = 'Maximiliana Wolfeschlegelsteinhausen-Bergerdorff de la Cruz';
 
