@@ -29,7 +29,7 @@ describe('formatNextReminder', () => {
     ).toBe('Next reminder on 10 February');
   });
 
-  test('returns null for a friend who is kept for dates only', () => {
+  test('returns null for a dates-only friend', () => {
     const friend = buildFriend({ isReachOutEnabled: false });
 
     expect(

@@ -78,7 +78,7 @@ describe('All dates', () => {
 });
 
 describe('the Friend page', () => {
-  test('shows a shared birthday in place of the own one', async () => {
+  test('shows a shared birthday instead of the stored one', async () => {
     const { first, second, firstFriendId } = await createLinkedPair();
     await second.dispatch(
       updateAccount({ birthday: '1995-01-14', shareBirthday: true }),

@@ -20,21 +20,22 @@ import {
 } from '../../src/store/records/recordThunks';
 import { selectUnsentCount } from '../../src/store/sync/syncSelectors';
 import { RecordNotFoundError } from '../../src/sync/localEdits';
-import { createDeviceWithFriend } from '../support/devicePairs';
+import {
+  createDeviceWithFriend,
+  createOfflineDeviceWithFriend,
+} from '../support/devicePairs';
 import {
   createContactFields,
   createFriendFields,
   seedContact,
   seedFriend,
 } from '../support/seedRecords';
-import { createSignedInDevice } from '../support/testDevice';
 
-async function createOfflineDevice() {
-  const device = await createSignedInDevice({
-    now: getLocalTime('2027-06-10', 9),
-  });
-  device.goOffline();
-  const friendId = await seedFriend(device, { intervalDays: 30 });
+/** Today is 2027-06-10, and the interval is 30 days. */
+async function createMonthlyFriend() {
+  const { device, friendId } = await createOfflineDeviceWithFriend(
+    getLocalTime('2027-06-10', 9),
+  );
   const getDueDate = () =>
     device.select(selectFriendSummary, friendId)?.dueState.nextDueDate;
   return { device, friendId, getDueDate };
@@ -72,7 +73,7 @@ describe('updateRecord', () => {
 });
 
 test('creating a record twice with one id keeps the first', async () => {
-  const { device, friendId } = await createOfflineDevice();
+  const { device, friendId } = await createMonthlyFriend();
   const fields = { ...createFriendFields('2027-06-10'), name: 'Duplicate' };
 
   await device.dispatch(createRecord('friend', fields, friendId));
@@ -81,7 +82,7 @@ test('creating a record twice with one id keeps the first', async () => {
 });
 
 test('saveRecordEdits saves nothing when one edit names a missing record', async () => {
-  const { device, friendId } = await createOfflineDevice();
+  const { device, friendId } = await createMonthlyFriend();
 
   const saving = device.dispatch(
     saveRecordEdits([
@@ -105,7 +106,7 @@ test('saveRecordEdits saves nothing when one edit names a missing record', async
 });
 
 test('loadDeletedIds includes the records that were deleted with their friend', async () => {
-  const { device, friendId } = await createOfflineDevice();
+  const { device, friendId } = await createMonthlyFriend();
   const contactId = await seedContact(device, friendId);
 
   await device.dispatch(deleteRecord('friend', friendId));
@@ -117,7 +118,7 @@ test('loadDeletedIds includes the records that were deleted with their friend', 
 
 describe('the due date', () => {
   test('is not moved back by a backdated contact', async () => {
-    const { device, friendId, getDueDate } = await createOfflineDevice();
+    const { device, friendId, getDueDate } = await createMonthlyFriend();
     await seedContact(device, friendId, { localDate: '2027-06-10' });
 
     await seedContact(device, friendId, { localDate: '2027-05-01' });
@@ -126,7 +127,7 @@ describe('the due date', () => {
   });
 
   test('moves back when the latest contact is deleted', async () => {
-    const { device, friendId, getDueDate } = await createOfflineDevice();
+    const { device, friendId, getDueDate } = await createMonthlyFriend();
     await seedContact(device, friendId, { localDate: '2027-05-01' });
     const latestId = await seedContact(device, friendId, {
       localDate: '2027-06-10',
@@ -138,7 +139,7 @@ describe('the due date', () => {
   });
 
   test('orders friends with the most overdue first', async () => {
-    const { device } = await createOfflineDevice();
+    const { device } = await createMonthlyFriend();
     await seedFriend(device, { name: 'Ana', createdDate: '2027-05-08' });
     await seedFriend(device, { name: 'Zoe', createdDate: '2027-05-01' });
 
@@ -154,7 +155,7 @@ describe('the due date', () => {
 
 describe('a snooze', () => {
   async function createSnoozedFriend() {
-    const context = await createOfflineDevice();
+    const context = await createMonthlyFriend();
     await context.device.dispatch(
       updateRecord('friend', context.friendId, {
         dueDateOverride: '2027-06-13',
@@ -207,7 +208,7 @@ describe('a snooze', () => {
 });
 
 test("logging a contact keeps the identity of other friends' summaries", async () => {
-  const { device, friendId } = await createOfflineDevice();
+  const { device, friendId } = await createMonthlyFriend();
   const otherId = await seedFriend(device, { name: 'Jun Park' });
   const otherSummary = device.select(selectFriendSummary, otherId);
 
