@@ -15,13 +15,12 @@ import ErrorState from '../components/common/ErrorState';
 import NavigationHeader from '../components/common/NavigationHeader';
 import Screen from '../components/common/Screen';
 import { showToast } from '../components/common/showToast';
-import FirstSyncState from '../components/sync/FirstSyncState';
+import FirstSyncGate from '../components/sync/FirstSyncGate';
 import { getLocalDate } from '../domain/calendarDate';
 import { formatLongDate } from '../domain/dateText';
 import { formatCount } from '../domain/text';
 import { selectToday } from '../store/device/deviceSelectors';
 import { useAppSelector } from '../store/hooks';
-import { selectIsFirstSyncComplete } from '../store/sync/syncSelectors';
 import { spacing } from '../theme/metrics';
 import type { RootStackScreenProps } from '../types/navigation';
 
@@ -29,8 +28,6 @@ export default function BackupScreen({
   navigation,
 }: RootStackScreenProps<'Backup'>): ReactElement {
   const today = useAppSelector(selectToday);
-  // Until then, an export would be incomplete and a restore could not tell what is missing.
-  const isFirstSyncComplete = useAppSelector(selectIsFirstSyncComplete);
   const { state, chooseFile, startRestore, resetRestore } = useRestore();
   usePreventRemove(state.step === 'restoring', () =>
     showToast('Still restoring. This won’t take long.'),
@@ -39,10 +36,11 @@ export default function BackupScreen({
   function renderContent(): ReactElement {
     switch (state.step) {
       case 'idle':
-        return isFirstSyncComplete ? (
-          <BackupActions onChooseFile={chooseFile} />
-        ) : (
-          <FirstSyncState />
+        // Before the first sync, an export would be incomplete and a restore could not tell what is missing.
+        return (
+          <FirstSyncGate>
+            <BackupActions onChooseFile={chooseFile} />
+          </FirstSyncGate>
         );
       case 'refused':
         return (

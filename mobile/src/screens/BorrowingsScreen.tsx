@@ -14,7 +14,7 @@ import IconButton from '../components/common/IconButton';
 import LargeHeader from '../components/common/LargeHeader';
 import Orbit, { type Satellite } from '../components/common/Orbit';
 import Screen from '../components/common/Screen';
-import FirstSyncState from '../components/sync/FirstSyncState';
+import FirstSyncGate from '../components/sync/FirstSyncGate';
 import {
   filterBorrowings,
   type BorrowingFilter,
@@ -22,7 +22,6 @@ import {
 import { useListProps } from '../hooks/useListProps';
 import { selectListedBorrowings } from '../store/borrowings/borrowingSelectors';
 import { useAppSelector } from '../store/hooks';
-import { selectIsFirstSyncComplete } from '../store/sync/syncSelectors';
 import type { Borrowing } from '../types/api';
 import type { TabScreenProps } from '../types/navigation';
 
@@ -42,7 +41,6 @@ export default function BorrowingsScreen({
 }: TabScreenProps<'Borrowings'>): ReactElement {
   const listProps = useListProps();
   const borrowings = useAppSelector(selectListedBorrowings);
-  const isFirstSyncComplete = useAppSelector(selectIsFirstSyncComplete);
   const [filter, setFilter] = useState(DEFAULT_FILTER);
   const matches = useMemo(
     () => filterBorrowings(borrowings, filter),
@@ -68,16 +66,14 @@ export default function BorrowingsScreen({
     return (
       <Screen header={header}>
         <ProposalsBanner />
-        {isFirstSyncComplete ? (
+        <FirstSyncGate>
           <EmptyState
             illustration={<Orbit satellites={SATELLITES} />}
             title="Who has what?"
             message="Keep track of money, books and anything else you lend or borrow."
             action={{ label: 'Add a borrowing', onPress: addBorrowing }}
           />
-        ) : (
-          <FirstSyncState />
-        )}
+        </FirstSyncGate>
       </Screen>
     );
   }

@@ -11,18 +11,16 @@ import CandidateList from '../components/contactImport/CandidateList';
 import ImportSheet from '../components/contactImport/ImportSheet';
 import SelectionFooter from '../components/contactImport/SelectionFooter';
 import { useAddressBook } from '../components/contactImport/useAddressBook';
-import FirstSyncState from '../components/sync/FirstSyncState';
+import FirstSyncGate from '../components/sync/FirstSyncGate';
 import { formatCount } from '../domain/text';
 import { useDiscardGuard } from '../hooks/useDiscardGuard';
-import { useAppSelector, usePlatform } from '../store/hooks';
-import { selectIsFirstSyncComplete } from '../store/sync/syncSelectors';
+import { usePlatform } from '../store/hooks';
 import type { RootStackScreenProps } from '../types/navigation';
 
 export default function ContactImportScreen({
   navigation,
 }: RootStackScreenProps<'ContactImport'>): ReactElement {
   const { externalApps } = usePlatform();
-  const isFirstSyncComplete = useAppSelector(selectIsFirstSyncComplete);
   const { addressBook, requestAccess } = useAddressBook();
   const [selectedIds, setSelectedIds] = useState<ReadonlySet<string>>(
     new Set(),
@@ -68,15 +66,13 @@ export default function ContactImportScreen({
   if (candidates.length === 0) {
     return (
       <Screen header={header}>
-        {isFirstSyncComplete ? (
+        <FirstSyncGate>
           <AddressBookStatus
             status={addressBook.status}
             onRequestAccess={requestAccess}
             onOpenSettings={handleOpenSettings}
           />
-        ) : (
-          <FirstSyncState />
-        )}
+        </FirstSyncGate>
       </Screen>
     );
   }

@@ -9,12 +9,11 @@ import NavigationHeader from '../components/common/NavigationHeader';
 import Screen from '../components/common/Screen';
 import SectionHeader from '../components/common/SectionHeader';
 import OccurrenceRow from '../components/dates/OccurrenceRow';
-import FirstSyncState from '../components/sync/FirstSyncState';
+import FirstSyncGate from '../components/sync/FirstSyncGate';
 import type { MonthSection, Occurrence } from '../domain/specialDates';
 import { useListProps } from '../hooks/useListProps';
 import { selectMonthSections } from '../store/dates/dateSelectors';
 import { useAppSelector } from '../store/hooks';
-import { selectIsFirstSyncComplete } from '../store/sync/syncSelectors';
 import type { RootStackScreenProps } from '../types/navigation';
 
 // A section's header and footer each count as one item.
@@ -33,7 +32,6 @@ export default function DatesScreen({
 }: RootStackScreenProps<'Dates'>): ReactElement {
   const listProps = useListProps();
   const sections = useAppSelector(selectMonthSections);
-  const isFirstSyncComplete = useAppSelector(selectIsFirstSyncComplete);
 
   const addAction = {
     label: 'Add date',
@@ -50,7 +48,7 @@ export default function DatesScreen({
   if (sections.length === 0) {
     return (
       <Screen header={header}>
-        {isFirstSyncComplete ? (
+        <FirstSyncGate>
           <EmptyState
             icon={Cake}
             tone="warning"
@@ -58,9 +56,7 @@ export default function DatesScreen({
             message="Add a birthday or a friendiversary, and we’ll remind you in good time."
             action={addAction}
           />
-        ) : (
-          <FirstSyncState />
-        )}
+        </FirstSyncGate>
       </Screen>
     );
   }

@@ -10,17 +10,15 @@ import Orbit from '../components/common/Orbit';
 import { FRIEND_SATELLITES } from '../components/common/satellites';
 import Screen from '../components/common/Screen';
 import FriendList from '../components/friends/FriendList';
-import FirstSyncState from '../components/sync/FirstSyncState';
+import FirstSyncGate from '../components/sync/FirstSyncGate';
 import { useAppSelector } from '../store/hooks';
 import { selectFriends } from '../store/records/recordSelectors';
-import { selectIsFirstSyncComplete } from '../store/sync/syncSelectors';
 import type { TabScreenProps } from '../types/navigation';
 
 export default function FriendsScreen({
   navigation,
 }: TabScreenProps<'Friends'>): ReactElement {
   const hasFriends = useAppSelector(state => selectFriends(state).length > 0);
-  const isFirstSyncComplete = useAppSelector(selectIsFirstSyncComplete);
 
   const handleAdd = () => navigation.navigate('FriendEdit');
   const handleImport = () => navigation.navigate('ContactImport');
@@ -29,20 +27,20 @@ export default function FriendsScreen({
     if (hasFriends) {
       return <FriendList />;
     }
-    if (!isFirstSyncComplete) {
-      return <FirstSyncState />;
-    }
+
     return (
-      <EmptyState
-        illustration={<Orbit satellites={FRIEND_SATELLITES} />}
-        title="Your people go here"
-        message="Add the friends you want to stay close to. Only you can see this list."
-        action={{ label: 'Add a friend', onPress: handleAdd }}
-        secondaryAction={{
-          label: 'Choose from contacts',
-          onPress: handleImport,
-        }}
-      />
+      <FirstSyncGate>
+        <EmptyState
+          illustration={<Orbit satellites={FRIEND_SATELLITES} />}
+          title="Your people go here"
+          message="Add the friends you want to stay close to. Only you can see this list."
+          action={{ label: 'Add a friend', onPress: handleAdd }}
+          secondaryAction={{
+            label: 'Choose from contacts',
+            onPress: handleImport,
+          }}
+        />
+      </FirstSyncGate>
     );
   }
 

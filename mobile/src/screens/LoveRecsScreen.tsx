@@ -8,7 +8,7 @@ import EmptyState from '../components/common/EmptyState';
 import IconButton from '../components/common/IconButton';
 import NavigationHeader from '../components/common/NavigationHeader';
 import Screen from '../components/common/Screen';
-import FirstSyncState from '../components/sync/FirstSyncState';
+import FirstSyncGate from '../components/sync/FirstSyncGate';
 import LoveRecFilters from '../components/loveRecs/LoveRecFilters';
 import LoveRecRow from '../components/loveRecs/LoveRecRow';
 import { EMPTY_FILTER, filterLoveRecs } from '../domain/loveRecs';
@@ -17,7 +17,6 @@ import { useListProps } from '../hooks/useListProps';
 import { selectFriendName } from '../store/friends/friendSelectors';
 import { useAppSelector } from '../store/hooks';
 import { selectLoveRecHistory } from '../store/loveRecs/loveRecSelectors';
-import { selectIsFirstSyncComplete } from '../store/sync/syncSelectors';
 import type { RootStackScreenProps } from '../types/navigation';
 
 export default function LoveRecsScreen({
@@ -32,7 +31,6 @@ export default function LoveRecsScreen({
   const friendName = useAppSelector(
     state => friendId && selectFriendName(state, friendId),
   );
-  const isFirstSyncComplete = useAppSelector(selectIsFirstSyncComplete);
   const [filter, setFilter] = useState(EMPTY_FILTER);
   const matches = useMemo(
     () => filterLoveRecs(loveRecs, filter),
@@ -56,16 +54,14 @@ export default function LoveRecsScreen({
   if (loveRecs.length === 0) {
     return (
       <Screen header={header}>
-        {isFirstSyncComplete ? (
+        <FirstSyncGate>
           <EmptyState
             icon={BookHeart}
             title="“You’d love this”"
             message="Keep the books, films, music and places you tell each other about."
             action={addAction}
           />
-        ) : (
-          <FirstSyncState />
-        )}
+        </FirstSyncGate>
       </Screen>
     );
   }
