@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 import { useAsyncPress } from '../../hooks/useAsyncPress';
 import type { ColorRole } from '../../theme/colors';
-import { opacities, radii, sizes } from '../../theme/metrics';
+import { radii, sizes } from '../../theme/metrics';
 import type { Theme } from '../../theme/theme';
 import { useTheme } from '../../theme/useTheme';
 import { useThemedStyles } from '../../theme/useThemedStyles';
@@ -15,7 +15,6 @@ interface IconButtonProps extends Action {
   icon: LucideIcon;
   variant?: 'plain' | 'filled' | 'round';
   color?: ColorRole;
-  isDisabled?: boolean;
 }
 
 export default function IconButton({
@@ -24,7 +23,6 @@ export default function IconButton({
   onPress,
   variant = 'plain',
   color = variant === 'round' ? 'accentText' : 'text',
-  isDisabled = false,
 }: IconButtonProps): ReactElement {
   const { colors } = useTheme();
   const styles = useThemedStyles(createStyles);
@@ -34,9 +32,9 @@ export default function IconButton({
     <Touchable
       aria-label={label}
       aria-busy={isPending}
-      disabled={isDisabled || isPending}
+      disabled={isPending}
       onPress={handlePress}
-      style={[styles.button, styles[variant], isDisabled && styles.disabled]}
+      style={[styles.button, styles[variant]]}
     >
       {isPending ? (
         <ActivityIndicator color={colors[color]} />
@@ -58,5 +56,4 @@ const createStyles = ({ colors }: Theme) =>
     plain: { borderRadius: radii.full },
     filled: { borderRadius: radii.control, backgroundColor: colors.control },
     round: { borderRadius: radii.full, backgroundColor: colors.surface },
-    disabled: { opacity: opacities.disabled },
   });
