@@ -1,5 +1,8 @@
 import { formatCount } from '../domain/text';
+import type { ErrorCode } from '../types/api';
 import { ApiError } from './ApiError';
+
+export type MessageByErrorCode = Partial<Record<ErrorCode, string>>;
 
 export const OFFLINE_MESSAGE = 'Needs a connection';
 
@@ -13,9 +16,16 @@ function formatWait(seconds: number): string {
     : formatCount(Math.ceil(minutes / 60), 'hour');
 }
 
-/** Returns the member's text for a failure that any call can have. Handle a feature's own error codes first. */
-export function getErrorMessage(error: unknown): string {
+/** Returns the member's text for a failed call. `messageByCode` holds the texts of a feature's own error codes. */
+export function getErrorMessage(
+  error: unknown,
+  messageByCode: MessageByErrorCode = {},
+): string {
   if (error instanceof ApiError) {
+    const codeMessage = error.code && messageByCode[error.code];
+    if (codeMessage) {
+      return codeMessage;
+    }
     if (error.kind === 'offline') {
       return OFFLINE_MESSAGE;
     }

@@ -1,37 +1,43 @@
 import { ApiError, getErrorCode } from '../../api/ApiError';
-import { getErrorMessage } from '../../api/errorMessages';
+import {
+  getErrorMessage,
+  type MessageByErrorCode,
+} from '../../api/errorMessages';
 import { formatCount } from '../../domain/text';
-import type { ErrorCode } from '../../types/api';
 
-const MESSAGE_BY_ERROR_CODE: Partial<Record<ErrorCode, string>> = {
+const NO_ATTEMPTS_MESSAGE = 'Too many wrong tries. Ask for a new code.';
+
+const MESSAGE_BY_ERROR_CODE: MessageByErrorCode = {
   code_expired: 'That code has expired. Ask for a new one.',
-  too_many_attempts: 'Too many wrong tries. Ask for a new code.',
+  too_many_attempts: NO_ATTEMPTS_MESSAGE,
   country_not_supported: 'We can’t send texts to that country yet',
   sms_unavailable: 'We couldn’t send the text. Try again.',
   phone_in_use: 'Another account uses that number',
   validation_failed: 'Check that number and try again',
 };
 
-/** The last wrong attempt has the same effect as `too_many_attempts`. */
-function getEffectiveErrorCode(error: unknown): ErrorCode | null {
-  return error instanceof ApiError && error.remainingAttempts === 0
-    ? 'too_many_attempts'
-    : getErrorCode(error);
+/** The last wrong attempt has code `wrong_code`, and the same effect as `too_many_attempts`. */
+function isLastAttemptUsed(error: unknown): boolean {
+  return error instanceof ApiError && error.remainingAttempts === 0;
 }
 
 /** Returns true when no further attempt can succeed without a new code. */
 export function needsNewCode(error: unknown): boolean {
-  const errorCode = getEffectiveErrorCode(error);
-  return errorCode === 'code_expired' || errorCode === 'too_many_attempts';
+  const errorCode = getErrorCode(error);
+  return (
+    isLastAttemptUsed(error) ||
+    errorCode === 'code_expired' ||
+    errorCode === 'too_many_attempts'
+  );
 }
 
 /** Returns the member's text for a failure to send or to verify a code. */
 export function getCodeErrorMessage(error: unknown): string {
+  if (isLastAttemptUsed(error)) {
+    return NO_ATTEMPTS_MESSAGE;
+  }
   if (error instanceof ApiError && error.remainingAttempts) {
     return `That code isn’t right. ${formatCount(error.remainingAttempts, 'try', 'tries')} left.`;
   }
-  const errorCode = getEffectiveErrorCode(error);
-  return (
-    (errorCode && MESSAGE_BY_ERROR_CODE[errorCode]) ?? getErrorMessage(error)
-  );
+  return getErrorMessage(error, MESSAGE_BY_ERROR_CODE);
 }

@@ -34,16 +34,15 @@ export default function GestureButtons({
   const limitMessage = `That’s plenty of love for one day. You can send ${firstName} more later.`;
 
   function handleError(error: unknown): void {
-    switch (getErrorCode(error)) {
-      case 'gesture_limit_reached':
-        setIsAtLimit(true);
-        announceMessage(limitMessage);
-        break;
-      case 'not_linked':
-        showErrorToast(`You and ${firstName} are no longer linked.`);
-        break;
-      default:
-        showErrorToast(getErrorMessage(error));
+    if (getErrorCode(error) === 'gesture_limit_reached') {
+      setIsAtLimit(true);
+      announceMessage(limitMessage);
+    } else {
+      showErrorToast(
+        getErrorMessage(error, {
+          not_linked: `You and ${firstName} are no longer linked.`,
+        }),
+      );
     }
   }
 

@@ -1,9 +1,10 @@
-import { getErrorCode } from '../../api/ApiError';
-import { getErrorMessage } from '../../api/errorMessages';
-import type { ErrorCode } from '../../types/api';
+import {
+  getErrorMessage,
+  type MessageByErrorCode,
+} from '../../api/errorMessages';
 import { showErrorToast, showToast } from '../common/showToast';
 
-const MESSAGE_BY_CODE: Partial<Record<ErrorCode, string>> = {
+const MESSAGE_BY_CODE: MessageByErrorCode = {
   not_found: 'We can’t find them on Fondly right now.',
   not_pending: 'That request is no longer open.',
   already_linked: 'You’re already linked with them.',
@@ -20,7 +21,6 @@ export async function runLinkAction(
   try {
     showToast(await action());
   } catch (error) {
-    const code = getErrorCode(error);
-    showErrorToast((code && MESSAGE_BY_CODE[code]) ?? getErrorMessage(error));
+    showErrorToast(getErrorMessage(error, MESSAGE_BY_CODE));
   }
 }
