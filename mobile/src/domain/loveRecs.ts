@@ -11,7 +11,7 @@ export type LoveRecFilter = {
   [Field in 'direction' | 'category' | 'status']: LoveRec[Field] | 'all';
 };
 
-export const EMPTY_FILTER: LoveRecFilter = {
+export const DEFAULT_LOVE_REC_FILTER: LoveRecFilter = {
   direction: 'all',
   category: 'all',
   status: 'all',

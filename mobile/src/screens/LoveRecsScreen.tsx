@@ -11,7 +11,7 @@ import Screen from '../components/common/Screen';
 import FirstSyncGate from '../components/sync/FirstSyncGate';
 import LoveRecFilters from '../components/loveRecs/LoveRecFilters';
 import LoveRecRow from '../components/loveRecs/LoveRecRow';
-import { EMPTY_FILTER, filterLoveRecs } from '../domain/loveRecs';
+import { DEFAULT_LOVE_REC_FILTER, filterLoveRecs } from '../domain/loveRecs';
 import { getFirstName } from '../domain/names';
 import { useListProps } from '../hooks/useListProps';
 import { selectFriendName } from '../store/friends/friendSelectors';
@@ -31,7 +31,7 @@ export default function LoveRecsScreen({
   const friendName = useAppSelector(
     state => friendId && selectFriendName(state, friendId),
   );
-  const [filter, setFilter] = useState(EMPTY_FILTER);
+  const [filter, setFilter] = useState(DEFAULT_LOVE_REC_FILTER);
   const matches = useMemo(
     () => filterLoveRecs(loveRecs, filter),
     [loveRecs, filter],
@@ -90,7 +90,7 @@ export default function LoveRecsScreen({
             message="Try fewer filters to see more."
             action={{
               label: 'Clear filters',
-              onPress: () => setFilter(EMPTY_FILTER),
+              onPress: () => setFilter(DEFAULT_LOVE_REC_FILTER),
             }}
           />
         }

@@ -22,11 +22,11 @@ import { showToast } from '../common/showToast';
 import type { Action } from '../common/types';
 import SaveFooter from '../records/SaveFooter';
 import { useUndoAction } from '../records/useUndoAction';
+import BorrowingDetailRows from './BorrowingDetailRows';
+import BorrowingNoteField from './BorrowingNoteField';
+import BorrowingSubjectFields from './BorrowingSubjectFields';
 import DeleteBorrowingButton from './DeleteBorrowingButton';
-import DetailRows from './DetailRows';
-import NoteField from './NoteField';
 import SharingBanner from './SharingBanner';
-import SubjectFields from './SubjectFields';
 import { useBorrowingForm } from './useBorrowingForm';
 
 const TITLE_BY_STATUS = {
@@ -131,9 +131,9 @@ export default function BorrowingForm({
           }
         />
       )}
-      <SubjectFields control={control} autoFocus={!borrowing} />
+      <BorrowingSubjectFields control={control} autoFocus={!borrowing} />
       <View style={styles.details}>
-        <DetailRows
+        <BorrowingDetailRows
           control={control}
           isFriendLocked={borrowing !== undefined && isShared(borrowing)}
         />
@@ -147,7 +147,7 @@ export default function BorrowingForm({
           </View>
         )}
       </View>
-      <NoteField
+      <BorrowingNoteField
         control={control}
         recipientName={isSharedOnSave ? firstName : null}
       />

@@ -20,7 +20,7 @@ import ListRow from '../common/ListRow';
 import {
   DIRECTION_LABELS,
   DIRECTION_TONES,
-  KIND_ICONS,
+  BORROWING_KIND_ICONS,
 } from './borrowingDisplay';
 import { SHARING_DISPLAYS } from './sharingDisplay';
 
@@ -79,7 +79,7 @@ export default memo(function BorrowingRow({
       leading={
         isOnFriendPage ? (
           <IconTile
-            icon={KIND_ICONS[kind]}
+            icon={BORROWING_KIND_ICONS[kind]}
             tone={isReturned ? 'neutral' : DIRECTION_TONES[direction]}
           />
         ) : (

@@ -1,7 +1,7 @@
 import Banknote from 'lucide-react-native/icons/banknote';
 import Package from 'lucide-react-native/icons/package';
 
-export const KIND_ICONS = { money: Banknote, item: Package };
+export const BORROWING_KIND_ICONS = { money: Banknote, item: Package };
 
 export const DIRECTION_TONES = {
   lent: 'success',

@@ -15,7 +15,7 @@ import { useAppSelector } from '../../store/hooks';
 import DateTile from '../common/DateTile';
 import Icon from '../common/Icon';
 import ListRow from '../common/ListRow';
-import { KIND_ICONS } from './dateOptions';
+import { DATE_KIND_ICONS } from './dateOptions';
 
 interface FriendDateRowProps {
   occurrence: Occurrence;
@@ -51,7 +51,7 @@ export default function FriendDateRow({
         isShared ? (
           <Icon icon={Lock} size={16} color="textSecondary" />
         ) : (
-          <Icon {...KIND_ICONS[kind]} />
+          <Icon {...DATE_KIND_ICONS[kind]} />
         )
       }
       onPress={onPress}

@@ -13,7 +13,7 @@ import AppText from '../common/AppText';
 import DateTile from '../common/DateTile';
 import Icon from '../common/Icon';
 import ListRow from '../common/ListRow';
-import { KIND_ICONS } from './dateOptions';
+import { DATE_KIND_ICONS } from './dateOptions';
 
 interface OccurrenceRowProps {
   occurrence: Occurrence;
@@ -44,7 +44,7 @@ export default memo(function OccurrenceRow({
       }
       accessibilityLabel={`${title}, ${formatLongDate(date, today)}, ${subtitle}`}
       leading={<DateTile date={date} />}
-      trailing={<Icon {...KIND_ICONS[visibleDate.kind]} size={22} />}
+      trailing={<Icon {...DATE_KIND_ICONS[visibleDate.kind]} size={22} />}
       onPress={() =>
         navigation.navigate('Friend', { friendId: visibleDate.friend.id })
       }

@@ -13,7 +13,7 @@ import type { Option } from '../common/types';
 
 const MAX_DAY = 31;
 
-export const KIND_ICONS: Record<
+export const DATE_KIND_ICONS: Record<
   SpecialDate['kind'],
   { icon: LucideIcon; color: ColorRole }
 > = {

@@ -5,16 +5,16 @@ import { LIMITS } from '../../types/api';
 import TextField from '../common/TextField';
 import type { BorrowingValues } from './borrowingSchema';
 
-interface NoteFieldProps {
+interface BorrowingNoteFieldProps {
   control: Control<BorrowingValues>;
   /** The first name of the friend who gets a copy of the note, or null when it is private. */
   recipientName: string | null;
 }
 
-export default function NoteField({
+export default function BorrowingNoteField({
   control,
   recipientName,
-}: NoteFieldProps): ReactElement {
+}: BorrowingNoteFieldProps): ReactElement {
   const { field, fieldState } = useController({ control, name: 'note' });
 
   return (

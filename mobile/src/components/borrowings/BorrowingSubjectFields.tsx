@@ -8,7 +8,7 @@ import SegmentedControl from '../common/SegmentedControl';
 import TextField from '../common/TextField';
 import type { Option } from '../common/types';
 import AmountField from './AmountField';
-import { KIND_ICONS } from './borrowingDisplay';
+import { BORROWING_KIND_ICONS } from './borrowingDisplay';
 import type { BorrowingValues } from './borrowingSchema';
 
 const DIRECTION_OPTIONS: Option<BorrowingValues['direction']>[] = [
@@ -17,20 +17,20 @@ const DIRECTION_OPTIONS: Option<BorrowingValues['direction']>[] = [
 ];
 
 const KIND_OPTIONS: Option<BorrowingValues['kind']>[] = [
-  { value: 'money', label: 'Money', icon: KIND_ICONS.money },
-  { value: 'item', label: 'Item', icon: KIND_ICONS.item },
+  { value: 'money', label: 'Money', icon: BORROWING_KIND_ICONS.money },
+  { value: 'item', label: 'Item', icon: BORROWING_KIND_ICONS.item },
 ];
 
-interface SubjectFieldsProps {
+interface BorrowingSubjectFieldsProps {
   control: Control<BorrowingValues>;
   autoFocus: boolean;
 }
 
 /** The direction, the kind, and the amount or the item's name. */
-export default function SubjectFields({
+export default function BorrowingSubjectFields({
   control,
   autoFocus,
-}: SubjectFieldsProps): ReactElement {
+}: BorrowingSubjectFieldsProps): ReactElement {
   const [kind, currency] = useWatch({ control, name: ['kind', 'currency'] });
 
   return (

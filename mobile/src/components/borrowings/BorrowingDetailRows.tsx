@@ -21,15 +21,15 @@ import CurrencyRow from './CurrencyRow';
 /** The due date picker opens this many days ahead. */
 const SUGGESTED_DURATION_DAYS = 14;
 
-interface DetailRowsProps {
+interface BorrowingDetailRowsProps {
   control: Control<BorrowingValues>;
   isFriendLocked: boolean;
 }
 
-export default function DetailRows({
+export default function BorrowingDetailRows({
   control,
   isFriendLocked,
-}: DetailRowsProps): ReactElement {
+}: BorrowingDetailRowsProps): ReactElement {
   const today = useAppSelector(selectToday);
   const kind = useWatch({ control, name: 'kind' });
   const friendId = useController({ control, name: 'friendId' });
