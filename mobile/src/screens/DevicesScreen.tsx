@@ -12,8 +12,8 @@ import DeviceRow from '../components/settings/DeviceRow';
 import RevokeSessionDialog from '../components/settings/RevokeSessionDialog';
 import SignOutDialog from '../components/settings/SignOutDialog';
 import { useListProps } from '../hooks/useListProps';
+import { useModalTarget } from '../hooks/useModalTarget';
 import { useServerList } from '../hooks/useServerList';
-import { useSheetTarget } from '../hooks/useSheetTarget';
 import { fetchSessions } from '../store/settings/deviceSessionThunks';
 import type { Session } from '../types/api';
 
@@ -28,9 +28,9 @@ export default function DevicesScreen(): ReactElement {
   const {
     target: selectedSession,
     isVisible: isRevokeVisible,
-    openSheet: openRevokeDialog,
-    closeSheet: closeRevokeDialog,
-  } = useSheetTarget<Session>();
+    openModal: openRevokeDialog,
+    closeModal: closeRevokeDialog,
+  } = useModalTarget<Session>();
   const [isSignOutVisible, setIsSignOutVisible] = useState(false);
 
   function handleSignOut(session: Session): void {

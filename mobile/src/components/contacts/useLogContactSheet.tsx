@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 
-import { useSheetTarget } from '../../hooks/useSheetTarget';
+import { useModalTarget } from '../../hooks/useModalTarget';
 import LogContactSheet from './LogContactSheet';
 import type { ContactTarget } from './useContactForm';
 
@@ -10,13 +10,13 @@ interface LogContactSheetControl {
 }
 
 export function useLogContactSheet(): LogContactSheetControl {
-  const { target, isVisible, openSheet, closeSheet } =
-    useSheetTarget<ContactTarget>();
+  const { target, isVisible, openModal, closeModal } =
+    useModalTarget<ContactTarget>();
 
   return {
-    openLogSheet: openSheet,
+    openLogSheet: openModal,
     logSheet: target && (
-      <LogContactSheet {...target} isVisible={isVisible} onClose={closeSheet} />
+      <LogContactSheet {...target} isVisible={isVisible} onClose={closeModal} />
     ),
   };
 }

@@ -67,7 +67,7 @@ export default function FriendMenu({ summary }: FriendMenuProps): ReactElement {
         isVisible={openSheet === 'snooze'}
         onClose={() => setOpenSheet(null)}
       />
-      {linkMenu.dialogs}
+      {linkMenu.dialog}
       {deleteDialog}
     </>
   );

@@ -5,7 +5,7 @@ import { getLocalDate } from '../../domain/calendarDate';
 import { getContactTime } from '../../domain/contacts';
 import { getFirstName } from '../../domain/names';
 import { useDoubleTapDetector } from '../../hooks/useDoubleTapDetector';
-import { useSheetTarget } from '../../hooks/useSheetTarget';
+import { useModalTarget } from '../../hooks/useModalTarget';
 import {
   loadContact,
   logContact,
@@ -39,7 +39,7 @@ export function useReachOutActions(): ReachOutControl {
   const { clock, crashReporter, haptics } = usePlatform();
   const createUndoAction = useUndoAction();
   const { openLogSheet, logSheet } = useLogContactSheet();
-  const snooze = useSheetTarget<Friend>();
+  const snooze = useModalTarget<Friend>();
   const detectDoubleTap = useDoubleTapDetector();
 
   const logToday = useCallback(
@@ -88,10 +88,10 @@ export function useReachOutActions(): ReachOutControl {
     () => ({
       openFriend: ({ id }) => navigation.navigate('Friend', { friendId: id }),
       openLogSheet: ({ id }) => openLogSheet({ friendId: id }),
-      openSnoozeSheet: snooze.openSheet,
+      openSnoozeSheet: snooze.openModal,
       logToday,
     }),
-    [logToday, navigation, openLogSheet, snooze.openSheet],
+    [logToday, navigation, openLogSheet, snooze.openModal],
   );
 
   return {
@@ -103,7 +103,7 @@ export function useReachOutActions(): ReachOutControl {
           <SnoozeSheet
             friend={snooze.target}
             isVisible={snooze.isVisible}
-            onClose={snooze.closeSheet}
+            onClose={snooze.closeModal}
           />
         )}
       </>

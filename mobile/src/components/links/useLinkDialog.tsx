@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { OFFLINE_MESSAGE } from '../../api/errorMessages';
-import { useSheetTarget } from '../../hooks/useSheetTarget';
+import { useModalTarget } from '../../hooks/useModalTarget';
 import { selectIsOnline } from '../../store/device/deviceSelectors';
 import { useAppSelector } from '../../store/hooks';
 import type { MenuItem } from '../common/MenuSheet';
@@ -21,12 +21,12 @@ interface LinkDialog {
 
 export function useLinkDialog(): LinkDialog {
   const isOnline = useAppSelector(selectIsOnline);
-  const { target, isVisible, openSheet, closeSheet } =
-    useSheetTarget<LinkConfirmation>();
+  const { target, isVisible, openModal, closeModal } =
+    useModalTarget<LinkConfirmation>();
 
   function openDialog(confirmation: LinkConfirmation): void {
     if (isOnline) {
-      openSheet(confirmation);
+      openModal(confirmation);
     } else {
       showErrorToast(OFFLINE_MESSAGE);
     }
@@ -45,7 +45,7 @@ export function useLinkDialog(): LinkDialog {
       <LinkActionDialog
         confirmation={target}
         isVisible={isVisible}
-        onClose={closeSheet}
+        onClose={closeModal}
       />
     ),
   };

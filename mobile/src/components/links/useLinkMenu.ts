@@ -16,7 +16,7 @@ import { useLinkDialog } from './useLinkDialog';
 interface LinkMenu {
   menuItems: MenuItem[];
   /** Render it outside the menu's sheet. */
-  dialogs: ReactElement | null;
+  dialog: ReactElement | null;
 }
 
 export function useLinkMenu(friend: Friend): LinkMenu {
@@ -47,5 +47,5 @@ export function useLinkMenu(friend: Friend): LinkMenu {
       : [];
   }
 
-  return { menuItems: getMenuItems(), dialogs: dialog };
+  return { menuItems: getMenuItems(), dialog };
 }
