@@ -1,14 +1,14 @@
 import { useState, type ReactElement } from 'react';
 import { Keyboard } from 'react-native';
+import type { CalendarDate } from '../domain/calendarDate';
 import { usePlatform } from '../store/hooks';
 
-/** Every date is a local calendar date, `YYYY-MM-DD`. */
 export interface DatePickerOptions {
   title: string;
-  value: string;
-  minimumDate: string;
-  maximumDate: string;
-  onChange: (date: string) => void;
+  value: CalendarDate;
+  minimumDate: CalendarDate;
+  maximumDate: CalendarDate;
+  onChange: (date: CalendarDate) => void;
 }
 
 interface DatePickerControl {
@@ -28,7 +28,7 @@ export function useDatePicker({
     setIsVisible(true);
   }
 
-  function handleConfirm(date: string): void {
+  function handleConfirm(date: CalendarDate): void {
     setIsVisible(false);
     onChange(date);
   }

@@ -35,7 +35,11 @@ interface OrbitProps {
   satellites: readonly Satellite[];
 }
 
-function getSatelliteFrame({ ring, angle, size }: Satellite) {
+function getSatelliteFrame({
+  ring,
+  angle,
+  size,
+}: Satellite): Record<'left' | 'top' | 'width' | 'height', number> {
   const radians = (angle * Math.PI) / 180;
   return {
     left: CENTER + RINGS[ring].radius * Math.sin(radians) - size / 2,

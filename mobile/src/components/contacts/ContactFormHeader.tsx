@@ -2,7 +2,10 @@ import Calendar from 'lucide-react-native/icons/calendar';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { MIN_CALENDAR_DATE } from '../../domain/calendarDate';
+import {
+  MIN_CALENDAR_DATE,
+  type CalendarDate,
+} from '../../domain/calendarDate';
 import { formatDay } from '../../domain/dateText';
 import { useDatePicker } from '../../hooks/useDatePicker';
 import { useIsLargeText } from '../../hooks/useIsLargeText';
@@ -17,8 +20,8 @@ import Button from '../common/Button';
 interface ContactFormHeaderProps {
   title: string;
   friendId: string;
-  date: string;
-  onDateChange: (date: string) => void;
+  date: CalendarDate;
+  onDateChange: (date: CalendarDate) => void;
 }
 
 export default function ContactFormHeader({

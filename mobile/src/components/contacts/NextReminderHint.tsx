@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { getLaterDate } from '../../domain/calendarDate';
+import { getLaterDate, type CalendarDate } from '../../domain/calendarDate';
 import { formatNextReminder, shouldEndSnooze } from '../../domain/contacts';
 import {
   selectDueContext,
@@ -14,7 +14,7 @@ interface NextReminderHintProps {
   friendId: string;
   /** The contact that the form edits, if any. */
   connectId?: string;
-  localDate: string;
+  localDate: CalendarDate;
 }
 
 /** The reminder date that results from saving a contact dated `localDate`. */

@@ -2,7 +2,7 @@ import Calendar from 'lucide-react-native/icons/calendar';
 import Clock from 'lucide-react-native/icons/clock';
 import type { ReactElement } from 'react';
 
-import { addDays } from '../../domain/calendarDate';
+import { addDays, type CalendarDate } from '../../domain/calendarDate';
 import { formatLongDate, formatShortDate } from '../../domain/dateText';
 import { getSnoozeOptions } from '../../domain/dueDates';
 import { getFirstName } from '../../domain/names';
@@ -39,11 +39,11 @@ export default function SnoozeSheet({
     onChange: snoozeUntil,
   });
 
-  function createSnoozeEdit(dueDateOverride: string | null): AppThunk {
+  function createSnoozeEdit(dueDateOverride: CalendarDate | null): AppThunk {
     return updateRecord('friend', friend.id, { dueDateOverride });
   }
 
-  function snoozeUntil(date: string): Promise<void> {
+  function snoozeUntil(date: CalendarDate): Promise<void> {
     return saveEdit(createSnoozeEdit(date), {
       successMessage: `Snoozed until ${formatLongDate(date, today)}`,
       successActions: [

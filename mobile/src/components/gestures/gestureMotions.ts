@@ -19,10 +19,11 @@ export interface Particle {
   motion: Motion;
 }
 
-const createUniformScale = (keyframes: number[]) => ({
-  scaleX: keyframes,
-  scaleY: keyframes,
-});
+function createUniformScale(
+  keyframes: number[],
+): Pick<Motion, 'scaleX' | 'scaleY'> {
+  return { scaleX: keyframes, scaleY: keyframes };
+}
 
 /** `side` is -1 for the left arc, and 1 for its mirror image. */
 function createClosingArc(side: number): Particle {

@@ -2,6 +2,7 @@ import Moon from 'lucide-react-native/icons/moon';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
+import type { CalendarDate } from '../../domain/calendarDate';
 import { formatLongDate } from '../../domain/dateText';
 import { selectToday } from '../../store/device/deviceSelectors';
 import { useAppSelector } from '../../store/hooks';
@@ -10,7 +11,7 @@ import { useAccountUpdate } from '../settings/useAccountUpdate';
 import StatusCard from './StatusCard';
 
 interface BreakCardProps {
-  endDate: string;
+  endDate: CalendarDate;
 }
 
 export default function BreakCard({ endDate }: BreakCardProps): ReactElement {

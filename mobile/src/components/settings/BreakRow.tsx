@@ -4,7 +4,7 @@ import Sun from 'lucide-react-native/icons/sun';
 import { useState, type ReactElement } from 'react';
 
 import { OFFLINE_MESSAGE } from '../../api/errorMessages';
-import { addDays } from '../../domain/calendarDate';
+import { addDays, type CalendarDate } from '../../domain/calendarDate';
 import { formatLongDate, formatShortDate } from '../../domain/dateText';
 import { isOnBreak } from '../../domain/dueDates';
 import { useDatePicker } from '../../hooks/useDatePicker';
@@ -42,7 +42,7 @@ export default function BreakRow(): ReactElement {
     onChange: startBreak,
   });
 
-  function startBreak(date: string): Promise<void> {
+  function startBreak(date: CalendarDate): Promise<void> {
     return saveUpdate(
       { remindersPausedUntil: date },
       `On a break until ${formatLongDate(date, today)}`,

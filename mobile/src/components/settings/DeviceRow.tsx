@@ -2,7 +2,11 @@ import Smartphone from 'lucide-react-native/icons/smartphone';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { getDaysBetween, getLocalDate } from '../../domain/calendarDate';
+import {
+  getDaysBetween,
+  getLocalDate,
+  type CalendarDate,
+} from '../../domain/calendarDate';
 import { formatDayOffset, formatShortDate } from '../../domain/dateText';
 import { selectToday } from '../../store/device/deviceSelectors';
 import { useAppSelector } from '../../store/hooks';
@@ -21,7 +25,7 @@ interface DeviceRowProps {
 }
 
 /** The server updates `lastUsedAt` hourly at most, so only the day is shown. */
-function formatLastUse(lastUsedAt: string, today: string): string {
+function formatLastUse(lastUsedAt: string, today: CalendarDate): string {
   const dayOffset = getDaysBetween(today, getLocalDate(new Date(lastUsedAt)));
   // The offset is positive when this device's clock is behind.
   return `Active ${formatDayOffset(Math.min(dayOffset, 0))}`;

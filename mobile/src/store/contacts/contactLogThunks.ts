@@ -5,6 +5,7 @@ import {
   type NoteMatch,
 } from '../../database/connects';
 import { readRecordsById } from '../../database/records';
+import type { CalendarDate } from '../../domain/calendarDate';
 import { shouldEndSnooze } from '../../domain/contacts';
 import type { Connect } from '../../types/api';
 import type { RecordEdit, RecordFields } from '../../types/records';
@@ -16,13 +17,13 @@ import type { AppThunk, RootState } from '../store';
 export interface LoggedContact {
   connectId: string;
   friendId: string;
-  previousDueDateOverride: string | null;
+  previousDueDateOverride: CalendarDate | null;
 }
 
 function createOverrideEdits(
   state: RootState,
   friendId: string,
-  dueDateOverride: string | null,
+  dueDateOverride: CalendarDate | null,
 ): RecordEdit[] {
   return selectRecord(state, 'friend', friendId)
     ? [

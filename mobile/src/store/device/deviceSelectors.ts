@@ -1,3 +1,4 @@
+import type { CalendarDate } from '../../domain/calendarDate';
 import type { PermissionStatus } from '../../platform/common';
 import type { RootState } from '../store';
 
@@ -7,7 +8,8 @@ export const selectIsOnline = (state: RootState): boolean =>
 export const selectIsForeground = (state: RootState): boolean =>
   state.device.isForeground;
 
-export const selectToday = (state: RootState): string => state.device.today;
+export const selectToday = (state: RootState): CalendarDate =>
+  state.device.today;
 
 export const selectNowMs = (state: RootState): number => state.device.nowMs;
 

@@ -1,12 +1,13 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
+import type { CalendarDate } from '../../domain/calendarDate';
 import type { PermissionStatus } from '../../platform/common';
 
 interface DeviceState {
   isOnline: boolean;
   isForeground: boolean;
   /** The local calendar date. It is set before the session leaves `starting`. */
-  today: string;
+  today: CalendarDate;
   timeZone: string;
   /** The time of the last refresh: at most a minute old in the foreground. */
   nowMs: number;

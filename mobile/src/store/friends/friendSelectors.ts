@@ -1,5 +1,6 @@
 import { createSelector, weakMapMemoize } from '@reduxjs/toolkit';
 
+import type { CalendarDate } from '../../domain/calendarDate';
 import {
   compareByDueDate,
   getDueState,
@@ -21,8 +22,9 @@ export const selectLatestContacts = (
   state: RootState,
 ): Record<string, LatestContact> => state.records.latestContacts;
 
-export const selectRemindersPausedUntil = (state: RootState): string | null =>
-  state.session.user?.remindersPausedUntil ?? null;
+export const selectRemindersPausedUntil = (
+  state: RootState,
+): CalendarDate | null => state.session.user?.remindersPausedUntil ?? null;
 
 export const selectDueContext = createSelector(
   [selectToday, selectRemindersPausedUntil],
