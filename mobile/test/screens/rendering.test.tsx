@@ -5,13 +5,13 @@ import { logContact } from '../../src/store/contacts/contactLogThunks';
 import { selectToday } from '../../src/store/device/deviceSelectors';
 import { createLinkedDevices } from '../support/linkedDevices';
 import { renderApp } from '../support/renderApp';
-import { seedFriends } from '../support/seedFriends';
 import {
   createContactFields,
   seedBorrowing,
   seedContact,
   seedContacts,
   seedFriend,
+  seedFriends,
   seedLoveRec,
 } from '../support/seedRecords';
 import { createSignedInDevice, type TestDevice } from '../support/testDevice';

@@ -1,3 +1,5 @@
+import isEqual from 'es-toolkit/compat/isEqual';
+import keyBy from 'es-toolkit/compat/keyBy';
 import { useCallback, useEffect, useState } from 'react';
 
 import type { ContactLogPage } from '../../database/connects';
@@ -19,6 +21,19 @@ export interface ContactLog {
   loadMore: () => void;
 }
 
+/** An unchanged contact keeps its identity, so that its row does not re-render. */
+function reuseEqualConnects(
+  loadedPage: ContactLogPage,
+  currentPage: ContactLogPage,
+): ContactLogPage {
+  const currentById = keyBy(currentPage.connects, connect => connect.id);
+  const connects = loadedPage.connects.map(connect => {
+    const current = currentById[connect.id];
+    return current && isEqual(current, connect) ? current : connect;
+  });
+  return { ...loadedPage, connects };
+}
+
 /** A friend's contacts, latest first. Reloads after every edit or sync that changes them. */
 export function useContactLog(friendId: string): ContactLog {
   const dispatch = useAppDispatch();
@@ -34,7 +49,7 @@ export function useContactLog(friendId: string): ContactLog {
   useEffect(() => {
     dispatch(loadContactLog(friendId, limit)).then(
       loadedPage => {
-        setPage(loadedPage);
+        setPage(currentPage => reuseEqualConnects(loadedPage, currentPage));
         setStatus('loaded');
       },
       error => {
