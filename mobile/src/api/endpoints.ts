@@ -11,7 +11,6 @@ export type PullResponse = Omit<Schemas['PullResponse'], 'changes'> & {
 };
 
 export interface Api {
-  getHealth(): Promise<void>;
   requestCode(body: Schemas['CodeRequest']): Promise<Schemas['CodeResponse']>;
   verifyCode(
     body: Schemas['VerifyRequest'],
@@ -53,7 +52,6 @@ export function createApi(httpClient: HttpClient): Api {
     httpClient.sendRequest<Body>({ method, url, data });
 
   return {
-    getHealth: () => sendRequest('get', '/health'),
     requestCode: body => sendRequest('post', '/auth/code', body),
     verifyCode: body => sendRequest('post', '/auth/verify', body),
     logOut: () => sendRequest('post', '/auth/logout'),

@@ -10,7 +10,7 @@ import { ApiError } from './ApiError';
 const TIMEOUT_MS = 15_000;
 const TIMEOUT_CODES = [AxiosError.ECONNABORTED, AxiosError.ETIMEDOUT];
 const TIMEOUT_STATUSES = [408, 504];
-const PUBLIC_PATHS = ['/auth/code', '/auth/verify', '/health'];
+const PUBLIC_PATHS = ['/auth/code', '/auth/verify'];
 
 export interface HttpClientOptions {
   apiUrl: string;

@@ -81,11 +81,6 @@ export function getLaterDate(
   return left > right ? left : right;
 }
 
-export function getMsUntilMidnight(now: Date): number {
-  const tomorrow = addDays(getLocalDate(now), 1);
-  return getLocalTime(tomorrow, 0).getTime() - now.getTime();
-}
-
 /** Without a year, February has 29 days. */
 export function getDaysInMonth(month: number, year: number | null): number {
   return moment.utc([year ?? LEAP_YEAR, month - 1]).daysInMonth();
@@ -103,13 +98,4 @@ export function isValidMonthDay(
   year: number | null,
 ): boolean {
   return day >= 1 && moment.utc([year ?? LEAP_YEAR, month - 1, day]).isValid();
-}
-
-export function isValidCalendarDate(text: string): boolean {
-  const parts = getDateParts(text);
-  return (
-    /^\d{4}-\d{2}-\d{2}$/.test(text) &&
-    isSupportedYear(parts.year) &&
-    isValidMonthDay(parts, parts.year)
-  );
 }

@@ -11,7 +11,7 @@ export interface SyncCheckpoint {
   lastSyncAtMs: number | null;
 }
 
-export const INITIAL_CHECKPOINT: SyncCheckpoint = {
+const INITIAL_CHECKPOINT: SyncCheckpoint = {
   cursor: null,
   clockOffsetMs: 0,
   lastSyncAtMs: null,

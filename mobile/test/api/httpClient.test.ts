@@ -70,9 +70,9 @@ test('an error holds neither the request body nor the token', async () => {
 
 test('a request times out after 15 seconds', async () => {
   const { api } = await createClient();
-  const response = network.holdNextResponse('/health');
+  const response = network.holdNextResponse('/account/sessions');
   installFakeTimers();
-  const request = api.getHealth();
+  const request = api.listSessions();
   await response.arrived;
 
   jest.advanceTimersByTime(15_000);
@@ -82,13 +82,15 @@ test('a request times out after 15 seconds', async () => {
 
 test("a captive portal's page counts as an unreachable server", async () => {
   const { api } = await createClient();
-  network.addFault('/health', async () => ({
+  network.addFault('/account/sessions', async () => ({
     status: 200,
     headers: {},
     body: '<html>Log in</html>',
   }));
 
-  await expect(api.getHealth()).rejects.toMatchObject({ kind: 'unreachable' });
+  await expect(api.listSessions()).rejects.toMatchObject({
+    kind: 'unreachable',
+  });
 });
 
 test.each([

@@ -5,8 +5,6 @@ import {
   getDaysInMonth,
   getLocalDate,
   getLocalTime,
-  getMsUntilMidnight,
-  isValidCalendarDate,
   isValidMonthDay,
 } from '../../src/domain/calendarDate';
 import {
@@ -63,12 +61,6 @@ describe.each(TIME_ZONES)('in %s', timeZone => {
       dates.map(date => `${date} 09:00`),
     );
   });
-
-  test('getMsUntilMidnight ends at the start of the next local date', () => {
-    expect(getMsUntilMidnight(parseLocalTime('2027-09-04 23:30'))).toBe(
-      30 * 60_000,
-    );
-  });
 });
 
 test.each([
@@ -91,14 +83,4 @@ test.each([
   [2027, 28],
 ])('February of year %s has %i days', (year, expected) => {
   expect(getDaysInMonth(2, year)).toBe(expected);
-});
-
-test.each([
-  ['1958-04-12', true],
-  ['2027-02-29', false],
-  ['1604-05-09', false],
-  ['2027-1-1', false],
-  ['2027-01-01T00:00', false],
-])('isValidCalendarDate(%j) is %s', (text, expected) => {
-  expect(isValidCalendarDate(text)).toBe(expected);
 });

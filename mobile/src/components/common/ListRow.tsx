@@ -18,7 +18,6 @@ interface ListRowProps {
   /** A control at the end of the row. It is a sibling of the row's button, so screen readers reach both. */
   action?: ReactNode;
   onPress?: () => void;
-  /** A shortcut only: the same action must also have a visible control. */
   /** Makes the row a checkbox. */
   isChecked?: boolean;
   accessibilityLabel?: string;

@@ -12,8 +12,6 @@ import WheelSheet from './WheelSheet';
 interface PickerRowProps<Value> extends OptionGroupProps<Value> {
   icon: LucideIcon;
   value: Value;
-  /** Replaces the selected option's label in the row. */
-  valueLabel?: string;
   error?: string;
 }
 
@@ -23,7 +21,6 @@ export default function PickerRow<Value extends string | number>({
   label,
   options,
   value,
-  valueLabel,
   error,
   onChange,
 }: PickerRowProps<Value>): ReactElement {
@@ -31,8 +28,7 @@ export default function PickerRow<Value extends string | number>({
   const [isWheelVisible, setIsWheelVisible] = useState(false);
 
   const hasWheel = Platform.OS === 'ios';
-  const valueText =
-    valueLabel ?? options.find(option => option.value === value)?.label;
+  const valueText = options.find(option => option.value === value)?.label;
   const row = (
     <GroupRow
       icon={icon}

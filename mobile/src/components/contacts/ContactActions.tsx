@@ -6,13 +6,11 @@ import { useLogContactSheet } from './useLogContactSheet';
 
 interface ContactActionsProps {
   friend: Friend;
-  onSnooze?: () => void;
 }
 
 /** `ContactButtons` with a Log contact sheet of its own. */
 export default function ContactActions({
   friend,
-  onSnooze,
 }: ContactActionsProps): ReactElement {
   const { openLogSheet, logSheet } = useLogContactSheet();
 
@@ -21,7 +19,6 @@ export default function ContactActions({
       <ContactButtons
         friend={friend}
         onLog={() => openLogSheet({ friendId: friend.id })}
-        onSnooze={onSnooze}
       />
       {logSheet}
     </>
