@@ -5,7 +5,7 @@ import { LIMITS } from './limits.js';
 // PostgreSQL text cannot store U+0000 or an unpaired surrogate.
 const UNSTORABLE_CHARACTER_PATTERN = /[\0\p{Surrogate}]/u;
 
-export function createTextSchema(maxLength: number): z.ZodString {
+function createTextSchema(maxLength: number): z.ZodString {
   return z
     .string()
     .max(maxLength)

@@ -75,5 +75,3 @@ export const borrowingInputSchema = z
 export const borrowingSchema = z
   .object({ ...borrowingInputShape, ...sharingShape })
   .meta({ id: 'Borrowing' });
-
-export type Borrowing = z.infer<typeof borrowingSchema>;

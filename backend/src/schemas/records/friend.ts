@@ -32,5 +32,3 @@ export const friendSchema = friendInputSchema
     linkedBirthday: calendarDateSchema.nullable(),
   })
   .meta({ id: 'Friend' });
-
-export type Friend = z.infer<typeof friendSchema>;

@@ -19,5 +19,3 @@ export const gestureSchema = z
     sentAt: dateTimeSchema,
   })
   .meta({ id: 'Gesture', description: 'Only the recipient pulls a gesture.' });
-
-export type Gesture = z.infer<typeof gestureSchema>;

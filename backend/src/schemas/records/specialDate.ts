@@ -32,5 +32,3 @@ export const specialDateSchema = z
     { path: ['day'], error: 'day does not exist in this month and year' },
   )
   .meta({ id: 'SpecialDate' });
-
-export type SpecialDate = z.infer<typeof specialDateSchema>;

@@ -11,7 +11,7 @@ import { endSharing } from '../sharing/endSharing.js';
 
 export type FriendRecord = LiveRecord<'friend'>;
 
-export function createFriendNotFoundError(friendId: string): ApiError {
+function createFriendNotFoundError(friendId: string): ApiError {
   return new ApiError('not_found', `No friend has id ${friendId}`);
 }
 
