@@ -23,13 +23,17 @@ export const DATE_KIND_ICONS: Record<
 };
 
 export const KIND_OPTIONS: Option<SpecialDate['kind']>[] = [
-  { value: 'birthday', label: DATE_KIND_LABELS.birthday, icon: Cake },
+  {
+    value: 'birthday',
+    label: DATE_KIND_LABELS.birthday,
+    icon: DATE_KIND_ICONS.birthday.icon,
+  },
   {
     value: 'friendiversary',
     label: DATE_KIND_LABELS.friendiversary,
-    icon: Sparkles,
+    icon: DATE_KIND_ICONS.friendiversary.icon,
   },
-  { value: 'other', label: 'Other', icon: CalendarHeart },
+  { value: 'other', label: 'Other', icon: DATE_KIND_ICONS.other.icon },
 ];
 
 export const MONTH_OPTIONS: Option<number>[] = MONTH_NAMES.map(
