@@ -9,6 +9,9 @@ export const fonts = {
   wordmark: 'GrandHotel-Regular',
 } as const;
 
+/** The largest text size that the layouts support. iOS offers sizes up to 3.6. */
+export const MAX_FONT_SCALE = 2;
+
 function createTextStyle(
   fontFamily: string,
   fontSize: number,

@@ -1,7 +1,11 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, Text, type TextProps } from 'react-native';
 import type { ColorRole } from '../../theme/colors';
-import { typography, type TextVariant } from '../../theme/typography';
+import {
+  MAX_FONT_SCALE,
+  typography,
+  type TextVariant,
+} from '../../theme/typography';
 import { useTheme } from '../../theme/useTheme';
 
 interface AppTextProps extends TextProps {
@@ -22,6 +26,7 @@ export default function AppText({
 
   return (
     <Text
+      maxFontSizeMultiplier={MAX_FONT_SCALE}
       {...textProps}
       style={[
         typography[variant],

@@ -6,7 +6,7 @@ import {
   type TextInputProps,
 } from 'react-native';
 import type { Theme } from '../../theme/theme';
-import { fonts } from '../../theme/typography';
+import { fonts, MAX_FONT_SCALE } from '../../theme/typography';
 import { useTheme } from '../../theme/useTheme';
 import { useThemedStyles } from '../../theme/useThemedStyles';
 
@@ -31,6 +31,7 @@ export default function BaseTextInput({
       }
       cursorColor={colors.accentText}
       selectionHandleColor={colors.accentText}
+      maxFontSizeMultiplier={MAX_FONT_SCALE}
       {...inputProps}
       style={[styles.input, style]}
     />

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../theme/metrics';
 import AppText from './AppText';
-import Icon from './Icon';
+import FootnoteIcon from './FootnoteIcon';
 import { useAnnouncement } from './useAnnouncement';
 
 interface FieldErrorProps {
@@ -27,9 +27,7 @@ export default function FieldError({
       role="alert"
       style={[styles.row, isCentered && styles.centered]}
     >
-      <View style={styles.icon}>
-        <Icon icon={CircleAlert} size={16} color="danger" />
-      </View>
+      <FootnoteIcon icon={CircleAlert} color="danger" />
       <AppText variant="footnote" color="danger" style={styles.message}>
         {message}
       </AppText>
@@ -40,6 +38,5 @@ export default function FieldError({
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: 6, marginTop: spacing.sm },
   centered: { justifyContent: 'center' },
-  icon: { paddingTop: 1 },
   message: { flexShrink: 1 },
 });

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import type { ColorRole } from '../../theme/colors';
 import { spacing } from '../../theme/metrics';
 import AppText from './AppText';
-import Icon from './Icon';
+import FootnoteIcon from './FootnoteIcon';
 
 interface HintProps {
   text: string;
@@ -24,7 +24,7 @@ export default function Hint({
     <View style={styles.row}>
       {icon && (
         <View style={styles.icon}>
-          <Icon icon={icon} size={16} color={iconColor} />
+          <FootnoteIcon icon={icon} color={iconColor} />
         </View>
       )}
       <AppText
@@ -41,6 +41,6 @@ export default function Hint({
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: spacing.sm, marginTop: spacing.sm },
-  icon: { paddingTop: 1, paddingLeft: spacing.xs },
+  icon: { paddingLeft: spacing.xs },
   text: { flex: 1 },
 });

@@ -52,11 +52,12 @@ function getSatelliteFrame({
 export default function Orbit({ satellites }: OrbitProps): ReactElement {
   const { colors } = useTheme();
   const styles = useThemedStyles(createStyles);
-  const { width, height } = useWindowDimensions();
+  const { width, height, fontScale } = useWindowDimensions();
   const glowId = useId();
 
   const heightScale =
-    (height - RESERVED_HEIGHT) / (FULL_SCALE_HEIGHT - RESERVED_HEIGHT);
+    (height - RESERVED_HEIGHT * fontScale) /
+    (FULL_SCALE_HEIGHT - RESERVED_HEIGHT);
   const scale = Math.max(
     MIN_SCALE,
     Math.min(1, heightScale, width / FULL_SCALE_WIDTH),

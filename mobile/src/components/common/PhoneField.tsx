@@ -2,7 +2,7 @@ import { getCountryCallingCode, type CountryCode } from 'libphonenumber-js';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import { useState, type ReactElement } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
-import { radii } from '../../theme/metrics';
+import { radii, sizes } from '../../theme/metrics';
 import type { Theme } from '../../theme/theme';
 import { useThemedStyles } from '../../theme/useThemedStyles';
 import AppText from './AppText';
@@ -60,9 +60,7 @@ export default function PhoneField({
             onPress={handleCountryPress}
             style={styles.country}
           >
-            <AppText variant="bodyLarge" maxFontSizeMultiplier={1.2}>
-              {countryLabel}
-            </AppText>
+            <AppText variant="bodyLarge">{countryLabel}</AppText>
             <Icon icon={ChevronDown} size={16} />
           </Touchable>
         }
@@ -83,6 +81,7 @@ const createStyles = ({ colors }: Theme) =>
       flexDirection: 'row',
       alignItems: 'center',
       gap: 6,
+      minHeight: sizes.field,
       paddingHorizontal: 14,
       borderRadius: radii.field,
       backgroundColor: colors.control,

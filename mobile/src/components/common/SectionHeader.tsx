@@ -36,5 +36,6 @@ const styles = StyleSheet.create({
     marginTop: spacing.sm,
     marginBottom: -spacing.xs,
   },
-  title: { flexShrink: 1 },
+  // At a large text size, the padding keeps the next row off the descenders.
+  title: { flexShrink: 1, paddingVertical: spacing.sm },
 });

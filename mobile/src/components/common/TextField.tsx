@@ -1,5 +1,6 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { formatNumber } from '../../domain/text';
 import { radii, sizes, spacing } from '../../theme/metrics';
 import type { Theme } from '../../theme/theme';
@@ -21,7 +22,7 @@ export interface TextFieldProps extends Omit<
   hint?: string;
   /** Shows a counter. Unlike `maxLength` it never truncates: the form reports the excess. */
   characterLimit?: number;
-  /** A control on the left of the input. */
+  /** A control on the left of the input, or above it at a large text size. */
   leading?: ReactNode;
 }
 
@@ -38,16 +39,18 @@ export default function TextField({
   ...inputProps
 }: TextFieldProps): ReactElement {
   const styles = useThemedStyles(createStyles);
+  const isLargeText = useIsLargeText();
   const [isFocused, setIsFocused] = useState(false);
 
   return (
     <View>
       <FieldLabel label={label} />
-      <View style={styles.row}>
+      <View style={isLargeText ? styles.column : styles.row}>
         {leading}
         <View
           style={[
             styles.frame,
+            !isLargeText && styles.inlineFrame,
             isFocused && styles.focused,
             Boolean(error) && styles.invalid,
           ]}
@@ -89,8 +92,9 @@ export default function TextField({
 const createStyles = ({ colors }: Theme) =>
   StyleSheet.create({
     row: { flexDirection: 'row', gap: spacing.sm },
+    column: { gap: spacing.sm },
+    inlineFrame: { flex: 1 },
     frame: {
-      flex: 1,
       borderWidth: 1,
       borderColor: colors.control,
       borderRadius: radii.field,
