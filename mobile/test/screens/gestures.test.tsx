@@ -1,4 +1,5 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
 
 import { playbackEnded } from '../../src/store/gestures/gesturePlaybackSlice';
 import { unlinkFriend } from '../../src/store/links/linkThunks';
@@ -108,6 +109,26 @@ describe('sending', () => {
     expect(
       await screen.findByText(/plenty of love for one day/),
     ).toBeOnTheScreen();
+  });
+
+  test('queues an announcement of the daily limit', async () => {
+    const { sender, friendId, deliverGesture } = await createLinkedDevices();
+    for (let count = 0; count < LIMITS.gesturesPerDay; count += 1) {
+      await deliverGesture('hug');
+    }
+    await renderApp(sender, 'Friend', { friendId });
+    jest
+      .mocked(AccessibilityInfo.announceForAccessibilityWithOptions)
+      .mockClear();
+
+    await pressButton('Hug');
+    await screen.findByText(/plenty of love/);
+
+    expect(
+      AccessibilityInfo.announceForAccessibilityWithOptions,
+    ).toHaveBeenCalledWith(expect.stringContaining('plenty of love'), {
+      queue: true,
+    });
   });
 
   test('explains that the friend has unlinked meanwhile', async () => {
