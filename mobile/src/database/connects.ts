@@ -22,9 +22,19 @@ export interface NoteMatch {
 }
 
 function toRowValues(connect: Connect): SqlValue[] {
-  const { id, friendId, localDate, at, type, note } = connect;
+  const { id, friendId, localDate, at, type, mood, note } = connect;
   // A fixed key order makes equal contacts equal as text.
-  const data = JSON.stringify(connect, Object.keys(connect).sort());
+  const data = JSON.stringify({
+    id,
+    updatedAt: connect.updatedAt,
+    deletedAt: null,
+    friendId,
+    localDate,
+    at,
+    type,
+    mood,
+    note,
+  } satisfies Required<Connect>);
   return [id, friendId, localDate, at, type, foldText(note), data];
 }
 
