@@ -2,7 +2,7 @@ import { useCallback, useRef } from 'react';
 
 import { usePlatform } from '../store/hooks';
 
-const DOUBLE_TAP_INTERVAL_MS = 400;
+export const DOUBLE_TAP_INTERVAL_MS = 500;
 
 /**
  * Returns a function to call on each press, which returns true for the second tap of a double tap.

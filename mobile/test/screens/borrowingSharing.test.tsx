@@ -1,4 +1,4 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { declineProposal } from '../../src/store/borrowings/borrowingThunks';
 import { selectBorrowings } from '../../src/store/records/recordSelectors';
@@ -15,6 +15,7 @@ import {
   createLenderAndBorrower,
   createProposal,
 } from '../support/sharedBorrowings';
+import { advanceLongTimers } from '../support/timers';
 import { pressButton } from '../support/userActions';
 
 describe('the creator', () => {
@@ -132,7 +133,8 @@ describe('the recipient of a proposal', () => {
     const response = ben.network.holdNextResponse(
       `/borrowings/${proposalId}/decline`,
     );
-    await pressButton('Decline');
+    // pressButton would wait for the held response.
+    fireEvent.press(await screen.findByRole('button', { name: 'Decline' }));
     await act(() => response.arrived);
 
     await act(() => ben.sync());
@@ -184,5 +186,35 @@ describe('the recipient of a proposal', () => {
     expect(
       await screen.findByText('This borrowing no longer needs an answer'),
     ).toBeOnTheScreen();
+  });
+});
+
+describe('the card that replaces an answered one', () => {
+  async function declineFirstOfTwoProposals() {
+    const { ada, ben, friendId } = await createProposal();
+    await seedBorrowing(ada, friendId, { sharedWithUserId: ben.userId });
+    await ada.sync();
+    await ben.sync();
+    await renderApp(ben, 'Inbox');
+    const [button] = await screen.findAllByRole('button', { name: 'Decline' });
+    await act(async () => fireEvent.press(button));
+    await screen.findByText(/^Declined/);
+  }
+
+  test('ignores the second tap of a double tap', async () => {
+    await declineFirstOfTwoProposals();
+
+    await pressButton('Decline');
+
+    expect(screen.getByText('Waiting for you')).toBeOnTheScreen();
+  });
+
+  test('takes a press after the double tap interval', async () => {
+    await declineFirstOfTwoProposals();
+    act(() => advanceLongTimers(500));
+
+    await pressButton('Decline');
+
+    expect(await screen.findByText('All quiet here')).toBeOnTheScreen();
   });
 });

@@ -18,6 +18,7 @@ import { announceMessage } from '../common/announceMessage';
 import Hint from '../common/Hint';
 import OnlineButton from '../common/OnlineButton';
 import { showErrorToast, showToast } from '../common/showToast';
+import AnswerButtonRow from '../inbox/AnswerButtonRow';
 
 interface ProposalActionsProps {
   proposal: Borrowing;
@@ -84,7 +85,7 @@ export default function ProposalActions({
           <Hint icon={RefreshCw} iconColor="warning" text={conflictMessage} />
         </View>
       )}
-      <View style={styles.buttons}>
+      <AnswerButtonRow>
         <OnlineButton
           label="Confirm"
           size={size}
@@ -108,7 +109,7 @@ export default function ProposalActions({
             )
           }
         />
-      </View>
+      </AnswerButtonRow>
     </View>
   );
 }
@@ -116,6 +117,5 @@ export default function ProposalActions({
 const styles = StyleSheet.create({
   container: { gap: spacing.md },
   conflict: { marginTop: -spacing.sm },
-  buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
   button: { flexGrow: 1 },
 });

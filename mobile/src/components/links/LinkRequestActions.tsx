@@ -8,9 +8,9 @@ import {
   declineLinkRequest,
 } from '../../store/links/linkThunks';
 import { selectUnlinkedFriends } from '../../store/links/selectors';
-import { spacing } from '../../theme/metrics';
 import type { Friend, LinkRequest } from '../../types/api';
 import OnlineButton from '../common/OnlineButton';
+import AnswerButtonRow from '../inbox/AnswerButtonRow';
 import FriendChoiceSheet from './FriendChoiceSheet';
 import { runLinkAction } from './runLinkAction';
 
@@ -57,7 +57,7 @@ export default function LinkRequestActions({
 
   return (
     <View>
-      <View style={styles.buttons}>
+      <AnswerButtonRow>
         <OnlineButton
           label="Accept"
           accessibilityLabel={`Accept ${senderName}`}
@@ -80,7 +80,7 @@ export default function LinkRequestActions({
           style={styles.button}
           onPress={handleDecline}
         />
-      </View>
+      </AnswerButtonRow>
       {needsChoice && (
         <FriendChoiceSheet
           request={request}
@@ -95,6 +95,5 @@ export default function LinkRequestActions({
 }
 
 const styles = StyleSheet.create({
-  buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
   button: { flexGrow: 1 },
 });
