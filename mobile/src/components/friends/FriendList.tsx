@@ -57,17 +57,14 @@ export default function FriendList(): ReactElement {
   );
 
   const renderRow = useCallback(
-    ({ item }: ListRenderItemInfo<FriendSummary>) => {
-      const note = noteByFriendId.get(item.friend.id);
-      return (
-        <FriendRow
-          summary={item}
-          noteMatch={note ? { note, query } : undefined}
-          onPress={handleOpenFriend}
-        />
-      );
-    },
-    [handleOpenFriend, noteByFriendId, query],
+    ({ item }: ListRenderItemInfo<FriendSummary>) => (
+      <FriendRow
+        summary={item}
+        noteMatch={noteByFriendId.get(item.friend.id)}
+        onPress={handleOpenFriend}
+      />
+    ),
+    [handleOpenFriend, noteByFriendId],
   );
 
   function handleShowAll(): void {
@@ -140,7 +137,8 @@ export default function FriendList(): ReactElement {
         renderItem={renderRow}
         ListEmptyComponent={renderEmptyState()}
         initialNumToRender={12}
-        windowSize={7}
+        // Each keystroke replaces the rows, so a search mounts few beyond the screen.
+        windowSize={query === '' ? 7 : 2}
       />
     </>
   );

@@ -7,11 +7,12 @@ import LinkBadge from '../links/LinkBadge';
 import LinkButton from '../links/LinkButton';
 import DueStatusText from './DueStatusText';
 import NoteExcerptText from './NoteExcerptText';
+import type { MatchedNote } from './useFriendSearch';
 
 interface FriendRowProps {
   summary: FriendSummary;
   /** Shown instead of the due status when a search matched this note. */
-  noteMatch?: { note: string; query: string };
+  noteMatch?: MatchedNote;
   onPress: (friendId: string) => void;
 }
 

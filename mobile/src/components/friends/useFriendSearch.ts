@@ -10,13 +10,18 @@ import {
 } from '../../store/friends/friendSelectors';
 import { useAppDispatch, useAppSelector, usePlatform } from '../../store/hooks';
 
+export interface MatchedNote {
+  note: string;
+  query: string;
+}
+
 export interface FriendSearch {
   /** The query that the results belong to. It lags the input while notes are searched. */
   query: string;
   /** Matches by name or number, then matches by note. Includes archived friends. */
   summaries: FriendSummary[];
   /** Has entries only for the friends that match by note alone. */
-  noteByFriendId: ReadonlyMap<string, string>;
+  noteByFriendId: ReadonlyMap<string, MatchedNote>;
 }
 
 interface NoteSearch {
@@ -61,7 +66,7 @@ export function useFriendSearch(input: string): FriendSearch {
     const isMatch = createSearchMatcher(query);
     const directMatches = allSummaries.filter(({ friend }) => isMatch(friend));
     const noteByFriendId = new Map(
-      matches.map(({ friendId, note }) => [friendId, note]),
+      matches.map(({ friendId, note }) => [friendId, { note, query }]),
     );
     directMatches.forEach(({ friend }) => noteByFriendId.delete(friend.id));
     const noteMatches = allSummaries.filter(({ friend }) =>
