@@ -16,16 +16,16 @@ import {
 } from './store/device/deviceSelectors';
 import { refreshDevice } from './store/device/deviceThunks';
 import { EMPTY_DISCOVERY } from './store/discovery/discoverySlice';
-import { runDiscovery } from './store/discovery/runDiscovery';
+import { runDiscovery } from './store/discovery/discoveryThunks';
 import { createNotificationEffects } from './store/effects/notificationEffects';
 import { watchDevice } from './store/effects/watchDevice';
 import { watchSelector } from './store/effects/watchSelector';
-import { receiveInboxItems } from './store/inbox/receiveInboxItems';
+import { receiveInboxItems } from './store/inbox/inboxThunks';
 import {
   DEFAULT_PREFERENCES,
   preferencesChanged,
 } from './store/preferences/preferencesSlice';
-import { restoreSession } from './store/session/accountData';
+import { restoreSession } from './store/session/accountDataThunks';
 import {
   selectSessionStatus,
   selectUserId,

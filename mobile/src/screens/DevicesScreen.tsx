@@ -14,7 +14,7 @@ import SignOutDialog from '../components/settings/SignOutDialog';
 import { useListProps } from '../hooks/useListProps';
 import { useModalTarget } from '../hooks/useModalTarget';
 import { useServerList } from '../hooks/useServerList';
-import { fetchSessions } from '../store/settings/deviceSessionThunks';
+import { fetchSessions } from '../store/session/deviceSessionThunks';
 import type { Session } from '../types/api';
 
 export default function DevicesScreen(): ReactElement {

@@ -1,11 +1,9 @@
+import { selectIncomingProposals } from '../../src/store/borrowings/borrowingSelectors';
 import {
   confirmProposal,
   declineProposal,
 } from '../../src/store/borrowings/borrowingThunks';
-import {
-  selectIncomingLinkRequests,
-  selectIncomingProposals,
-} from '../../src/store/inbox/inboxSelectors';
+import { selectIncomingLinkRequests } from '../../src/store/links/linkSelectors';
 import {
   acceptLinkRequest,
   declineLinkRequest,

@@ -1,7 +1,7 @@
 import { getLocalTime } from '../../src/domain/calendarDate';
 import { selectToday } from '../../src/store/device/deviceSelectors';
 import { selectUnreadInboxCount } from '../../src/store/inbox/inboxSelectors';
-import { markInboxRead } from '../../src/store/inbox/markInboxRead';
+import { markInboxRead } from '../../src/store/inbox/inboxThunks';
 import {
   selectLastUsedCurrency,
   selectNotificationToggles,

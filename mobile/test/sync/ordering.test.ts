@@ -1,12 +1,10 @@
+import { selectIncomingProposals } from '../../src/store/borrowings/borrowingSelectors';
 import {
   selectFriendById,
   selectFriendName,
   selectFriendSummary,
 } from '../../src/store/friends/friendSelectors';
-import {
-  selectIncomingProposals,
-  selectPendingLinkRequests,
-} from '../../src/store/inbox/inboxSelectors';
+import { selectPendingLinkRequests } from '../../src/store/links/linkSelectors';
 import { selectFriends } from '../../src/store/records/recordSelectors';
 import {
   deleteRecord,

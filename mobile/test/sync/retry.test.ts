@@ -1,4 +1,4 @@
-import { selectIncomingProposals } from '../../src/store/inbox/inboxSelectors';
+import { selectIncomingProposals } from '../../src/store/borrowings/borrowingSelectors';
 import { selectBorrowings } from '../../src/store/records/recordSelectors';
 import {
   deleteRecord,

@@ -6,9 +6,11 @@ import { StyleSheet, View } from 'react-native';
 
 import { canShare } from '../../domain/borrowingSharing';
 import { getFirstName } from '../../domain/names';
-import { selectFriendBorrowings } from '../../store/borrowings/borrowingSelectors';
+import {
+  selectFriendBorrowings,
+  selectIncomingProposals,
+} from '../../store/borrowings/borrowingSelectors';
 import { useAppSelector } from '../../store/hooks';
-import { selectIncomingProposals } from '../../store/inbox/inboxSelectors';
 import { spacing } from '../../theme/metrics';
 import type { Borrowing, Friend } from '../../types/api';
 import Button from '../common/Button';

@@ -3,8 +3,8 @@ import Inbox from 'lucide-react-native/icons/inbox';
 import type { ReactElement } from 'react';
 
 import { formatCount } from '../../domain/text';
+import { selectIncomingProposals } from '../../store/borrowings/borrowingSelectors';
 import { useAppSelector } from '../../store/hooks';
-import { selectIncomingProposals } from '../../store/inbox/inboxSelectors';
 import Banner from '../common/Banner';
 
 export default function ProposalsBanner(): ReactElement | null {

@@ -5,7 +5,7 @@ import { StyleSheet, View, useWindowDimensions } from 'react-native';
 
 import { formatPhone } from '../../domain/phone';
 import type { LogPrompt } from '../../store/contacts/logPromptSlice';
-import { startExternalContact } from '../../store/contacts/startExternalContact';
+import { startExternalContact } from '../../store/contacts/logPromptThunks';
 import { useAppDispatch } from '../../store/hooks';
 import { spacing } from '../../theme/metrics';
 import type { Friend } from '../../types/api';

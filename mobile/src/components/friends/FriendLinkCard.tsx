@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 
 import { getFirstName } from '../../domain/names';
 import { useAppSelector } from '../../store/hooks';
-import { selectIsOnApp } from '../../store/links/selectors';
+import { selectIsOnApp } from '../../store/links/linkSelectors';
 import { spacing } from '../../theme/metrics';
 import type { Friend } from '../../types/api';
 import Card from '../common/Card';

@@ -18,7 +18,7 @@ import {
 import { useListProps } from '../../hooks/useListProps';
 import type { FriendSummary } from '../../store/friends/friendSelectors';
 import { useAppSelector } from '../../store/hooks';
-import { selectOnAppFriendIds } from '../../store/links/selectors';
+import { selectOnAppFriendIds } from '../../store/links/linkSelectors';
 import { spacing } from '../../theme/metrics';
 import ChipRow from '../common/ChipRow';
 import EmptyState from '../common/EmptyState';

@@ -2,11 +2,9 @@ import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { DOUBLE_TAP_INTERVAL_MS } from '../../hooks/useDoubleTapDetector';
+import { selectIncomingProposals } from '../../store/borrowings/borrowingSelectors';
 import { useAppSelector } from '../../store/hooks';
-import {
-  selectIncomingLinkRequests,
-  selectIncomingProposals,
-} from '../../store/inbox/inboxSelectors';
+import { selectIncomingLinkRequests } from '../../store/links/linkSelectors';
 import { spacing } from '../../theme/metrics';
 
 interface AnswerButtonRowProps {

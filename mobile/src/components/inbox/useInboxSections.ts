@@ -6,7 +6,7 @@ import {
   selectGestureEvents,
   selectUpdateEvents,
   selectWaitingEvents,
-} from '../../store/inbox/inboxSections';
+} from '../../store/inbox/inboxSelectors';
 import type { Action } from '../common/types';
 
 // Keeps the updates below the gestures within reach.

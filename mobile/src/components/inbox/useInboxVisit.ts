@@ -5,7 +5,7 @@ import { selectIsForeground } from '../../store/device/deviceSelectors';
 import { playUnreadGesture } from '../../store/gestures/gestureThunks';
 import { useAppDispatch, useAppSelector, usePlatform } from '../../store/hooks';
 import { selectInboxEventTimesMs } from '../../store/inbox/inboxSelectors';
-import { markInboxRead } from '../../store/inbox/markInboxRead';
+import { markInboxRead } from '../../store/inbox/inboxThunks';
 import { selectInboxReadUntilMs } from '../../store/preferences/preferenceSelectors';
 import { selectIsFirstSyncComplete } from '../../store/sync/syncSelectors';
 

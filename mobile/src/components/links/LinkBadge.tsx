@@ -2,7 +2,7 @@ import Link2 from 'lucide-react-native/icons/link-2';
 import type { ReactElement } from 'react';
 
 import { useAppSelector } from '../../store/hooks';
-import { selectIsOnApp } from '../../store/links/selectors';
+import { selectIsOnApp } from '../../store/links/linkSelectors';
 import type { Friend } from '../../types/api';
 import Badge from '../common/Badge';
 

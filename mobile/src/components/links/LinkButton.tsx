@@ -2,11 +2,11 @@ import type { ReactElement } from 'react';
 
 import { getFirstName } from '../../domain/names';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
-import { sendLinkRequest } from '../../store/links/linkThunks';
 import {
   selectIsOnApp,
   selectSentLinkRequest,
-} from '../../store/links/selectors';
+} from '../../store/links/linkSelectors';
+import { sendLinkRequest } from '../../store/links/linkThunks';
 import type { Friend } from '../../types/api';
 import OnlineButton from '../common/OnlineButton';
 import RequestedButton from './RequestedButton';

@@ -3,11 +3,11 @@ import { StyleSheet, View } from 'react-native';
 
 import { getFirstName } from '../../domain/names';
 import { useAppDispatch, useAppSelector, usePlatform } from '../../store/hooks';
+import { selectUnlinkedFriends } from '../../store/links/linkSelectors';
 import {
   acceptLinkRequest,
   declineLinkRequest,
 } from '../../store/links/linkThunks';
-import { selectUnlinkedFriends } from '../../store/links/selectors';
 import type { Friend, LinkRequest } from '../../types/api';
 import OnlineButton from '../common/OnlineButton';
 import AnswerButtonRow from '../inbox/AnswerButtonRow';

@@ -4,7 +4,7 @@ import { memo, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useAppSelector } from '../../store/hooks';
-import { selectUnlinkedFriendByPhone } from '../../store/links/selectors';
+import { selectUnlinkedFriendByPhone } from '../../store/links/linkSelectors';
 import { spacing } from '../../theme/metrics';
 import type { Friend, LinkRequest } from '../../types/api';
 import AppText from '../common/AppText';

@@ -3,7 +3,7 @@ import Link2Off from 'lucide-react-native/icons/link-2-off';
 import type { ReactElement } from 'react';
 
 import { useAppSelector } from '../../store/hooks';
-import { selectSentLinkRequest } from '../../store/links/selectors';
+import { selectSentLinkRequest } from '../../store/links/linkSelectors';
 import type { Friend } from '../../types/api';
 import type { MenuItem } from '../common/MenuSheet';
 import {

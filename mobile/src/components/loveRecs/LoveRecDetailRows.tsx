@@ -5,7 +5,7 @@ import { useController, type Control } from 'react-hook-form';
 import { getFirstName } from '../../domain/names';
 import { selectFriendById } from '../../store/friends/friendSelectors';
 import { useAppSelector } from '../../store/hooks';
-import type { LoveRecValues } from '../../store/loveRecs/saveLoveRec';
+import type { LoveRecValues } from '../../store/loveRecs/loveRecThunks';
 import PickerRow from '../common/PickerRow';
 import RowGroup from '../common/RowGroup';
 import SwitchRow from '../common/SwitchRow';

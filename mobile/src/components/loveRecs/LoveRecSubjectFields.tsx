@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { formatLeadingName, getFirstName } from '../../domain/names';
 import { selectFriendById } from '../../store/friends/friendSelectors';
 import { useAppSelector } from '../../store/hooks';
-import type { LoveRecValues } from '../../store/loveRecs/saveLoveRec';
+import type { LoveRecValues } from '../../store/loveRecs/loveRecThunks';
 import { spacing } from '../../theme/metrics';
 import type { LoveRec } from '../../types/api';
 import OptionTiles from '../common/OptionTiles';

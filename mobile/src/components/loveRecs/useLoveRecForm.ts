@@ -5,7 +5,7 @@ import { useAppDispatch, useAppStore } from '../../store/hooks';
 import {
   saveLoveRec,
   type LoveRecValues,
-} from '../../store/loveRecs/saveLoveRec';
+} from '../../store/loveRecs/loveRecThunks';
 import type { LoveRec } from '../../types/api';
 import {
   LOVE_REC_CATEGORIES,

@@ -2,7 +2,7 @@ import { useState, type ReactElement } from 'react';
 
 import { getErrorMessage } from '../../api/errorMessages';
 import { useAppDispatch } from '../../store/hooks';
-import { revokeSession } from '../../store/settings/deviceSessionThunks';
+import { revokeSession } from '../../store/session/deviceSessionThunks';
 import type { Session } from '../../types/api';
 import ConfirmDialog from '../common/ConfirmDialog';
 import { showToast } from '../common/showToast';

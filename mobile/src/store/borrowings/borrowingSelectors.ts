@@ -30,3 +30,8 @@ export const selectBorrowingTotals = createSelector(
     borrowed: getBorrowingTotals(borrowings, 'borrowed'),
   }),
 );
+
+export const selectIncomingProposals = createSelector(
+  [selectBorrowings],
+  borrowings => borrowings.filter(isIncomingProposal),
+);

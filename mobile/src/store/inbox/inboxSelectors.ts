@@ -1,36 +1,16 @@
 import { createSelector } from '@reduxjs/toolkit';
-import isEqual from 'es-toolkit/compat/isEqual';
 
-import { isIncomingProposal } from '../../domain/borrowings';
-import { isPendingRequest } from '../../domain/receivedEvents';
-import { selectNowMs } from '../device/deviceSelectors';
+import { compareStrings } from '../../domain/collections';
+import type { ReceivedEvent } from '../../domain/receivedEvents';
+import { selectIncomingProposals } from '../borrowings/borrowingSelectors';
+import { selectGesturesLatestFirst } from '../gestures/gestureSelectors';
+import { selectIncomingLinkRequests } from '../links/linkSelectors';
 import { selectInboxReadUntilMs } from '../preferences/preferenceSelectors';
 import {
-  selectBorrowings,
+  selectFriends,
   selectGestures,
   selectInboxNotifications,
-  selectLinkRequests,
 } from '../records/recordSelectors';
-import { selectUserId } from '../session/sessionSelectors';
-
-/** Sent and received requests that have been neither answered nor left to expire. */
-export const selectPendingLinkRequests = createSelector(
-  [selectLinkRequests, selectNowMs],
-  (linkRequests, nowMs) =>
-    linkRequests.filter(request => isPendingRequest(request, new Date(nowMs))),
-  { memoizeOptions: { resultEqualityCheck: isEqual } },
-);
-
-export const selectIncomingLinkRequests = createSelector(
-  [selectPendingLinkRequests, selectUserId],
-  (linkRequests, userId) =>
-    linkRequests.filter(({ toUserId }) => toUserId === userId),
-);
-
-export const selectIncomingProposals = createSelector(
-  [selectBorrowings],
-  borrowings => borrowings.filter(isIncomingProposal),
-);
 
 /** The server times of the Inbox items that need no answer. */
 export const selectInboxEventTimesMs = createSelector(
@@ -53,4 +33,40 @@ export const selectUnreadInboxCount = createSelector(
     linkRequests.length +
     proposals.length +
     eventTimesMs.filter(timeMs => timeMs > readUntilMs).length,
+);
+
+/** Link requests, then borrowing proposals, each latest first. */
+export const selectWaitingEvents = createSelector(
+  [selectIncomingLinkRequests, selectIncomingProposals],
+  (linkRequests, proposals): ReceivedEvent[] => [
+    ...[...linkRequests]
+      .sort((left, right) => compareStrings(right.createdAt, left.createdAt))
+      .map(record => ({ entity: 'linkRequest' as const, record })),
+    ...[...proposals]
+      .sort((left, right) => compareStrings(right.date, left.date))
+      .map(record => ({ entity: 'borrowing' as const, record })),
+  ],
+);
+
+// The server deletes a friend's gestures and updates with the friend. Until that sync they are hidden.
+const selectFriendIds = createSelector(
+  [selectFriends],
+  friends => new Set(friends.map(friend => friend.id)),
+);
+
+export const selectGestureEvents = createSelector(
+  [selectGesturesLatestFirst, selectFriendIds],
+  (gestures, friendIds) =>
+    gestures
+      .filter(({ friendId }) => friendIds.has(friendId))
+      .map(record => ({ entity: 'gesture' as const, record })),
+);
+
+export const selectUpdateEvents = createSelector(
+  [selectInboxNotifications, selectFriendIds],
+  (notifications, friendIds): ReceivedEvent[] =>
+    notifications
+      .filter(({ friendId }) => friendIds.has(friendId))
+      .sort((left, right) => compareStrings(right.createdAt, left.createdAt))
+      .map(record => ({ entity: 'inboxNotification', record })),
 );

@@ -1,21 +1,9 @@
 import { getErrorCode } from '../../api/ApiError';
 import type { Block, Friend, LinkRequest } from '../../types/api';
 import { selectToday } from '../device/deviceSelectors';
-import { discoveryCompleted } from '../discovery/discoverySlice';
+import { cacheNonMember } from '../discovery/discoveryThunks';
 import type { AppThunk } from '../store';
 import { runOnlineAction } from '../sync/syncThunks';
-
-function cacheNonMember(phone: string): AppThunk {
-  return (dispatch, getState, { discoveryStorage }) => {
-    const cache = getState().discovery;
-    const discovery = {
-      ...cache,
-      isMemberByPhone: { ...cache.isMemberByPhone, [phone]: false },
-    };
-    dispatch(discoveryCompleted(discovery));
-    return discoveryStorage.save(discovery);
-  };
-}
 
 /** The result has status `accepted` when the friend had already sent a request. */
 export function sendLinkRequest({ id, phone }: Friend): AppThunk<LinkRequest> {

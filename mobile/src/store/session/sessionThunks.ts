@@ -15,7 +15,7 @@ import {
   eraseUnsentChanges,
   restoreSession,
   revokeEndedSession,
-} from './accountData';
+} from './accountDataThunks';
 import { requireUser, selectUserId } from './sessionSelectors';
 import { pushTokenRegistered, userUpdated } from './sessionSlice';
 

@@ -1,14 +1,28 @@
 import { createSelector } from '@reduxjs/toolkit';
 import isEqual from 'es-toolkit/compat/isEqual';
 
+import { isPendingRequest } from '../../domain/receivedEvents';
 import type { Friend, LinkRequest } from '../../types/api';
+import { selectNowMs } from '../device/deviceSelectors';
 import { selectIsMemberByPhone } from '../discovery/discoverySelectors';
 import { selectFriendsByName } from '../friends/friendSelectors';
-import {
-  selectIncomingLinkRequests,
-  selectPendingLinkRequests,
-} from '../inbox/inboxSelectors';
+import { selectLinkRequests } from '../records/recordSelectors';
+import { selectUserId } from '../session/sessionSelectors';
 import type { RootState } from '../store';
+
+/** Sent and received requests that have been neither answered nor left to expire. */
+export const selectPendingLinkRequests = createSelector(
+  [selectLinkRequests, selectNowMs],
+  (linkRequests, nowMs) =>
+    linkRequests.filter(request => isPendingRequest(request, new Date(nowMs))),
+  { memoizeOptions: { resultEqualityCheck: isEqual } },
+);
+
+export const selectIncomingLinkRequests = createSelector(
+  [selectPendingLinkRequests, selectUserId],
+  (linkRequests, userId) =>
+    linkRequests.filter(({ toUserId }) => toUserId === userId),
+);
 
 export const selectSentLinkRequest = (
   state: RootState,

@@ -2,9 +2,25 @@ import type { PulledPage } from '../../sync/syncContext';
 import { isLiveChange } from '../../types/records';
 import { selectIsForeground } from '../device/deviceSelectors';
 import { playUnreadGesture } from '../gestures/gestureThunks';
-import { selectNotificationToggles } from '../preferences/preferenceSelectors';
+import {
+  selectInboxReadUntilMs,
+  selectNotificationToggles,
+} from '../preferences/preferenceSelectors';
+import { updatePreferences } from '../preferences/preferenceThunks';
 import type { AppThunk } from '../store';
-import { markInboxRead } from './markInboxRead';
+import { selectInboxEventTimesMs } from './inboxSelectors';
+
+export function markInboxRead(): AppThunk {
+  return (dispatch, getState) =>
+    dispatch(
+      updatePreferences({
+        inboxReadUntilMs: selectInboxEventTimesMs(getState()).reduce(
+          (latestMs, timeMs) => Math.max(latestMs, timeMs),
+          selectInboxReadUntilMs(getState()),
+        ),
+      }),
+    );
+}
 
 /** Dispatch it after the store has the page. A first sync delivers history, which counts as read. */
 export function receiveInboxItems({

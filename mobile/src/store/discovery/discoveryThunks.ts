@@ -7,7 +7,7 @@ import { MS_PER_DAY } from '../../domain/calendarDate';
 import { selectFriends } from '../records/recordSelectors';
 import { selectUser } from '../session/sessionSelectors';
 import type { AppThunk } from '../store';
-import { discoveryCompleted } from './discoverySlice';
+import { discoveryCompleted, type DiscoveryState } from './discoverySlice';
 
 async function fetchMembership(
   api: Api,
@@ -35,9 +35,24 @@ async function fetchMembership(
   }
 }
 
+function saveDiscovery(discovery: DiscoveryState): AppThunk {
+  return (dispatch, _getState, { discoveryStorage }) => {
+    dispatch(discoveryCompleted(discovery));
+    return discoveryStorage.save(discovery);
+  };
+}
+
+export function cacheNonMember(phone: string): AppThunk {
+  return (dispatch, getState) => {
+    const cache = getState().discovery;
+    const isMemberByPhone = { ...cache.isMemberByPhone, [phone]: false };
+    return dispatch(saveDiscovery({ ...cache, isMemberByPhone }));
+  };
+}
+
 /** Checks the numbers that are new, and every number once a day. */
 export function runDiscovery(): AppThunk {
-  return async (dispatch, getState, { api, discoveryStorage, platform }) => {
+  return async (dispatch, getState, { api, platform }) => {
     const ownPhone = selectUser(getState())?.phone;
     const phones = [
       ...new Set(selectFriends(getState()).flatMap(({ phone }) => phone ?? [])),
@@ -63,7 +78,6 @@ export function runDiscovery(): AppThunk {
       ),
       refreshedAtMs: isStale ? nowMs : cache.refreshedAtMs,
     };
-    dispatch(discoveryCompleted(discovery));
-    await discoveryStorage.save(discovery);
+    await dispatch(saveDiscovery(discovery));
   };
 }

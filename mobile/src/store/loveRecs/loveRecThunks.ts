@@ -15,7 +15,7 @@ export interface LoveRecValues extends Pick<
 export function saveLoveRec(
   { isShared, ...values }: LoveRecValues,
   id: string | undefined,
-): AppThunk<void> {
+): AppThunk {
   return async (dispatch, getState, { platform }) => {
     const friend = selectFriendById(getState(), values.friendId);
     const fields = {
