@@ -38,6 +38,8 @@ export default function ListRow({
 }: ListRowProps): ReactElement {
   const isLargeText = useIsLargeText();
   const lineMultiplier = isLargeText ? 3 : 1;
+  // A checkbox does not grow with the text, so it stays at the end of the row.
+  const isTrailingStacked = isLargeText && isChecked === undefined;
   const mainStyle = [styles.main, isLargeText && styles.wideMain];
 
   const content = (
@@ -63,9 +65,11 @@ export default function ListRow({
             {subtitle}
           </AppText>
         ) : null}
-        {isLargeText && <View style={styles.stackedTrailing}>{trailing}</View>}
+        {isTrailingStacked && (
+          <View style={styles.stackedTrailing}>{trailing}</View>
+        )}
       </View>
-      {!isLargeText && trailing}
+      {!isTrailingStacked && trailing}
     </>
   );
 
