@@ -1,6 +1,5 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { spacing } from '../../theme/metrics';
 import { fonts } from '../../theme/typography';
 import AppText from './AppText';
 
