@@ -45,7 +45,7 @@ test('an offline export restores into a new account and reaches its second devic
     .toEqual(parseRecords(text));
 });
 
-test('a truncated file is refused, and an intact copy can be chosen next', async ({
+test('a truncated file is rejected, and an intact copy can be chosen next', async ({
   api,
   openDevice,
 }) => {

@@ -107,7 +107,7 @@ test('a gesture missed while offline is displayed once after reconnecting', asyn
     ]);
 });
 
-test('offline, a gesture says that it needs a connection', async ({
+test('offline, a gesture shows that it needs a connection', async ({
   api,
   openDevice,
 }) => {

@@ -201,7 +201,7 @@ test('a birthday disappears when its owner stops sharing it', async ({
   await expect.poll(() => device.getReminders('dates')).toEqual([]);
 });
 
-test('offline, the cached badge stays and Link says that it needs a connection', async ({
+test('offline, the cached badge stays and Link shows that it needs a connection', async ({
   api,
   openDevice,
 }) => {

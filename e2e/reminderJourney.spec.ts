@@ -34,6 +34,27 @@ async function logContact(device: Device): Promise<void> {
     .not.toEqual(previousSchedule);
 }
 
+/** Opens each reminder until END_TIME_MS, and logs a contact for those about `friendName`. Returns their times and titles. */
+async function followReminders(
+  device: Device,
+  friendName: string,
+): Promise<string[]> {
+  const receivedReminders: string[] = [];
+  let reminder = await getNextReminder(device);
+  while (reminder.triggerAtMs < END_TIME_MS) {
+    const { triggerAtMs, title } = reminder;
+    receivedReminders.push(
+      `${new Date(triggerAtMs).toISOString().slice(5, 16)} ${title}`,
+    );
+    await openReminder(device, reminder);
+    if (title.endsWith(friendName)) {
+      await logContact(device);
+    }
+    reminder = await getNextReminder(device);
+  }
+  return receivedReminders;
+}
+
 test('over three months, reminders follow each logged contact and repeat weekly for an ignored friend', async ({
   api,
   openDevice,
@@ -48,19 +69,7 @@ test('over three months, reminders follow each logged contact and repeat weekly 
   });
   await expect.poll(() => device.getScheduledNotifications()).not.toEqual([]);
 
-  const receivedReminders: string[] = [];
-  let reminder = await getNextReminder(device);
-  while (reminder.triggerAtMs < END_TIME_MS) {
-    const { triggerAtMs, title } = reminder;
-    receivedReminders.push(
-      `${new Date(triggerAtMs).toISOString().slice(5, 16)} ${title}`,
-    );
-    await openReminder(device, reminder);
-    if (title.endsWith('Maya')) {
-      await logContact(device);
-    }
-    reminder = await getNextReminder(device);
-  }
+  const receivedReminders = await followReminders(device, 'Maya');
 
   expect(receivedReminders).toEqual([
     '02-01T10:00 Time to reach out to Maya',

@@ -30,7 +30,7 @@ async function connectSocket(readToken: () => Promise<string | null>) {
   return { getSessionToken, onSyncNeeded };
 }
 
-test('it reconnects after a lost connection and asks for a sync', async () => {
+test('reconnects after a lost connection and asks for a sync', async () => {
   const { tokenStorage } = (await createSignedInDevice()).platform;
   const { getSessionToken, onSyncNeeded } = await connectSocket(() =>
     tokenStorage.getToken(),
@@ -42,7 +42,7 @@ test('it reconnects after a lost connection and asks for a sync', async () => {
   expect(getSessionToken).toHaveBeenCalledTimes(2);
 });
 
-test('it tries again after the server refuses a handshake without a token', async () => {
+test('tries again after the server rejects a handshake without a token', async () => {
   const { tokenStorage } = (await createSignedInDevice()).platform;
   tokenStorage.isLocked = true;
   const { getSessionToken, onSyncNeeded } = await connectSocket(() =>

@@ -50,7 +50,7 @@ test.each([
     'invalidEncoding',
   ],
   ['version 2', '{"format": "fondly-export", "version": 2}', 'newerVersion'],
-])('%s is refused with its cause', async (_name, text, expectedKind) => {
+])('%s is rejected with its cause', async (_name, text, expectedKind) => {
   expect(await getProblem(text)).toEqual({ kind: expectedKind });
 });
 

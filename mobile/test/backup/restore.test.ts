@@ -244,7 +244,7 @@ test('a restore past the friend limit saves nothing', async () => {
   expect(await loadOwnRecords(device)).toHaveLength(LIMITS.friendCount - 2);
 });
 
-test('a plan past the record limit is refused', async () => {
+test('a plan past the record limit is rejected', async () => {
   const device = await createOfflineDevice();
   const records = await device.dispatch(loadAllRecords());
   records.connect = Array(LIMITS.recordCount).fill({ id: randomUUID() });

@@ -12,7 +12,7 @@ async function createMigratedDatabase() {
 
 const INSERT_TOMBSTONE = "INSERT INTO tombstones (id) VALUES ('a')";
 
-test('migrating again keeps the data', async () => {
+test('migrating again retains the data', async () => {
   const database = await createMigratedDatabase();
   await database.runTransaction(connection =>
     connection.execute(INSERT_TOMBSTONE),

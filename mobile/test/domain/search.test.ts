@@ -30,7 +30,7 @@ test.each([
   expect(searchNames(query)).toEqual([expected]);
 });
 
-test('the last four digits keep their leading zero', () => {
+test('the last four digits retain their leading zero', () => {
   expect(searchNames('0123')).toEqual(['Łukasz Nowak']);
 });
 

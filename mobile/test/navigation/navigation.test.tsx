@@ -41,7 +41,7 @@ describe('tab bar', () => {
     ).toHaveTextContent('Borrowings');
   });
 
-  test('the Inbox tab counts what is waiting', async () => {
+  test('the Inbox tab counts an unanswered proposal', async () => {
     const lender = await createSignedInDevice();
     const borrower = await createSignedInDevice();
     const { firstFriendId } = await linkMembers(lender, borrower);

@@ -193,7 +193,7 @@ describe('concurrent calls', () => {
 });
 
 describe('failures', () => {
-  test('one refused reminder does not stop the others', async () => {
+  test('one rejected reminder does not stop the others', async () => {
     const reconciler = createReconciler();
     reconciler.scheduleSpy.mockRejectedValueOnce(
       new Error('timestamp must be in the future'),

@@ -79,7 +79,7 @@ test('an invalid last record is named, and nothing is saved', async () => {
   expect(device.select(selectFriends)).toEqual([]);
 });
 
-test('an oversized file is refused with the limit', async () => {
+test('an oversized file is rejected with the limit', async () => {
   const device = await createOfflineDevice();
   jest
     .spyOn(device.platform.files, 'pickTextFile')

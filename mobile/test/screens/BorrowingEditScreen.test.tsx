@@ -89,7 +89,7 @@ describe('a new borrowing', () => {
     ['', 'Enter an amount'],
     ['0', 'Enter an amount above 0'],
     ['10.555', 'USD has only 2 decimals'],
-  ])('refuses the amount "%s"', async (amountText, expectedMessage) => {
+  ])('rejects the amount "%s"', async (amountText, expectedMessage) => {
     const { device } = await renderNewBorrowing();
     await enterText('Amount', amountText);
 
@@ -103,7 +103,7 @@ describe('a new borrowing', () => {
     ['blank', ' ', 'Enter what it is'],
     ['too long', 'x'.repeat(121), 'Keep it to 120 characters'],
   ])(
-    'refuses an item name that is %s',
+    'rejects an item name that is %s',
     async (_, itemName, expectedMessage) => {
       await renderNewBorrowing();
       await selectOption('Item');
@@ -115,7 +115,7 @@ describe('a new borrowing', () => {
     },
   );
 
-  test('refuses a date later than the due date', async () => {
+  test('rejects a date later than the due date', async () => {
     await renderNewBorrowing();
     await pressButton(/^Due back/);
     await pickDate('2027-01-15');
@@ -129,7 +129,7 @@ describe('a new borrowing', () => {
     ).toBeOnTheScreen();
   });
 
-  test('refuses a friend who was deleted while the form was open', async () => {
+  test('rejects a friend who was deleted while the form was open', async () => {
     const { device, friendId } = await renderNewBorrowing();
     await enterText('Amount', '5');
     await act(() => device.dispatch(deleteRecord('friend', friendId)));
@@ -253,7 +253,7 @@ describe('a stored borrowing', () => {
     ).toBeOnTheScreen();
   });
 
-  test('keeps typed text but offers no Save after a deletion elsewhere', async () => {
+  test('retains typed text but offers no Save after a deletion elsewhere', async () => {
     const { device, borrowingId } = await renderStoredBorrowing();
     await enterText('Note', 'Signed copy');
 

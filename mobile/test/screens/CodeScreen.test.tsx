@@ -59,7 +59,7 @@ test('asks for the missing digits', async () => {
   );
 });
 
-test('says how many tries are left after a wrong code', async () => {
+test('shows the remaining attempts after a wrong code', async () => {
   const { wrongCode } = await renderCodeScreen();
 
   enterCode(wrongCode);
@@ -92,7 +92,7 @@ test('asks for a new code after the fifth wrong code', async () => {
   expect(screen.queryByRole('button', { name: 'Continue' })).toBeNull();
 });
 
-test('says that a code has expired', async () => {
+test('shows that a code has expired', async () => {
   const { device, code } = await renderCodeScreen();
   device.network.failNext('/auth/verify', {
     status: 400,

@@ -62,7 +62,7 @@ describe('a new friend', () => {
   test.each([
     ['a blank name', ' \u200b ', 'Enter a name'],
     ['a name over the limit', 'a'.repeat(121), 'Keep it to 120 characters'],
-  ])('is refused with %s', async (_description, name, expectedError) => {
+  ])('is rejected with %s', async (_description, name, expectedError) => {
     await renderNewFriend();
     await enterText('Name', name);
 
@@ -84,7 +84,7 @@ describe('a new friend', () => {
     ]);
   });
 
-  test('is not discarded without a question', async () => {
+  test('is discarded only after a confirmation', async () => {
     await renderNewFriend();
     await enterText('Name', 'Maya');
 
@@ -161,7 +161,7 @@ describe('an existing friend', () => {
     ).toBeOnTheScreen();
   });
 
-  test('is deleted without a question about unsaved changes', async () => {
+  test('is deleted without the discard dialog', async () => {
     const { device } = await renderExistingFriend();
     await enterText('Name', 'Maya Okafor');
     await pressButton('Delete friend');

@@ -133,7 +133,7 @@ test('an archived friend can be unarchived from the banner', async () => {
   expect(device.select(selectFriendById, friendId)?.archivedAt).toBeNull();
 });
 
-test('the Delete dialog of a linked friend says that the link ends', async () => {
+test('the Delete dialog of a linked friend shows that the link ends', async () => {
   const device = await createSignedInDevice();
   const { firstFriendId } = await linkMembers(
     device,
@@ -147,7 +147,7 @@ test('the Delete dialog of a linked friend says that the link ends', async () =>
   expect(await screen.findByText(/Your link with Jun ends/)).toBeOnTheScreen();
 });
 
-test('says so when the friend is deleted while the page is open', async () => {
+test('shows the not-found state when the friend is deleted while the page is open', async () => {
   const { device, friendId } = await renderFriend();
 
   await act(() => device.dispatch(deleteRecord('friend', friendId)));

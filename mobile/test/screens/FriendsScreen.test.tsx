@@ -191,7 +191,7 @@ describe('search', () => {
     expect(queryRow('Jun Lee')).toBeOnTheScreen();
   });
 
-  test('says when nothing matches', async () => {
+  test('shows the no-results state when nothing matches', async () => {
     const device = await createOfflineDevice();
     await seedContact(device, await seedFriend(device), { note: 'Ramen' });
     await renderApp(device, 'Friends');

@@ -20,7 +20,7 @@ import { createSignedInDevice } from '../support/testDevice';
 import { pressButton, pressControl } from '../support/userActions';
 
 describe('link requests', () => {
-  test('says that an unknown number is not in the friends', async () => {
+  test('shows that an unknown number is not in the friends', async () => {
     const { recipient } = await createRequestedDevices();
 
     await renderApp(recipient, 'Inbox');
@@ -109,7 +109,7 @@ describe('link requests', () => {
     expect(await screen.findByText('All quiet here')).toBeOnTheScreen();
   });
 
-  test('says that Accept needs a connection when offline', async () => {
+  test('shows that Accept needs a connection when offline', async () => {
     const { recipient } = await createRequestedDevices();
     recipient.goOffline();
     await renderApp(recipient, 'Inbox');

@@ -95,7 +95,7 @@ describe('a new contact', () => {
     ).toBeOnTheScreen();
   });
 
-  test('a note over 2,000 characters is refused and stays in its field', async () => {
+  test('a note over 2,000 characters is rejected and stays in its field', async () => {
     await openNewContact();
     const note = 'a'.repeat(2_001);
 
@@ -130,7 +130,7 @@ describe('a new contact', () => {
     ]);
   });
 
-  test('keeps the note on screen when its friend is deleted', async () => {
+  test('retains the note on screen when its friend is deleted', async () => {
     const { device, friendId } = await openNewContact();
     await enterText('Note', 'For Maya');
 

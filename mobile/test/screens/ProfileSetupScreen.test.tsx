@@ -20,14 +20,22 @@ function submitName(name: string) {
 
 const findHomeTab = () => screen.findByRole('tab', { name: 'Home' });
 
-test('saves the cleaned name, and shares no birthday by default', async () => {
+test('saves the name without extra whitespace', async () => {
   const device = await renderProfileSetup();
 
   submitName('  Alex   Rivera ');
 
   await findHomeTab();
+  expect(device.select(selectUser)?.displayName).toBe('Alex Rivera');
+});
+
+test('shares no birthday by default', async () => {
+  const device = await renderProfileSetup();
+
+  submitName('Alex');
+
+  await findHomeTab();
   expect(device.select(selectUser)).toMatchObject({
-    displayName: 'Alex Rivera',
     birthday: null,
     shareBirthday: false,
   });
@@ -62,7 +70,7 @@ test('offers birthdays from 1900 until today', async () => {
 test.each([
   ['blank', '  ', 'Enter your name'],
   ['overlong', 'a'.repeat(121), 'Keep it to 120 characters'],
-])('refuses a %s name', async (_description, name, expectedMessage) => {
+])('rejects a %s name', async (_description, name, expectedMessage) => {
   await renderProfileSetup();
 
   submitName(name);

@@ -35,15 +35,18 @@ test('sends a code to a number typed without its country code', async () => {
 test.each([
   ['', 'Enter a phone number'],
   ['202 555', 'That number is too short'],
-])('names the problem with the number "%s"', async (text, expectedMessage) => {
-  await renderApp(await createTestDevice());
+])(
+  'shows the validation error for the number "%s"',
+  async (text, expectedMessage) => {
+    await renderApp(await createTestDevice());
 
-  submitPhone(text);
+    submitPhone(text);
 
-  expect(await screen.findByRole('alert')).toHaveTextContent(expectedMessage);
-});
+    expect(await screen.findByRole('alert')).toHaveTextContent(expectedMessage);
+  },
+);
 
-test('does not blame the connection when the server is unreachable', async () => {
+test('shows no offline message when the server is unreachable', async () => {
   const device = await createTestDevice();
   device.network.dropNextResponse('/auth/code');
   await renderApp(device);
@@ -86,15 +89,18 @@ test.each([
   ],
   [{ status: 504 }, 'That took too long. Try again.'],
   [{ status: 500 }, 'Something went wrong. Try again.'],
-] as const)('explains the refusal %j', async (response, expectedMessage) => {
-  const device = await createTestDevice();
-  device.network.failNext('/auth/code', response);
-  await renderApp(device);
+] as const)(
+  'explains the error response %j',
+  async (response, expectedMessage) => {
+    const device = await createTestDevice();
+    device.network.failNext('/auth/code', response);
+    await renderApp(device);
 
-  submitPhone(createPhoneNumber());
+    submitPhone(createPhoneNumber());
 
-  expect(await screen.findByRole('alert')).toHaveTextContent(expectedMessage);
-});
+    expect(await screen.findByRole('alert')).toHaveTextContent(expectedMessage);
+  },
+);
 
 test('returns to code entry when the last code is too recent to resend', async () => {
   const device = await createTestDevice();

@@ -19,7 +19,7 @@ import { advanceLongTimers } from '../support/timers';
 import { pressButton } from '../support/userActions';
 
 describe('the creator', () => {
-  test('reads who will be asked to confirm, and who gets the note', async () => {
+  test('is shown who will be asked to confirm, and who gets the note', async () => {
     const { ada, friendId } = await createLenderAndBorrower();
 
     await renderApp(ada, 'BorrowingEdit', { friendId });
@@ -52,7 +52,7 @@ describe('the creator', () => {
     expect(ben.select(selectBorrowings)).toEqual([]);
   });
 
-  test('reads what deleting a confirmed borrowing does to the other copy', async () => {
+  test('is shown what deleting a confirmed borrowing does to the other copy', async () => {
     const { ada, borrowingId } = await createConfirmedBorrowing();
     await renderApp(ada, 'BorrowingEdit', { borrowingId });
 
@@ -108,7 +108,7 @@ describe('the creator', () => {
 });
 
 describe('the recipient of a proposal', () => {
-  test('gets no inputs', async () => {
+  test('has no editable fields', async () => {
     const { ben, proposalId } = await createProposal();
 
     await renderApp(ben, 'BorrowingEdit', { borrowingId: proposalId });
@@ -127,7 +127,7 @@ describe('the recipient of a proposal', () => {
     expect(getBorrowing(ben).syncState).toBe('confirmed');
   });
 
-  test('still reads it when the tombstone arrives before the response to Decline', async () => {
+  test('is still shown it when the tombstone arrives before the response to Decline', async () => {
     const { ben, proposalId } = await createProposal();
     await renderApp(ben, 'BorrowingEdit', { borrowingId: proposalId });
     const response = ben.network.holdNextResponse(
@@ -175,7 +175,7 @@ describe('the recipient of a proposal', () => {
     expect(getBorrowing(ben).syncState).toBe('proposed');
   });
 
-  test('learns that it was withdrawn before the answer', async () => {
+  test('is shown that it was withdrawn before the answer', async () => {
     const { ada, ben, borrowingId } = await createProposal();
     await renderApp(ben, 'Inbox');
     await ada.dispatch(deleteRecord('borrowing', borrowingId));

@@ -31,7 +31,7 @@ describe('the phone number', () => {
     ]);
   });
 
-  test('is refused when too short', async () => {
+  test('is rejected when too short', async () => {
     await renderNewFriend();
     await enterText('Phone number', '303');
 
@@ -40,7 +40,7 @@ describe('the phone number', () => {
     expect(screen.getByText('That number is too short')).toBeOnTheScreen();
   });
 
-  test('is refused when it is the member’s own', async () => {
+  test('is rejected when it is the member’s own', async () => {
     const device = await renderNewFriend();
     await enterText('Phone number', device.phone);
 
@@ -49,7 +49,7 @@ describe('the phone number', () => {
     expect(screen.getByText('That’s your own number')).toBeOnTheScreen();
   });
 
-  test('of an existing friend is refused, and points to that friend', async () => {
+  test('of an existing friend is rejected, and points to that friend', async () => {
     const device = await createOfflineDevice();
     await seedFriend(device, { name: 'Maya Chen', phone: '+13035550199' });
     await renderApp(device, 'FriendEdit');
@@ -123,7 +123,7 @@ describe('the interval', () => {
     ['366', 'Pick between 1 and 365 days'],
     ['1.5', 'Enter a whole number of days'],
     ['', 'Enter a whole number of days'],
-  ])('refuses the custom text %p', async (text, expectedError) => {
+  ])('rejects the custom text %p', async (text, expectedError) => {
     await renderExistingFriend({ intervalDays: 10 });
     await enterText('Days between catch-ups', text);
 

@@ -97,7 +97,7 @@ describe('sending', () => {
     expect(recipient.select(selectGestures)).toHaveLength(2);
   });
 
-  test('answers the gesture past the daily limit with a friendly message', async () => {
+  test('answers the gesture over the daily limit with a message', async () => {
     const { sender, friendId, deliverGesture } = await createLinkedDevices();
     for (let count = 0; count < LIMITS.gesturesPerDay; count += 1) {
       await deliverGesture('hug');

@@ -37,7 +37,7 @@ describe('the Link button', () => {
 });
 
 describe('the friend’s menu', () => {
-  test('keeps the link when the Unlink dialog is cancelled', async () => {
+  test('retains the link when the Unlink dialog is cancelled', async () => {
     const { sender, friendId } = await createLinkedDevices();
     await renderApp(sender, 'Friend', { friendId });
     await pressButton('More');
@@ -49,7 +49,7 @@ describe('the friend’s menu', () => {
     expect(sender.network.getRequests(`/friends/${friendId}/link`)).toEqual([]);
   });
 
-  test('says that Unlink needs a connection when offline', async () => {
+  test('shows that Unlink needs a connection when offline', async () => {
     const { sender, friendId } = await createLinkedDevices();
     sender.goOffline();
     await renderApp(sender, 'Friend', { friendId });
@@ -90,7 +90,7 @@ describe('blocked members', () => {
     expect(await screen.findByText('Noor Haddad')).toBeOnTheScreen();
   });
 
-  test('keeps the member listed when Unblock fails', async () => {
+  test('retains the member listed when Unblock fails', async () => {
     const { device, blockedUserId } = await createBlockingDevice();
     device.network.failNext(`/blocks/${blockedUserId}`, { status: 500 });
     await renderApp(device, 'BlockedMembers');

@@ -78,15 +78,23 @@ test('switching a toggle off cancels its reminders', async () => {
   expect(await getScheduledIds(device)).toEqual([]);
 });
 
-test("sign-out keeps the notification toggles and forgets the member's other preferences", async () => {
+test('sign-out retains the notification toggles', async () => {
   const device = await createSignedInDevice();
   await device.dispatch(setNotificationToggle('gestures', false));
-  await device.dispatch(updatePreferences({ lastUsedCurrency: 'EUR' }));
 
   await device.dispatch(signOut());
   await device.restart();
 
   expect(device.select(selectNotificationToggles).gestures).toBe(false);
+});
+
+test('sign-out erases the last used currency', async () => {
+  const device = await createSignedInDevice();
+  await device.dispatch(updatePreferences({ lastUsedCurrency: 'EUR' }));
+
+  await device.dispatch(signOut());
+  await device.restart();
+
   expect(device.select(selectLastUsedCurrency)).toBeNull();
 });
 

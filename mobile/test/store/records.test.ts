@@ -72,7 +72,7 @@ describe('updateRecord', () => {
   });
 });
 
-test('creating a record twice with one id keeps the first', async () => {
+test('creating a record twice with one id retains the first', async () => {
   const { device, friendId } = await createMonthlyFriend();
   const fields = { ...createFriendFields('2027-06-10'), name: 'Duplicate' };
 
@@ -207,7 +207,7 @@ describe('a snooze', () => {
   });
 });
 
-test("logging a contact keeps the identity of other friends' summaries", async () => {
+test("logging a contact retains the identity of other friends' summaries", async () => {
   const { device, friendId } = await createMonthlyFriend();
   const otherId = await seedFriend(device, { name: 'Jun Park' });
   const otherSummary = device.select(selectFriendSummary, otherId);

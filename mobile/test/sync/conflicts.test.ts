@@ -82,7 +82,7 @@ test('fields that are valid only together move together', async () => {
   ]);
 });
 
-test('a deletion beats a later edit', async () => {
+test('a deletion overrides a later edit', async () => {
   const { first, second, friendId } = await createDevicePair();
   disconnectDevices(first, second);
 
@@ -212,7 +212,7 @@ describe('deleting a friend', () => {
     ]);
   });
 
-  test('keeps its name for a shared copy, also on a new device after a restart', async () => {
+  test('retains its name for a shared copy, also on a new device after a restart', async () => {
     const { ada, friendId } = await createConfirmedBorrowing();
     await ada.dispatch(deleteRecord('friend', friendId));
     await ada.sync();

@@ -104,7 +104,7 @@ test('an edit made during a push is not acknowledged by that push', async () => 
   expect(second.select(selectFriendName, friendId)).toBe('Maya Lin-Chen');
 });
 
-test('an unchanged record keeps its identity after a pull', async () => {
+test('an unchanged record retains its identity after a pull', async () => {
   const { device, friendId } = await createDeviceWithFriend();
   device.goOffline();
   await device.dispatch(updateRecord('friend', friendId, { name: 'Maya Lin' }));
@@ -132,7 +132,7 @@ describe('an online action', () => {
     ]);
   });
 
-  test('is refused offline without a request', async () => {
+  test('is rejected offline without a request', async () => {
     const { device, friendId } = await createDeviceWithFriend();
     device.goOffline();
 
