@@ -90,7 +90,7 @@ describe('blocked members', () => {
     expect(await screen.findByText('Noor Haddad')).toBeOnTheScreen();
   });
 
-  test('retains the member listed when Unblock fails', async () => {
+  test('still lists the member when Unblock fails', async () => {
     const { device, blockedUserId } = await createBlockingDevice();
     device.network.failNext(`/blocks/${blockedUserId}`, { status: 500 });
     await renderApp(device, 'BlockedMembers');

@@ -1,6 +1,5 @@
 import { act, screen } from '@testing-library/react-native';
 
-import { addDays } from '../../src/domain/calendarDate';
 import { logContact } from '../../src/store/contacts/contactLogThunks';
 import { selectToday } from '../../src/store/device/deviceSelectors';
 import { createLinkedDevices } from '../support/linkedDevices';
@@ -13,6 +12,7 @@ import {
   seedFriend,
   seedFriends,
   seedLoveRec,
+  seedOverdueFriend,
 } from '../support/seedRecords';
 import { createSignedInDevice, type TestDevice } from '../support/testDevice';
 
@@ -32,15 +32,6 @@ async function logCall(device: TestDevice, friendId: string, note = '') {
   });
 }
 
-async function seedOverdueFriend(
-  device: TestDevice,
-  name: string,
-  dayCount: number,
-) {
-  const createdDate = addDays(device.select(selectToday), -30 - dayCount);
-  return seedFriend(device, { name, intervalDays: 30, createdDate });
-}
-
 async function createDeviceWithOverdueFriends() {
   const device = await createSignedInDevice();
   await seedOverdueFriend(device, 'Ines', 3);
@@ -50,7 +41,7 @@ async function createDeviceWithOverdueFriends() {
   return { device, mayaId };
 }
 
-function countRenderedAgain(text: string | RegExp, earlierProps: object[]) {
+function countRerenders(text: string | RegExp, earlierProps: object[]) {
   return getTextProps(text).filter(props => !earlierProps.includes(props))
     .length;
 }
@@ -63,7 +54,7 @@ describe('a logged contact', () => {
 
     await logCall(device, mayaId);
 
-    expect(countRenderedAgain('Maya', earlierProps)).toBe(1);
+    expect(countRerenders('Maya', earlierProps)).toBe(1);
   });
 
   test.each(['Home', 'Friends', 'DueFriends'] as const)(
@@ -75,7 +66,7 @@ describe('a logged contact', () => {
 
       await logCall(device, mayaId);
 
-      expect(countRenderedAgain(/^(Ines|Jun)$/, earlierProps)).toBe(0);
+      expect(countRerenders(/^(Ines|Jun)$/, earlierProps)).toBe(0);
     },
   );
 
@@ -90,7 +81,7 @@ describe('a logged contact', () => {
     await logCall(device, friendId, 'New note');
     await screen.findByText('New note');
 
-    expect(countRenderedAgain('Earlier note', earlierProps)).toBe(0);
+    expect(countRerenders('Earlier note', earlierProps)).toBe(0);
   });
 });
 
