@@ -2,9 +2,8 @@ import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { DOUBLE_TAP_INTERVAL_MS } from '../../hooks/useDoubleTapDetector';
-import { selectIncomingProposals } from '../../store/borrowings/borrowingSelectors';
 import { useAppSelector } from '../../store/hooks';
-import { selectIncomingLinkRequests } from '../../store/links/linkSelectors';
+import { selectWaitingEvents } from '../../store/inbox/inboxSelectors';
 import { spacing } from '../../theme/metrics';
 
 interface AnswerButtonRowProps {
@@ -18,11 +17,7 @@ interface AnswerButtonRowProps {
 export default function AnswerButtonRow({
   children,
 }: AnswerButtonRowProps): ReactElement {
-  const cardCount = useAppSelector(
-    state =>
-      selectIncomingLinkRequests(state).length +
-      selectIncomingProposals(state).length,
-  );
+  const cardCount = useAppSelector(state => selectWaitingEvents(state).length);
   const [delayedCardCount, setDelayedCardCount] = useState(cardCount);
 
   useEffect(() => {

@@ -12,29 +12,6 @@ import {
   selectInboxNotifications,
 } from '../records/recordSelectors';
 
-/** The server times of the Inbox items that need no answer. */
-export const selectInboxEventTimesMs = createSelector(
-  [selectGestures, selectInboxNotifications],
-  (gestures, notifications) => [
-    ...gestures.map(({ sentAt }) => Date.parse(sentAt)),
-    ...notifications.map(({ createdAt }) => Date.parse(createdAt)),
-  ],
-);
-
-/** A request or a proposal counts until it is answered, and any other item until it is read. */
-export const selectUnreadInboxCount = createSelector(
-  [
-    selectIncomingLinkRequests,
-    selectIncomingProposals,
-    selectInboxEventTimesMs,
-    selectInboxReadUntilMs,
-  ],
-  (linkRequests, proposals, eventTimesMs, readUntilMs) =>
-    linkRequests.length +
-    proposals.length +
-    eventTimesMs.filter(timeMs => timeMs > readUntilMs).length,
-);
-
 /** Link requests, then borrowing proposals, each latest first. */
 export const selectWaitingEvents = createSelector(
   [selectIncomingLinkRequests, selectIncomingProposals],
@@ -46,6 +23,23 @@ export const selectWaitingEvents = createSelector(
       .sort((left, right) => compareStrings(right.date, left.date))
       .map(record => ({ entity: 'borrowing' as const, record })),
   ],
+);
+
+/** The server times of the Inbox items that need no answer. */
+export const selectInboxEventTimesMs = createSelector(
+  [selectGestures, selectInboxNotifications],
+  (gestures, notifications) => [
+    ...gestures.map(({ sentAt }) => Date.parse(sentAt)),
+    ...notifications.map(({ createdAt }) => Date.parse(createdAt)),
+  ],
+);
+
+/** A request or a proposal counts until it is answered, and any other item until it is read. */
+export const selectUnreadInboxCount = createSelector(
+  [selectWaitingEvents, selectInboxEventTimesMs, selectInboxReadUntilMs],
+  (waitingEvents, eventTimesMs, readUntilMs) =>
+    waitingEvents.length +
+    eventTimesMs.filter(timeMs => timeMs > readUntilMs).length,
 );
 
 // The server deletes a friend's gestures and updates with the friend. Until that sync they are hidden.
