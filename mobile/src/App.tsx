@@ -12,8 +12,8 @@ import ErrorBoundary from './components/app/ErrorBoundary';
 import ToastHost from './components/common/ToastHost';
 import ReceivedGestureOverlay from './components/gestures/ReceivedGestureOverlay';
 import type { AppServices } from './createAppServices';
+import { PlatformContext } from './hooks/usePlatform';
 import AppNavigation from './navigation/AppNavigation';
-import { PlatformContext } from './store/hooks';
 import { useTheme } from './theme/useTheme';
 
 interface AppProps {

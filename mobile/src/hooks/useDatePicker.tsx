@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { Keyboard } from 'react-native';
 import type { CalendarDate } from '../domain/calendarDate';
-import { usePlatform } from '../store/hooks';
+import { usePlatform } from './usePlatform';
 
 export interface DatePickerOptions {
   title: string;

@@ -1,6 +1,6 @@
 import { useCallback, useRef } from 'react';
 
-import { usePlatform } from '../store/hooks';
+import { usePlatform } from './usePlatform';
 
 export const DOUBLE_TAP_INTERVAL_MS = 500;
 

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useEffect } from 'react';
 
-import { usePlatform } from '../store/hooks';
+import { usePlatform } from '../hooks/usePlatform';
 import type { RootStackScreenProps } from '../types/navigation';
 
 /**

@@ -14,7 +14,7 @@ import { useAddressBook } from '../components/contactImport/useAddressBook';
 import FirstSyncGate from '../components/sync/FirstSyncGate';
 import { formatCount } from '../domain/text';
 import { useDiscardGuard } from '../hooks/useDiscardGuard';
-import { usePlatform } from '../store/hooks';
+import { usePlatform } from '../hooks/usePlatform';
 import type { RootStackScreenProps } from '../types/navigation';
 
 export default function ContactImportScreen({

@@ -22,7 +22,8 @@ import {
   toCountryCode,
 } from '../domain/phone';
 import { useAsyncPress } from '../hooks/useAsyncPress';
-import { useAppSelector, usePlatform } from '../store/hooks';
+import { usePlatform } from '../hooks/usePlatform';
+import { useAppSelector } from '../store/hooks';
 import { selectIsSessionExpired } from '../store/session/sessionSelectors';
 import { gradients } from '../theme/gradients';
 import { spacing } from '../theme/metrics';

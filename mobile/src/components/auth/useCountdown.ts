@@ -1,6 +1,6 @@
 import { useEffect, useReducer } from 'react';
 
-import { usePlatform } from '../../store/hooks';
+import { usePlatform } from '../../hooks/usePlatform';
 
 const MS_PER_SECOND = 1_000;
 

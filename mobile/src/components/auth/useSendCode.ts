@@ -1,5 +1,6 @@
 import { ApiError } from '../../api/ApiError';
-import { useAppDispatch, usePlatform } from '../../store/hooks';
+import { usePlatform } from '../../hooks/usePlatform';
+import { useAppDispatch } from '../../store/hooks';
 import { requestCode } from '../../store/session/sessionThunks';
 
 const RESEND_INTERVAL_SECONDS = 30;

@@ -4,8 +4,9 @@ import LockOpen from 'lucide-react-native/icons/lock-open';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { usePlatform } from '../../hooks/usePlatform';
 import { exportBackup } from '../../store/backup/backupThunks';
-import { useAppDispatch, usePlatform } from '../../store/hooks';
+import { useAppDispatch } from '../../store/hooks';
 import { spacing } from '../../theme/metrics';
 import Button from '../common/Button';
 import FieldError from '../common/FieldError';

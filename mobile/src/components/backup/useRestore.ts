@@ -7,12 +7,13 @@ import {
   describeRestoreProblem,
   type ProblemText,
 } from '../../domain/backup/restoreText';
+import { usePlatform } from '../../hooks/usePlatform';
 import {
   loadRestorePlan,
   pickBackup,
   restoreBackup,
 } from '../../store/backup/backupThunks';
-import { useAppDispatch, usePlatform } from '../../store/hooks';
+import { useAppDispatch } from '../../store/hooks';
 
 export type RestoreState =
   | { step: 'idle' | 'nothingMissing' }

@@ -8,9 +8,10 @@ import {
 } from '../../domain/borrowings';
 import { getSharingState } from '../../domain/borrowingSharing';
 import { LEFT_TO_RIGHT_MARK, NO_BREAK_SPACE } from '../../domain/text';
+import { usePlatform } from '../../hooks/usePlatform';
 import { selectToday } from '../../store/device/deviceSelectors';
 import { selectFriendName } from '../../store/friends/friendSelectors';
-import { useAppSelector, usePlatform } from '../../store/hooks';
+import { useAppSelector } from '../../store/hooks';
 import type { Borrowing } from '../../types/api';
 import AppText from '../common/AppText';
 import Avatar from '../common/Avatar';

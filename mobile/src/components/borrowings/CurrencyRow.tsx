@@ -5,8 +5,9 @@ import { useState, type ReactElement } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 
 import { CURRENCIES, getCurrencySymbol } from '../../domain/currencies';
+import { usePlatform } from '../../hooks/usePlatform';
 import { selectBorrowings } from '../../store/records/recordSelectors';
-import { useAppSelector, usePlatform } from '../../store/hooks';
+import { useAppSelector } from '../../store/hooks';
 import { sizes } from '../../theme/metrics';
 import AppText from '../common/AppText';
 import GroupRow from '../common/GroupRow';

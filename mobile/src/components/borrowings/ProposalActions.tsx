@@ -6,11 +6,12 @@ import { getErrorCode } from '../../api/ApiError';
 import { getErrorMessage } from '../../api/errorMessages';
 import { formatLeadingName } from '../../domain/names';
 import { useFirstName } from '../../hooks/useFirstName';
+import { usePlatform } from '../../hooks/usePlatform';
 import {
   confirmProposal,
   declineProposal,
 } from '../../store/borrowings/borrowingThunks';
-import { useAppDispatch, usePlatform } from '../../store/hooks';
+import { useAppDispatch } from '../../store/hooks';
 import type { AppThunk } from '../../store/store';
 import { spacing } from '../../theme/metrics';
 import type { Borrowing } from '../../types/api';

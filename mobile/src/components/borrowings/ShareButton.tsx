@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 
 import { formatBorrowingTitle } from '../../domain/borrowings';
 import { formatLeadingName, getFirstName } from '../../domain/names';
-import { usePlatform } from '../../store/hooks';
+import { usePlatform } from '../../hooks/usePlatform';
 import { updateRecord } from '../../store/records/recordThunks';
 import type { Borrowing, Friend } from '../../types/api';
 import Button from '../common/Button';

@@ -7,7 +7,7 @@ import { formatAmount } from '../../domain/amountText';
 import type { BorrowingTotals } from '../../domain/borrowings';
 import { formatCount } from '../../domain/text';
 import { useIsLargeText } from '../../hooks/useIsLargeText';
-import { usePlatform } from '../../store/hooks';
+import { usePlatform } from '../../hooks/usePlatform';
 import { spacing } from '../../theme/metrics';
 import type { Borrowing } from '../../types/api';
 import AppText from '../common/AppText';

@@ -1,16 +1,12 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 
+import { usePlatform } from '../../hooks/usePlatform';
 import {
   addBorrowing,
   type BorrowingFields,
 } from '../../store/borrowings/borrowingThunks';
 import { selectToday } from '../../store/device/deviceSelectors';
-import {
-  useAppDispatch,
-  useAppSelector,
-  useAppStore,
-  usePlatform,
-} from '../../store/hooks';
+import { useAppDispatch, useAppSelector, useAppStore } from '../../store/hooks';
 import { selectLastUsedCurrency } from '../../store/preferences/preferenceSelectors';
 import { updateRecord } from '../../store/records/recordThunks';
 import type { Borrowing } from '../../types/api';

@@ -1,9 +1,10 @@
 import { useEffect, useState } from 'react';
 
 import type { ImportCandidate } from '../../domain/addressBookImport';
+import { usePlatform } from '../../hooks/usePlatform';
 import { loadImportCandidates } from '../../store/contactImport/contactImportThunks';
 import { selectIsForeground } from '../../store/device/deviceSelectors';
-import { useAppDispatch, useAppSelector, usePlatform } from '../../store/hooks';
+import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { selectIsFirstSyncComplete } from '../../store/sync/syncSelectors';
 
 export type AddressBookState =

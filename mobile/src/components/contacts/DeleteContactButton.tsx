@@ -1,7 +1,8 @@
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { useAppDispatch, usePlatform } from '../../store/hooks';
+import { usePlatform } from '../../hooks/usePlatform';
+import { useAppDispatch } from '../../store/hooks';
 import { deleteRecord } from '../../store/records/recordThunks';
 import Button from '../common/Button';
 import ConfirmDialog from '../common/ConfirmDialog';

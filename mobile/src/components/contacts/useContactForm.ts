@@ -4,13 +4,14 @@ import { z } from 'zod';
 
 import { getContactTime } from '../../domain/contacts';
 import { getFirstName } from '../../domain/names';
+import { usePlatform } from '../../hooks/usePlatform';
 import {
   logContact,
   undoLogContact,
 } from '../../store/contacts/contactLogThunks';
 import { selectToday } from '../../store/device/deviceSelectors';
 import { selectFriendById } from '../../store/friends/friendSelectors';
-import { useAppDispatch, useAppSelector, usePlatform } from '../../store/hooks';
+import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { updateRecord } from '../../store/records/recordThunks';
 import { RecordNotFoundError } from '../../sync/localEdits';
 import type { Connect } from '../../types/api';

@@ -3,9 +3,10 @@ import keyBy from 'es-toolkit/compat/keyBy';
 import { useCallback, useEffect, useState } from 'react';
 
 import type { ContactLogPage } from '../../database/connects';
+import { usePlatform } from '../../hooks/usePlatform';
 import { loadContactLog } from '../../store/contacts/contactLogThunks';
 import { selectContactLogRevisions } from '../../store/contacts/contactSelectors';
-import { useAppDispatch, useAppSelector, usePlatform } from '../../store/hooks';
+import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import type { Connect } from '../../types/api';
 
 const PAGE_SIZE = 30;

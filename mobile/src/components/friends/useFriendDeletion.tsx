@@ -3,11 +3,12 @@ import { useState, type ReactElement } from 'react';
 import { Keyboard } from 'react-native';
 
 import { getFirstName } from '../../domain/names';
+import { usePlatform } from '../../hooks/usePlatform';
 import {
   loadDeletionSummary,
   type DeletionSummary,
 } from '../../store/friends/friendThunks';
-import { useAppDispatch, usePlatform } from '../../store/hooks';
+import { useAppDispatch } from '../../store/hooks';
 import { deleteRecord } from '../../store/records/recordThunks';
 import type { Friend } from '../../types/api';
 import ConfirmDialog from '../common/ConfirmDialog';

@@ -7,11 +7,12 @@ import {
 import { useState } from 'react';
 
 import { getDefaultCountry } from '../../domain/phone';
+import { usePlatform } from '../../hooks/usePlatform';
 import {
   createFriend,
   type FriendDetails,
 } from '../../store/friends/friendThunks';
-import { useAppDispatch, useAppSelector, usePlatform } from '../../store/hooks';
+import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { selectFriends } from '../../store/records/recordSelectors';
 import { createRecordId, updateRecord } from '../../store/records/recordThunks';
 import { selectUser } from '../../store/session/sessionSelectors';

@@ -2,13 +2,14 @@ import { useEffect, useMemo, useState } from 'react';
 
 import type { NoteMatch } from '../../database/connects';
 import { createSearchMatcher } from '../../domain/search';
+import { usePlatform } from '../../hooks/usePlatform';
 import { searchContactNotes } from '../../store/contacts/contactLogThunks';
 import { selectContactLogRevisions } from '../../store/contacts/contactSelectors';
 import {
   selectFriendSummariesByName,
   type FriendSummary,
 } from '../../store/friends/friendSelectors';
-import { useAppDispatch, useAppSelector, usePlatform } from '../../store/hooks';
+import { useAppDispatch, useAppSelector } from '../../store/hooks';
 
 export interface MatchedNote {
   note: string;

@@ -9,9 +9,10 @@ import Animated, {
   ReduceMotion,
 } from 'react-native-reanimated';
 
+import { usePlatform } from '../../hooks/usePlatform';
 import { selectFriendName } from '../../store/friends/friendSelectors';
 import { playbackEnded } from '../../store/gestures/gesturePlaybackSlice';
-import { useAppDispatch, useAppSelector, usePlatform } from '../../store/hooks';
+import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { radii, spacing } from '../../theme/metrics';
 import type { Theme } from '../../theme/theme';
 import { useThemedStyles } from '../../theme/useThemedStyles';

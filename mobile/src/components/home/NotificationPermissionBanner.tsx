@@ -2,9 +2,10 @@ import Bell from 'lucide-react-native/icons/bell';
 import BellOff from 'lucide-react-native/icons/bell-off';
 import type { ReactElement } from 'react';
 
+import { usePlatform } from '../../hooks/usePlatform';
 import { selectNotificationPermission } from '../../store/device/deviceSelectors';
 import { requestNotificationPermission } from '../../store/device/deviceThunks';
-import { useAppDispatch, useAppSelector, usePlatform } from '../../store/hooks';
+import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import Banner from '../common/Banner';
 import { showErrorToast } from '../common/showToast';
 

@@ -6,12 +6,13 @@ import { getContactTime } from '../../domain/contacts';
 import { getFirstName } from '../../domain/names';
 import { useDoubleTapDetector } from '../../hooks/useDoubleTapDetector';
 import { useModalTarget } from '../../hooks/useModalTarget';
+import { usePlatform } from '../../hooks/usePlatform';
 import {
   loadContact,
   logContact,
   undoLogContact,
 } from '../../store/contacts/contactLogThunks';
-import { useAppDispatch, usePlatform } from '../../store/hooks';
+import { useAppDispatch } from '../../store/hooks';
 import type { Friend } from '../../types/api';
 import { showErrorToast, showToast } from '../common/showToast';
 import { useLogContactSheet } from '../contacts/useLogContactSheet';

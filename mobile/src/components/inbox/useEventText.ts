@@ -1,8 +1,9 @@
 import type { ReceivedEvent } from '../../domain/receivedEvents';
 import { describeEvent, type EventText } from '../../domain/receivedEventText';
+import { usePlatform } from '../../hooks/usePlatform';
 import { selectToday } from '../../store/device/deviceSelectors';
 import { selectFriendById } from '../../store/friends/friendSelectors';
-import { useAppSelector, usePlatform } from '../../store/hooks';
+import { useAppSelector } from '../../store/hooks';
 
 /** The same words as in the event's phone notification. */
 export function useEventText(event: ReceivedEvent): EventText {

@@ -1,9 +1,10 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 
+import { usePlatform } from '../../hooks/usePlatform';
 import { selectIsForeground } from '../../store/device/deviceSelectors';
 import { playUnreadGesture } from '../../store/gestures/gestureThunks';
-import { useAppDispatch, useAppSelector, usePlatform } from '../../store/hooks';
+import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { selectInboxEventTimesMs } from '../../store/inbox/inboxSelectors';
 import { markInboxRead } from '../../store/inbox/inboxThunks';
 import { selectInboxReadUntilMs } from '../../store/preferences/preferenceSelectors';

@@ -2,7 +2,8 @@ import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { getFirstName } from '../../domain/names';
-import { useAppDispatch, useAppSelector, usePlatform } from '../../store/hooks';
+import { usePlatform } from '../../hooks/usePlatform';
+import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { selectUnlinkedFriends } from '../../store/links/linkSelectors';
 import {
   acceptLinkRequest,

@@ -1,6 +1,7 @@
 import { useState } from 'react';
 
-import { useAppDispatch, usePlatform } from '../../store/hooks';
+import { usePlatform } from '../../hooks/usePlatform';
+import { useAppDispatch } from '../../store/hooks';
 import type { AppThunk } from '../../store/store';
 import { SAVE_FAILED_MESSAGE } from './useSaveEdit';
 

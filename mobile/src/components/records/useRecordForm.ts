@@ -9,7 +9,7 @@ import {
 import { Keyboard } from 'react-native';
 
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
-import { usePlatform } from '../../store/hooks';
+import { usePlatform } from '../../hooks/usePlatform';
 import { SAVE_FAILED_MESSAGE } from './useSaveEdit';
 
 type SaveValues<Values> = (values: Values) => Promise<unknown>;

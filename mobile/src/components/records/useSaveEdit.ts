@@ -1,6 +1,7 @@
 import { useCallback } from 'react';
 
-import { useAppDispatch, usePlatform } from '../../store/hooks';
+import { usePlatform } from '../../hooks/usePlatform';
+import { useAppDispatch } from '../../store/hooks';
 import type { AppThunk } from '../../store/store';
 import { showErrorToast, showToast } from '../common/showToast';
 import type { Action } from '../common/types';

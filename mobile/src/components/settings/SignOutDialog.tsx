@@ -3,7 +3,8 @@ import { useState, type ReactElement } from 'react';
 
 import { getErrorMessage } from '../../api/errorMessages';
 import { formatCount } from '../../domain/text';
-import { useAppDispatch, useAppSelector, usePlatform } from '../../store/hooks';
+import { usePlatform } from '../../hooks/usePlatform';
+import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { forceSignOut, signOut } from '../../store/session/sessionThunks';
 import {
   selectFailedChanges,

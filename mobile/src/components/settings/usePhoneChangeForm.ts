@@ -7,7 +7,7 @@ import {
   parsePhone,
   PHONE_ERROR_MESSAGES,
 } from '../../domain/phone';
-import { usePlatform } from '../../store/hooks';
+import { usePlatform } from '../../hooks/usePlatform';
 import type { PhoneFieldValue } from '../common/PhoneField';
 
 interface PhoneChangeInput {

@@ -15,14 +15,10 @@ import {
   getFailedDetails,
 } from '../../domain/failedChangeText';
 import { UNKNOWN_FRIEND_NAME } from '../../domain/names';
+import { usePlatform } from '../../hooks/usePlatform';
 import { selectNowMs, selectToday } from '../../store/device/deviceSelectors';
 import { selectFriendById } from '../../store/friends/friendSelectors';
-import {
-  useAppDispatch,
-  useAppSelector,
-  useAppStore,
-  usePlatform,
-} from '../../store/hooks';
+import { useAppDispatch, useAppSelector, useAppStore } from '../../store/hooks';
 import { selectCanReapply } from '../../store/sync/failedChangeSelectors';
 import { reapplyFailedChange } from '../../store/sync/failedChangeThunks';
 import { RecordNotFoundError } from '../../sync/localEdits';
