@@ -4,7 +4,7 @@ import {
   parsePhoneNumberFromString,
   type PhoneNumber,
   validatePhoneNumberLength,
-} from 'libphonenumber-js';
+} from 'libphonenumber-js/min';
 
 import { cleanNumericText } from './text';
 

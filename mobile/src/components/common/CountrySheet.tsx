@@ -4,7 +4,7 @@ import {
   getCountries,
   getCountryCallingCode,
   type CountryCode,
-} from 'libphonenumber-js';
+} from 'libphonenumber-js/min';
 import Check from 'lucide-react-native/icons/check';
 import type { ReactElement } from 'react';
 import { compareNames } from '../../domain/names';

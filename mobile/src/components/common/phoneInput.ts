@@ -1,4 +1,4 @@
-import { AsYouType, getCountryCallingCode } from 'libphonenumber-js';
+import { AsYouType, getCountryCallingCode } from 'libphonenumber-js/min';
 import {
   formatNationalPhone,
   getPhoneCountry,
