@@ -137,9 +137,15 @@ describe('a rejected change', () => {
       intervalDays: 0,
     });
     await first.sync();
+    const failedChange = getFailedChange(first);
+    // Removes the cause of the rejection, so that the retry can succeed.
+    const record = { ...failedChange.change.record, intervalDays: 7 };
 
     await first.dispatch(
-      reapplyFailedChange(getFailedChange(first), { intervalDays: 7 }),
+      reapplyFailedChange({
+        ...failedChange,
+        change: { ...failedChange.change, record },
+      }),
     );
     await reconnectDevices(first, second);
 
