@@ -8,6 +8,7 @@ export async function enterText(label: string, text: string): Promise<void> {
   await act(async () => fireEvent.changeText(input, text));
 }
 
+/** Also waits for the promise that the press handler returns, so it does not fit a held response. */
 export async function pressControl(
   role: string,
   name: string | RegExp,
