@@ -24,10 +24,14 @@ export function createLinksRouter(dependencies: Dependencies): Router {
     dependencies,
     ENDPOINTS.createLinkRequest,
     ({ session, body }) =>
-      sendLinkRequest(dependencies, {
-        ownerId: session.userId,
-        id: body.friendId,
-      }),
+      sendLinkRequest(
+        dependencies,
+        {
+          ownerId: session.userId,
+          id: body.friendId,
+        },
+        body.shouldUnblock ?? false,
+      ),
   );
 
   addRoute(

@@ -18,6 +18,7 @@ const STATUS_BY_CODE: Record<ErrorCode, number> = {
   friend_deleted: 409,
   account_limit_reached: 409,
   already_linked: 409,
+  member_blocked: 409,
   not_linked: 409,
   not_pending: 409,
   version_conflict: 409,

@@ -23,6 +23,7 @@ export const errorCodeSchema = z
     'discovery_limit_reached',
     'gesture_limit_reached',
     'already_linked',
+    'member_blocked',
     'not_linked',
     'not_pending',
     'version_conflict',

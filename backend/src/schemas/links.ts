@@ -3,7 +3,13 @@ import { z } from 'zod';
 import { calendarDateSchema, dateTimeSchema, idSchema } from './primitives.js';
 
 export const linkCreationSchema = z
-  .object({ friendId: idSchema })
+  .object({
+    friendId: idSchema,
+    shouldUnblock: z.boolean().optional().meta({
+      description:
+        "Lifts the caller's block of that member. Without it, a request to a blocked member fails with member_blocked.",
+    }),
+  })
   .meta({ id: 'LinkCreation' });
 
 export const linkAcceptanceSchema = z

@@ -8,6 +8,7 @@ import {
   sendLinkRequest,
 } from '../support/links.js';
 import {
+  createFriend,
   createRecord,
   deleteFriend,
   editFriend,
@@ -197,10 +198,26 @@ describe('blocking', () => {
     ]);
   });
 
-  it("is undone by the blocker's own request", async () => {
+  it("refuses the blocker's own request without shouldUnblock", async () => {
     const { sender, recipient } = await createBlockedRequest();
+    const friend = await createFriend(server, recipient, {
+      phone: sender.phone,
+    });
 
-    await requestLink(server, recipient, sender);
+    const response = await recipient.post('/links', { friendId: friend.id });
+
+    expectError(response, 409, 'member_blocked');
+  });
+
+  it("is undone by the blocker's own request with shouldUnblock", async () => {
+    const { sender, recipient } = await createBlockedRequest();
+    const friend = await createFriend(server, recipient, {
+      phone: sender.phone,
+    });
+
+    await recipient
+      .post('/links', { friendId: friend.id, shouldUnblock: true })
+      .expect(200);
 
     expect((await recipient.get('/blocks')).body.blocks).toEqual([]);
   });

@@ -1,7 +1,7 @@
 import { act, screen } from '@testing-library/react-native';
 
 import { MS_PER_DAY } from '../../src/domain/calendarDate';
-import { blockMember } from '../../src/store/links/linkThunks';
+import { blockMember, fetchBlocks } from '../../src/store/links/linkThunks';
 import { updateAccount } from '../../src/store/session/sessionThunks';
 import {
   createLinkedDevices,
@@ -33,6 +33,34 @@ describe('the Link button', () => {
 
     await screen.findByText('We can’t find them on Fondly right now.');
     expect(screen.queryByText('on the app')).toBeNull();
+  });
+});
+
+describe('the Link button of a blocked friend', () => {
+  async function pressLinkAfterBlocking() {
+    const { sender, recipient } = await createLinkedDevices();
+    await sender.dispatch(blockMember(recipient.userId));
+    await sender.sync();
+    await renderApp(sender, 'Friends');
+    await pressButton('Link with Ada Park');
+    await screen.findByText('You blocked Ada');
+    return sender;
+  }
+
+  test('leaves the block in effect when the dialog is cancelled', async () => {
+    const device = await pressLinkAfterBlocking();
+
+    await pressButton('Keep blocked');
+
+    expect(await act(() => device.dispatch(fetchBlocks()))).toHaveLength(1);
+  });
+
+  test('sends the request after "Unblock and link"', async () => {
+    await pressLinkAfterBlocking();
+
+    await pressButton('Unblock and link');
+
+    expect(await screen.findByText('Requested')).toBeOnTheScreen();
   });
 });
 

@@ -165,6 +165,7 @@ async function requestLink(
   dependencies: Dependencies,
   write: WriteTransaction,
   friend: FriendRecord,
+  shouldUnblock: boolean,
 ): Promise<RequestCopy | null> {
   const senderId = friend.ownerId;
   const [recipientId] = await findRecipientIds(write.transaction, friend);
@@ -180,7 +181,13 @@ async function requestLink(
     return null;
   }
 
-  // Asking to link withdraws the sender's own block: a link and a block never coexist.
+  if (!shouldUnblock && (await isBlocked(write, senderId, recipientId))) {
+    throw new ApiError(
+      'member_blocked',
+      'The caller has blocked this member, and shouldUnblock is not true',
+    );
+  }
+  // A link and a block never coexist.
   await deleteBlock(write, senderId, recipientId);
   const request = buildRequest(write, friend, recipientId);
   if (crossedOffer) {
@@ -193,6 +200,7 @@ async function requestLink(
 export async function sendLinkRequest(
   dependencies: Dependencies,
   friendKey: RecordKey,
+  shouldUnblock: boolean,
 ): Promise<LinkRequest> {
   const userId = friendKey.ownerId;
   const request = await runWrite(
@@ -220,7 +228,7 @@ export async function sendLinkRequest(
       await consumeDiscoveryLimit(dependencies, write.transaction, phone, [
         friend.phoneHash,
       ]);
-      return requestLink(dependencies, write, friend);
+      return requestLink(dependencies, write, friend, shouldUnblock);
     },
   );
   // Thrown after the commit, so that a miss counts against the discovery limit.

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 
+import { getErrorCode } from '../../api/ApiError';
 import { getFirstName } from '../../domain/names';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import {
@@ -9,8 +10,10 @@ import {
 import { sendLinkRequest } from '../../store/links/linkThunks';
 import type { Friend } from '../../types/api';
 import OnlineButton from '../common/OnlineButton';
+import { getUnblockConfirmation } from './linkConfirmations';
 import RequestedButton from './RequestedButton';
 import { runLinkAction } from './runLinkAction';
+import { useLinkDialog } from './useLinkDialog';
 
 interface LinkButtonProps {
   friend: Friend;
@@ -25,31 +28,41 @@ export default function LinkButton({
   const request = useAppSelector(state =>
     selectSentLinkRequest(state, friend.id),
   );
+  const { openDialog, dialog } = useLinkDialog();
 
-  function handleLink(): Promise<void> {
-    return runLinkAction(async () => {
+  async function requestLink(): Promise<string | null> {
+    try {
       const { status } = await dispatch(sendLinkRequest(friend));
       const firstName = getFirstName(friend.name);
       return status === 'accepted'
         ? `You and ${firstName} are linked`
         : `Request sent to ${firstName}`;
-    });
+    } catch (error) {
+      if (getErrorCode(error) !== 'member_blocked') {
+        throw error;
+      }
+      openDialog(getUnblockConfirmation(friend));
+      return null;
+    }
   }
 
   if (!isOnApp) {
     return null;
   }
 
-  if (request) {
-    return <RequestedButton friend={friend} requestId={request.id} />;
-  }
-
   return (
-    <OnlineButton
-      label="Link"
-      accessibilityLabel={`Link with ${friend.name}`}
-      size="small"
-      onPress={handleLink}
-    />
+    <>
+      {request ? (
+        <RequestedButton friend={friend} requestId={request.id} />
+      ) : (
+        <OnlineButton
+          label="Link"
+          accessibilityLabel={`Link with ${friend.name}`}
+          size="small"
+          onPress={() => runLinkAction(requestLink)}
+        />
+      )}
+      {dialog}
+    </>
   );
 }

@@ -2,6 +2,7 @@ import { getFirstName } from '../../domain/names';
 import {
   blockMember,
   cancelLinkRequest,
+  sendLinkRequest,
   unlinkFriend,
 } from '../../store/links/linkThunks';
 import type { AppThunk } from '../../store/store';
@@ -14,7 +15,7 @@ export interface LinkConfirmation {
   confirmLabel: string;
   cancelLabel?: string;
   successMessage: string;
-  thunk: AppThunk;
+  thunk: AppThunk<unknown>;
 }
 
 export function getCancelRequestConfirmation(
@@ -28,6 +29,19 @@ export function getCancelRequestConfirmation(
     cancelLabel: 'Keep waiting',
     successMessage: 'Request cancelled',
     thunk: cancelLinkRequest(requestId),
+  };
+}
+
+export function getUnblockConfirmation(friend: Friend): LinkConfirmation {
+  const firstName = getFirstName(friend.name);
+  return {
+    title: `You blocked ${firstName}`,
+    message:
+      'Asking to link lifts the block, so their requests reach you again.',
+    confirmLabel: 'Unblock and link',
+    cancelLabel: 'Keep blocked',
+    successMessage: `Request sent to ${firstName}`,
+    thunk: sendLinkRequest(friend, true),
   };
 }
 

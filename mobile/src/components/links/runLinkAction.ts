@@ -14,12 +14,15 @@ const MESSAGE_BY_CODE: MessageByErrorCode = {
     'Your list is full. Choose one of your friends, or delete one first.',
 };
 
-/** Shows the message that `action` resolves with, or its failure, as a toast. Never rejects. */
+/** Shows the message that `action` resolves with, or its failure, as a toast. null shows none. Never rejects. */
 export async function runLinkAction(
-  action: () => Promise<string>,
+  action: () => Promise<string | null>,
 ): Promise<void> {
   try {
-    showToast(await action());
+    const message = await action();
+    if (message !== null) {
+      showToast(message);
+    }
   } catch (error) {
     showErrorToast(getErrorMessage(error, MESSAGE_BY_CODE));
   }

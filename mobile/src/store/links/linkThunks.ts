@@ -6,11 +6,16 @@ import type { AppThunk } from '../store';
 import { runOnlineAction } from '../sync/syncThunks';
 
 /** The result has status `accepted` when the friend had already sent a request. */
-export function sendLinkRequest({ id, phone }: Friend): AppThunk<LinkRequest> {
+export function sendLinkRequest(
+  { id, phone }: Friend,
+  shouldUnblock = false,
+): AppThunk<LinkRequest> {
   return async dispatch => {
     try {
       return await dispatch(
-        runOnlineAction(api => api.createLinkRequest({ friendId: id })),
+        runOnlineAction(api =>
+          api.createLinkRequest({ friendId: id, shouldUnblock }),
+        ),
       );
     } catch (error) {
       // The member left or disabled discovery after the last daily check.
