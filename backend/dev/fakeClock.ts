@@ -3,7 +3,7 @@ import { addMilliseconds, type Clock } from '../src/core/clock.js';
 export class FakeClock implements Clock {
   constructor(private currentTime: Date) {}
 
-  now(): Date {
+  getNow(): Date {
     return new Date(this.currentTime);
   }
 

@@ -3,6 +3,7 @@ import helmet from 'helmet';
 
 import { createAccountRouter } from './api/account.js';
 import { createAuthRouter } from './api/auth.js';
+import { createBlocksRouter } from './api/blocks.js';
 import { createBorrowingsRouter } from './api/borrowings.js';
 import { createDiscoveryRouter } from './api/discovery.js';
 import { createGesturesRouter } from './api/gestures.js';
@@ -33,6 +34,7 @@ export function createApp(
   app.use(createBorrowingsRouter(dependencies));
   app.use(createDiscoveryRouter(dependencies));
   app.use(createLinksRouter(dependencies));
+  app.use(createBlocksRouter(dependencies));
   app.use(createGesturesRouter(dependencies));
   for (const router of extraRouters) {
     app.use(router);

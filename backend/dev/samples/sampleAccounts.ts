@@ -58,13 +58,12 @@ async function createMembers(writer: SampleWriter): Promise<Members> {
 
 function requestLink(
   writer: SampleWriter,
-  day: number,
+  dayOffset: number,
   sender: Member,
   recipient: Member,
 ): Promise<LinkRequest> {
-  return sendLinkRequest(writer.getDependencies(day), {
-    ownerId: sender.userId,
-    id: getFriendId(recipient),
+  return sendLinkRequest(writer.getDependencies(dayOffset), sender.userId, {
+    friendId: getFriendId(recipient),
   });
 }
 
@@ -108,8 +107,8 @@ async function writeSamples(writer: SampleWriter): Promise<void> {
     [jun, 'thinking_of_you', -1],
     [priya, 'hug', -2 / 24],
   ] as const;
-  for (const [sender, kind, day] of gestures) {
-    await sendGesture(writer.getDependencies(day), sender.userId, {
+  for (const [sender, kind, dayOffset] of gestures) {
+    await sendGesture(writer.getDependencies(dayOffset), sender.userId, {
       id: randomUUID(),
       friendId: getFriendId(ALEX),
       kind,

@@ -19,7 +19,7 @@ export class SampleWriter {
   private readonly now: Date;
 
   constructor(private readonly dependencies: Dependencies) {
-    this.now = dependencies.clock.now();
+    this.now = dependencies.clock.getNow();
   }
 
   getTime(dayOffset: number): Date {
@@ -40,7 +40,7 @@ export class SampleWriter {
   getDependencies(dayOffset: number): Dependencies {
     return {
       ...this.dependencies,
-      clock: { now: () => this.getTime(dayOffset) },
+      clock: { getNow: () => this.getTime(dayOffset) },
     };
   }
 

@@ -2,11 +2,6 @@ import { Router } from 'express';
 
 import type { Dependencies } from '../core/dependencies.js';
 import { ENDPOINTS } from '../schemas/endpoints.js';
-import {
-  blockMember,
-  listBlocks,
-  unblockMember,
-} from '../services/links/blocks.js';
 import { unlinkFriend } from '../services/links/linkedFriends.js';
 import {
   acceptLinkRequest,
@@ -23,15 +18,7 @@ export function createLinksRouter(dependencies: Dependencies): Router {
     router,
     dependencies,
     ENDPOINTS.createLinkRequest,
-    ({ session, body }) =>
-      sendLinkRequest(
-        dependencies,
-        {
-          ownerId: session.userId,
-          id: body.friendId,
-        },
-        body.shouldUnblock ?? false,
-      ),
+    ({ session, body }) => sendLinkRequest(dependencies, session.userId, body),
   );
 
   addRoute(
@@ -74,22 +61,6 @@ export function createLinksRouter(dependencies: Dependencies): Router {
     ENDPOINTS.unlinkFriend,
     ({ session, params }) =>
       unlinkFriend(dependencies, { ownerId: session.userId, id: params.id }),
-  );
-
-  addRoute(router, dependencies, ENDPOINTS.listBlocks, async ({ session }) => ({
-    blocks: await listBlocks(dependencies, session.userId),
-  }));
-
-  addRoute(router, dependencies, ENDPOINTS.blockMember, ({ session, body }) =>
-    blockMember(dependencies, session.userId, body.userId),
-  );
-
-  addRoute(
-    router,
-    dependencies,
-    ENDPOINTS.unblockMember,
-    ({ session, params }) =>
-      unblockMember(dependencies, session.userId, params.id),
   );
 
   return router;

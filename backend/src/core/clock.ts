@@ -1,8 +1,8 @@
 export interface Clock {
-  now(): Date;
+  getNow(): Date;
 }
 
-export const systemClock: Clock = { now: () => new Date() };
+export const systemClock: Clock = { getNow: () => new Date() };
 
 export const SECOND_MS = 1_000;
 export const MINUTE_MS = 60 * SECOND_MS;

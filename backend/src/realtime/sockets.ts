@@ -1,8 +1,9 @@
 import { createAdapter } from '@socket.io/postgres-adapter';
-import { and, sql } from 'drizzle-orm';
+import { and } from 'drizzle-orm';
 import { type DefaultEventsMap, Server } from 'socket.io';
 
 import type { Dependencies } from '../core/dependencies.js';
+import { isAnyOf } from '../db/recordQueries.js';
 import { sessions } from '../db/schema/sessions.js';
 import type { MemberEventType, PushPayload } from '../schemas/realtime.js';
 import {
@@ -94,8 +95,8 @@ export async function disconnectInactiveSessions(
     .from(sessions)
     .where(
       and(
-        sql`${sessions.id} = any(${sql.param(sessionIds)})`,
-        matchActiveSessions(clock.now()),
+        isAnyOf(sessions.id, sessionIds),
+        matchActiveSessions(clock.getNow()),
       ),
     );
   const activeSessionIds = new Set(activeSessions.map(session => session.id));

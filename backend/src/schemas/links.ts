@@ -44,5 +44,6 @@ export const blockListSchema = z
   .object({ blocks: z.array(blockSchema) })
   .meta({ id: 'BlockList' });
 
+export type LinkCreation = z.infer<typeof linkCreationSchema>;
 export type LinkAcceptance = z.infer<typeof linkAcceptanceSchema>;
 export type Block = z.infer<typeof blockSchema>;

@@ -49,7 +49,7 @@ export async function deleteExpiredRows(
   dependencies: Dependencies,
 ): Promise<void> {
   const { clock, database } = dependencies;
-  const now = clock.now();
+  const now = clock.getNow();
   await database
     .delete(verificationCodes)
     .where(

@@ -37,7 +37,7 @@ async function assertCountAtMost(
   limit: RateLimit,
   allowedCount: number,
 ): Promise<void> {
-  const now = dependencies.clock.now();
+  const now = dependencies.clock.getNow();
   const [newestExcessEntry] = await transaction
     .select({ expiresAt: rateLimitEntries.expiresAt })
     .from(rateLimitEntries)
@@ -91,7 +91,7 @@ export async function consumeRateLimit(
   await transaction.execute(
     sql`select pg_advisory_xact_lock(hashtextextended(${counterKey}, 0))`,
   );
-  const now = clock.now();
+  const now = clock.getNow();
   const expiresAt = addMilliseconds(now, limit.windowMs);
   await transaction
     .insert(rateLimitEntries)
@@ -146,7 +146,7 @@ export async function deleteExpiredRateLimitEntries({
   const expiredKeys = database
     .select({ counterKey, itemKey })
     .from(rateLimitEntries)
-    .where(lte(expiresAt, clock.now()))
+    .where(lte(expiresAt, clock.getNow()))
     .for('update', { skipLocked: true });
   await database
     .delete(rateLimitEntries)

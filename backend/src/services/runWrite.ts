@@ -57,7 +57,7 @@ export async function runWrite<T>(
         const write = new WriteTransaction(
           transaction,
           lockedUsers,
-          clock.now(),
+          clock.getNow(),
         );
         if (!write.hasUser(scope.userId)) {
           throw new ApiError('unauthorized', 'The account has been deleted');

@@ -74,7 +74,7 @@ describe('a session token', () => {
 
   it('does not write lastUsedAt twice within an hour', async () => {
     const user = await createTestUser(server);
-    const lastUsedAt = server.clock.now().toISOString();
+    const lastUsedAt = server.clock.getNow().toISOString();
 
     server.clock.advance(HOUR_MS - MINUTE_MS);
 

@@ -77,7 +77,7 @@ describe('an error response', () => {
   });
 
   it('hides the message of an unexpected error', async () => {
-    vi.spyOn(server.clock, 'now').mockImplementationOnce(() => {
+    vi.spyOn(server.clock, 'getNow').mockImplementationOnce(() => {
       throw new Error('Internal detail');
     });
 

@@ -33,7 +33,7 @@ describe('a gesture', () => {
         kind: 'hug',
         fromUserId: sender.id,
         friendId: recipientFriendId,
-        sentAt: server.clock.now().toISOString(),
+        sentAt: server.clock.getNow().toISOString(),
       },
     ]);
   });

@@ -17,7 +17,7 @@ describe('resending a request', () => {
   async function resendAfterDays(dayCount: number) {
     const { sender, recipient, senderFriendId, requestId } =
       await createPendingRequest(server);
-    const firstSentAt = server.clock.now().toISOString();
+    const firstSentAt = server.clock.getNow().toISOString();
     await sender.delete(`/links/${requestId}`).expect(200);
     server.clock.advance(dayCount * DAY_MS);
     const { id } = await sendLinkRequest(sender, senderFriendId);

@@ -45,7 +45,7 @@ const DEFAULT_FIELDS = {
 export function createChangeBuilders(server: TestServer) {
   function advanceTime() {
     server.clock.advance(SECOND_MS);
-    return server.clock.now().toISOString();
+    return server.clock.getNow().toISOString();
   }
 
   return {

@@ -24,7 +24,7 @@ async function createUserWithFriend() {
 }
 
 function getOffsetTime(offsetMs: number) {
-  return addMilliseconds(server.clock.now(), offsetMs).toISOString();
+  return addMilliseconds(server.clock.getNow(), offsetMs).toISOString();
 }
 
 describe('server-owned fields', () => {

@@ -35,7 +35,7 @@ export async function findOrCreateUser(
   { clock, config, database }: Dependencies,
   phone: string,
 ): Promise<User> {
-  const now = clock.now().toISOString();
+  const now = clock.getNow().toISOString();
   const phoneHash = hashPhone(config.discoverySalt, phone);
   const [user] = await database
     .insert(users)

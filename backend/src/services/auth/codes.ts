@@ -45,7 +45,7 @@ async function storeCode(
   ipAddress: string,
 ): Promise<void> {
   const phone = phoneNumber.number;
-  const sentAt = dependencies.clock.now();
+  const sentAt = dependencies.clock.getNow();
   const latestResendableAt = addMilliseconds(sentAt, -RESEND_INTERVAL_MS);
   const values = { codeHmac, sentAt, failedAttemptCount: 0 };
 
@@ -134,7 +134,7 @@ export async function consumeCode(
     await assertRateLimitCapacity(dependencies, transaction, wrongCodeLimit);
     if (
       !storedCode ||
-      addMilliseconds(storedCode.sentAt, CODE_LIFETIME_MS) <= clock.now()
+      addMilliseconds(storedCode.sentAt, CODE_LIFETIME_MS) <= clock.getNow()
     ) {
       throw new ApiError(
         'code_expired',

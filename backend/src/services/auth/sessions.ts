@@ -33,7 +33,7 @@ export async function createSession(
   deviceName: string,
 ): Promise<string> {
   const token = randomBytes(TOKEN_BYTE_COUNT).toString('base64url');
-  const now = clock.now();
+  const now = clock.getNow();
   await database.insert(sessions).values({
     userId,
     deviceName,
@@ -48,7 +48,7 @@ export async function findActiveSession(
   { clock, database }: Pick<Dependencies, 'clock' | 'database'>,
   token: string,
 ): Promise<Session | undefined> {
-  const now = clock.now();
+  const now = clock.getNow();
   const [session] = await database
     .select({
       id: sessions.id,
@@ -84,7 +84,7 @@ export async function listSessions(
     .where(
       and(
         eq(sessions.userId, currentSession.userId),
-        matchActiveSessions(clock.now()),
+        matchActiveSessions(clock.getNow()),
       ),
     )
     .orderBy(desc(sessions.lastUsedAt));
@@ -103,7 +103,7 @@ export async function revokeSession(
 ): Promise<void> {
   const { rowCount } = await database
     .update(sessions)
-    .set({ revokedAt: clock.now(), pushToken: null })
+    .set({ revokedAt: clock.getNow(), pushToken: null })
     .where(and(eq(sessions.id, id), eq(sessions.userId, userId)));
   if (rowCount === 0) {
     throw new ApiError('not_found', `No session has id ${id}`);

@@ -7,7 +7,7 @@ import type { WriteTransaction } from '../../db/writeTransaction.js';
 import type { Block } from '../../schemas/links.js';
 import { runWrite } from '../runWrite.js';
 import { endSharing } from '../sharing/endSharing.js';
-import { cancelLinkRequests } from '../sync/cancelLinkRequests.js';
+import { cancelLinkRequests } from './cancelRequests.js';
 import { findLinkedFriend } from './linkedFriends.js';
 import { findRequestCopies, setRequestStatus } from './requestQueries.js';
 

@@ -2,10 +2,7 @@ import { isLive } from '../../db/records.js';
 import type { WriteTransaction } from '../../db/writeTransaction.js';
 import { getSharedBirthday } from '../account/users.js';
 import { addInboxNotification } from '../sharing/inbox.js';
-import {
-  cancelLinkRequests,
-  matchPendingRequests,
-} from '../sync/cancelLinkRequests.js';
+import { cancelLinkRequests, matchPendingRequests } from './cancelRequests.js';
 import type { FriendRecord } from './linkedFriends.js';
 import {
   findRequestCopies,

@@ -9,9 +9,9 @@ import { isLive, type RecordKey } from '../../db/records.js';
 import { friends, linkRequests } from '../../db/schema/records.js';
 import type { WriteTransaction } from '../../db/writeTransaction.js';
 import type { LinkAcceptance } from '../../schemas/links.js';
+import { checkAccountLimits } from '../account/accountLimits.js';
 import { runWrite, type WriteScope } from '../runWrite.js';
-import { checkAccountLimits } from '../sync/applyChange.js';
-import { cancelLinkRequests } from '../sync/cancelLinkRequests.js';
+import { cancelLinkRequests } from './cancelRequests.js';
 import { type FriendRecord, readFriend } from './linkedFriends.js';
 import { findLinkOffer, linkMembers } from './linkMembers.js';
 import {

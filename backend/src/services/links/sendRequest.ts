@@ -11,11 +11,12 @@ import type { RecordKey } from '../../db/records.js';
 import { friends, linkRequests } from '../../db/schema/records.js';
 import { users } from '../../db/schema/users.js';
 import type { WriteTransaction } from '../../db/writeTransaction.js';
+import type { LinkCreation } from '../../schemas/links.js';
 import type { LinkRequest } from '../../schemas/records/linkRequest.js';
 import { consumeDiscoveryLimit } from '../discovery.js';
 import { recordOccurrence } from '../rateLimits.js';
 import { runWrite } from '../runWrite.js';
-import { cancelLinkRequests } from '../sync/cancelLinkRequests.js';
+import { cancelLinkRequests } from './cancelRequests.js';
 import { deleteBlock, isBlocked } from './blocks.js';
 import {
   findLinkedFriend,
@@ -199,10 +200,10 @@ async function requestLink(
 
 export async function sendLinkRequest(
   dependencies: Dependencies,
-  friendKey: RecordKey,
-  shouldUnblock: boolean,
+  userId: string,
+  { friendId, shouldUnblock = false }: LinkCreation,
 ): Promise<LinkRequest> {
-  const userId = friendKey.ownerId;
+  const friendKey = { ownerId: userId, id: friendId };
   const request = await runWrite(
     dependencies,
     {

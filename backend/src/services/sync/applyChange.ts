@@ -1,8 +1,7 @@
-import { ApiError } from '../../core/errors.js';
 import { isLive, type LiveRecord } from '../../db/records.js';
 import type { WriteTransaction } from '../../db/writeTransaction.js';
-import { LIMITS } from '../../schemas/limits.js';
 import type { WritableEntity } from '../../schemas/sync.js';
+import { checkAccountLimits } from '../account/accountLimits.js';
 import { type Copy, isSharedEntity } from '../sharing/copies.js';
 import { createCopy, editCopy } from '../sharing/editCopy.js';
 import { checkFriend, editRecord } from './editRecord.js';
@@ -21,26 +20,6 @@ const SERVER_FIELD_DEFAULTS: Partial<Record<WritableEntity, FieldValues>> = {
   borrowing: PRIVATE_STATE,
   loveRec: PRIVATE_STATE,
 };
-
-export function checkAccountLimits(
-  write: WriteTransaction,
-  ownerId: string,
-  entity: WritableEntity,
-): void {
-  const { friendCount, recordCount } = write.getUser(ownerId);
-  if (entity === 'friend' && friendCount >= LIMITS.friendCount) {
-    throw new ApiError(
-      'account_limit_reached',
-      `An account holds at most ${LIMITS.friendCount} friends`,
-    );
-  }
-  if (recordCount >= LIMITS.recordCount) {
-    throw new ApiError(
-      'account_limit_reached',
-      `An account holds at most ${LIMITS.recordCount} records`,
-    );
-  }
-}
 
 function createRecord(
   write: WriteTransaction,

@@ -5,7 +5,7 @@ import { isAnyOf } from '../../db/recordQueries.js';
 import { friends, linkRequests } from '../../db/schema/records.js';
 import type { WritableEntity } from '../../schemas/sync.js';
 import { findSharingUserIds, SHARED_ENTITIES } from '../sharing/copies.js';
-import { matchPendingRequests } from './cancelLinkRequests.js';
+import { matchPendingRequests } from '../links/cancelRequests.js';
 import type { ValidChange } from './parseChange.js';
 
 /** The other members whose rows `changes` can alter. */

@@ -15,7 +15,7 @@ import { clearUnusedFriendNames } from '../sharing/friendNames.js';
 import {
   cancelLinkRequests,
   matchPendingRequests,
-} from './cancelLinkRequests.js';
+} from '../links/cancelRequests.js';
 
 type Friend = LiveRecord<'friend'>;
 

@@ -21,6 +21,6 @@ export async function pullChanges(
     changes: pageRows.map(({ entity, record }) => ({ entity, record })),
     cursor: pageRows.at(-1)?.cursor ?? since,
     hasMore: rows.length > limit,
-    serverTime: clock.now().toISOString(),
+    serverTime: clock.getNow().toISOString(),
   };
 }

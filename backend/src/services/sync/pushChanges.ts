@@ -96,7 +96,7 @@ export async function pushChanges(
   inputs: unknown[],
 ): Promise<z.infer<typeof pushResponseSchema>> {
   const { clock, config } = dependencies;
-  const receivedAt = clock.now();
+  const receivedAt = clock.getNow();
   const changes = inputs.map(input => parseChange(input, receivedAt));
   const validChanges = changes.filter(isValidChange);
 
@@ -124,5 +124,5 @@ export async function pushChanges(
       });
     },
   );
-  return { results, serverTime: clock.now().toISOString() };
+  return { results, serverTime: clock.getNow().toISOString() };
 }
