@@ -9,6 +9,7 @@ import {
   sendLinkRequest,
 } from '../support/links.js';
 import { pullRecords } from '../support/records.js';
+import { expectError } from '../support/responses.js';
 import { useTestServer } from '../support/server.js';
 
 const server = useTestServer();
@@ -52,6 +53,54 @@ describe('resending a request', () => {
     await sendLinkRequest(sender, senderFriendId);
 
     expect(server.pushSender.getPayloads(recipient.pushToken)).toHaveLength(2);
+  });
+});
+
+describe('the limit of 20 requests a day to one member', () => {
+  type PendingRequest = Awaited<ReturnType<typeof createPendingRequest>>;
+
+  /** Cancels and resends until 20 requests have been sent, and returns the id of the last. */
+  async function resendUpToLimit(request: PendingRequest) {
+    const { sender, senderFriendId } = request;
+    let { requestId } = request;
+    for (let sentCount = 1; sentCount < 20; sentCount += 1) {
+      await sender.delete(`/links/${requestId}`).expect(200);
+      requestId = (await sendLinkRequest(sender, senderFriendId)).id;
+    }
+    return requestId;
+  }
+
+  async function resendPastLimit(request: PendingRequest) {
+    const { sender, senderFriendId } = request;
+    await sender.delete(`/links/${await resendUpToLimit(request)}`).expect(200);
+    return sender.post('/links', { friendId: senderFriendId });
+  }
+
+  it('refuses the 21st', async () => {
+    const response = await resendPastLimit(await createPendingRequest(server));
+
+    expectError(response, 429, 'rate_limited');
+  });
+
+  it('is the same for a blocked sender', async () => {
+    const request = await createPendingRequest(server);
+    await request.recipient
+      .post('/blocks', { userId: request.sender.id })
+      .expect(200);
+
+    expectError(await resendPastLimit(request), 429, 'rate_limited');
+  });
+
+  it('does not count the retry of an open request', async () => {
+    const request = await createPendingRequest(server);
+    const expectedId = await resendUpToLimit(request);
+
+    const { id } = await sendLinkRequest(
+      request.sender,
+      request.senderFriendId,
+    );
+
+    expect(id).toBe(expectedId);
   });
 });
 

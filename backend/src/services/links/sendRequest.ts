@@ -14,9 +14,7 @@ import type { WriteTransaction } from '../../db/writeTransaction.js';
 import type { LinkCreation } from '../../schemas/links.js';
 import type { LinkRequest } from '../../schemas/records/linkRequest.js';
 import { consumeDiscoveryLimit } from '../discovery.js';
-import { recordOccurrence } from '../rateLimits.js';
 import { runWrite } from '../runWrite.js';
-import { cancelLinkRequests } from './cancelRequests.js';
 import { deleteBlock, isBlocked } from './blocks.js';
 import {
   findLinkedFriend,
@@ -24,11 +22,9 @@ import {
   readFriend,
 } from './linkedFriends.js';
 import { findLinkOffer, linkMembers } from './linkMembers.js';
+import { savePendingRequest } from './pendingRequest.js';
 import {
-  DECLINE_COOLDOWN_MS,
   findPendingRecipientIds,
-  findRequestCopies,
-  isOpenRequest,
   REQUEST_LIFETIME_MS,
   type RequestCopy,
   setRequestStatus,
@@ -95,70 +91,6 @@ function buildRequest(
       REQUEST_LIFETIME_MS,
     ).toISOString(),
   };
-}
-
-/**
- * A repeat within 30 days sends no event and keeps the first request's `createdAt`,
- * so that cancelling and resending cannot notify the recipient again. A link ends that period.
- */
-async function deliverRequest(
-  dependencies: Dependencies,
-  write: WriteTransaction,
-  request: RequestCopy,
-  receivedCopies: RequestCopy[],
-): Promise<void> {
-  const { id, fromUserId, toUserId } = request;
-  const linkTimes = receivedCopies
-    .filter(copy => copy.status === 'accepted')
-    .map(copy => Date.parse(copy.updatedAt));
-  const firstSentAt = await recordOccurrence(dependencies, write.transaction, {
-    name: 'link requests',
-    subject: `${fromUserId}:${toUserId}:${Math.max(0, ...linkTimes)}`,
-    windowMs: REQUEST_LIFETIME_MS,
-    occurredAt: new Date(write.now),
-  });
-  write.saveRecord('linkRequest', {
-    ...request,
-    ownerId: toUserId,
-    fromFriendId: null,
-    createdAt: firstSentAt?.toISOString() ?? request.createdAt,
-  });
-  if (!firstSentAt) {
-    write.addEvent({ userId: toUserId, type: 'link:request', id });
-  }
-}
-
-async function savePendingRequest(
-  dependencies: Dependencies,
-  write: WriteTransaction,
-  request: RequestCopy,
-): Promise<RequestCopy> {
-  const { fromUserId, toUserId, fromFriendId } = request;
-  const { sent, received } = await findRequestCopies(
-    write,
-    fromUserId,
-    toUserId,
-  );
-  const openRequest = sent.find(copy => isOpenRequest(write, copy));
-  if (openRequest?.fromFriendId === fromFriendId) {
-    return openRequest;
-  }
-  await cancelLinkRequests(
-    write,
-    sent.filter(copy => copy.status === 'pending'),
-  );
-  write.saveRecord('linkRequest', request);
-
-  // The sender's copy is the same in every case, so that a decline or block stays undetectable.
-  const isInCooldown = received.some(
-    ({ status, updatedAt }) =>
-      status === 'declined' &&
-      Date.parse(write.now) - Date.parse(updatedAt) < DECLINE_COOLDOWN_MS,
-  );
-  if (!isInCooldown && !(await isBlocked(write, toUserId, fromUserId))) {
-    await deliverRequest(dependencies, write, request, received);
-  }
-  return request;
 }
 
 /** Returns null when the friend's number belongs to no member whom the caller may find. */
