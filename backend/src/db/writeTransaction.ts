@@ -24,6 +24,16 @@ export type UserChanges = Partial<
 
 const MICROSECONDS_PER_MS = 1_000;
 
+/** The lowest cursor of a row that is written at `time`. */
+export function getMinCursor(time: Date): number {
+  return time.getTime() * MICROSECONDS_PER_MS;
+}
+
+// Incoming copies are excluded, so that a linked friend cannot fill the account.
+function countsTowardsLimit(record: AnyRecord | undefined): boolean {
+  return isLive(record) && !('isIncoming' in record && record.isIncoming);
+}
+
 function createMapsByEntity(): Record<OwnedEntity, Map<string, AnyRecord>> {
   return Object.fromEntries(
     OWNED_ENTITIES.map(entity => [entity, new Map()]),
@@ -53,7 +63,7 @@ export class WriteTransaction {
   ) {
     this.usersById = new Map(lockedUsers.map(user => [user.id, user]));
     this.now = now.toISOString();
-    this.minCursor = now.getTime() * MICROSECONDS_PER_MS;
+    this.minCursor = getMinCursor(now);
   }
 
   hasUser(userId: string): boolean {
@@ -131,7 +141,9 @@ export class WriteTransaction {
     const cacheKey = formatKey(record);
     if (entity in INPUT_SCHEMAS) {
       const previous = this.cachedRecords[entity].get(cacheKey);
-      const countChange = Number(isLive(record)) - Number(isLive(previous));
+      const countChange =
+        Number(countsTowardsLimit(record)) -
+        Number(countsTowardsLimit(previous));
       owner.recordCount += countChange;
       owner.friendCount += entity === 'friend' ? countChange : 0;
     }

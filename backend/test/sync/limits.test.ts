@@ -8,8 +8,10 @@ import {
   pushChanges,
   pushForOutcomes,
 } from '../support/changes.js';
+import { linkUsers } from '../support/links.js';
+import { createRecord } from '../support/records.js';
 import { useTestServer } from '../support/server.js';
-import { createTestUser } from '../support/users.js';
+import { createTestUser, type TestUser } from '../support/users.js';
 
 const server = useTestServer();
 const { buildCreate, buildEdit, buildDeletion } = createChangeBuilders(server);
@@ -18,14 +20,18 @@ function buildFriends(friendCount: number) {
   return Array.from({ length: friendCount }, () => buildCreate('friend'));
 }
 
+async function setRecordCount(user: TestUser, recordCount: number) {
+  await server.dependencies.database
+    .update(users)
+    .set({ recordCount })
+    .where(eq(users.id, user.id));
+}
+
 async function createFullAccount() {
   const user = await createTestUser(server);
   const friend = buildCreate('friend');
   const connect = buildCreate('connect', { friendId: friend.record.id });
-  await server.dependencies.database
-    .update(users)
-    .set({ recordCount: LIMITS.recordCount - 2 })
-    .where(eq(users.id, user.id));
+  await setRecordCount(user, LIMITS.recordCount - 2);
   await pushChanges(user, friend, connect);
   return { user, friend, connect };
 }
@@ -73,6 +79,26 @@ test('a deleted friend and its children no longer count', async () => {
 
   expect(await pushForOutcomes(user, ...buildFriends(3))).toEqual([
     'applied',
+    'applied',
+    'account_limit_reached',
+  ]);
+});
+
+test("records that a linked friend shares do not fill the recipient's account", async () => {
+  const recipient = await createTestUser(server);
+  const { sender, senderFriendId } = await linkUsers(
+    server,
+    await createTestUser(server),
+    recipient,
+  );
+  await setRecordCount(recipient, LIMITS.recordCount - 1);
+
+  await createRecord(server, sender, 'loveRec', {
+    friendId: senderFriendId,
+    sharedWithUserId: recipient.id,
+  });
+
+  expect(await pushForOutcomes(recipient, ...buildFriends(2))).toEqual([
     'applied',
     'account_limit_reached',
   ]);
