@@ -61,7 +61,12 @@ function readJsonBody(
   maxBodyBytes: number,
 ): Promise<unknown> {
   // Any Content-Type is parsed as JSON: ignoring the body of a PATCH would report a false success.
-  const parseJson = express.json({ limit: maxBodyBytes, type: () => true });
+  // Without `strict`, `null` parses, which some HTTP clients send for an absent body.
+  const parseJson = express.json({
+    limit: maxBodyBytes,
+    type: () => true,
+    strict: false,
+  });
   return new Promise((resolve, reject) => {
     parseJson(request, response, error =>
       error instanceof Error

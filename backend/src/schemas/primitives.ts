@@ -4,6 +4,7 @@ import { LIMITS } from './limits.js';
 
 // PostgreSQL text cannot store U+0000 or an unpaired surrogate.
 const UNSTORABLE_CHARACTER_PATTERN = /[\0\p{Surrogate}]/u;
+const UTC_SUFFIX_PATTERN = /(Z|\+00:00)$/;
 
 function createTextSchema(maxLength: number): z.ZodString {
   return z
@@ -27,7 +28,8 @@ export const calendarDateSchema = z.iso
   .date()
   .refine(hasSupportedYear, YEAR_RANGE_MESSAGE);
 export const dateTimeSchema = z.iso
-  .datetime()
+  .datetime({ offset: true })
+  .refine(text => UTC_SUFFIX_PATTERN.test(text), 'must end with Z or +00:00')
   .refine(hasSupportedYear, YEAR_RANGE_MESSAGE);
 export const phoneSchema = z.e164();
 export const phoneHashSchema = z.string().regex(/^[0-9a-f]{64}$/);

@@ -39,6 +39,17 @@ describe('accepting a link request', () => {
     ]);
   });
 
+  it('treats a JSON null body as an absent one', async () => {
+    const { recipient, requestId } = await createPendingRequest(server);
+
+    const response = await recipient
+      .post(`/links/${requestId}/accept`)
+      .type('json')
+      .send('null');
+
+    expect(response.status).toBe(200);
+  });
+
   it('links the friend record that the recipient chose', async () => {
     const { sender, recipient, recipientFriendId } =
       await createLinkedUsers(server);

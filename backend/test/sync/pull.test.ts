@@ -10,7 +10,7 @@ import {
   pushChanges,
 } from '../support/changes.js';
 import { useTestServer } from '../support/server.js';
-import { createTestUser, signIn } from '../support/users.js';
+import { createPhone, createTestUser, signIn } from '../support/users.js';
 
 const server = useTestServer();
 const { buildCreate, buildEdit, buildDeletion } = createChangeBuilders(server);
@@ -72,6 +72,14 @@ describe('pages', () => {
     expect([...first.body.changes, ...second.body.changes]).toEqual(
       (await pullChanges(user)).changes,
     );
+  });
+
+  test("a new account's cursor is the server time in microseconds", async () => {
+    const user = await signIn(server, createPhone());
+
+    const { cursor } = await pullChanges(user);
+
+    expect(cursor).toBe(String(server.clock.getNow().getTime() * 1_000));
   });
 
   test('an empty pull returns the same cursor', async () => {

@@ -52,6 +52,30 @@ describe('server-owned fields', () => {
   });
 });
 
+describe('a timestamp', () => {
+  test('with the offset +00:00 is stored with Z', async () => {
+    const user = await createTestUser(server);
+    const friend = buildCreate('friend', {
+      archivedAt: '2027-02-01T10:00:00.123456+00:00',
+    });
+
+    await pushChanges(user, friend);
+
+    expect(await pullRecord(user, friend)).toMatchObject({
+      archivedAt: '2027-02-01T10:00:00.123Z',
+    });
+  });
+
+  test('with another offset is rejected', async () => {
+    const user = await createTestUser(server);
+    const friend = buildCreate('friend', {
+      archivedAt: '2027-02-01T10:00:00+01:00',
+    });
+
+    expect(await pushForOutcomes(user, friend)).toEqual(['validation_failed']);
+  });
+});
+
 describe('guarantee 4: the later updatedAt wins, field by field', () => {
   test('an older edit of another field is merged', async () => {
     const { user, friend } = await createUserWithFriend();

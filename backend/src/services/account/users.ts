@@ -7,6 +7,7 @@ import { isUniqueViolation } from '../../db/errors.js';
 import { toPublicRecord } from '../../db/publicRecords.js';
 import { friends } from '../../db/schema/records.js';
 import { type UserRow, users } from '../../db/schema/users.js';
+import { getMinCursor } from '../../db/writeTransaction.js';
 import type { AccountUpdate } from '../../schemas/account.js';
 import type { User } from '../../schemas/records/user.js';
 import { consumeCode } from '../auth/codes.js';
@@ -35,11 +36,20 @@ export async function findOrCreateUser(
   { clock, config, database }: Dependencies,
   phone: string,
 ): Promise<User> {
-  const now = clock.getNow().toISOString();
+  const now = clock.getNow();
+  const createdAt = now.toISOString();
+  const cursor = getMinCursor(now);
   const phoneHash = hashPhone(config.discoverySalt, phone);
   const [user] = await database
     .insert(users)
-    .values({ phone, phoneHash, createdAt: now, updatedAt: now })
+    .values({
+      phone,
+      phoneHash,
+      createdAt,
+      updatedAt: createdAt,
+      cursor,
+      lastCursor: cursor,
+    })
     // Unlike DO NOTHING, an update returns the existing row.
     .onConflictDoUpdate({ target: users.phone, set: { phoneHash } })
     .returning();
