@@ -12,15 +12,19 @@ export class FakePushSender {
   ) => {
     const socketPushSender = createSocketPushSender(io, database);
     return {
-      send: (pushToken, payload) => {
-        this.payloadsByToken.set(pushToken, [
-          ...this.getPayloads(pushToken),
-          payload,
-        ]);
-        return socketPushSender.send(pushToken, payload);
+      send: async (pushToken, payload) => {
+        this.recordPayload(pushToken, payload);
+        await socketPushSender.send(pushToken, payload);
       },
     };
   };
+
+  recordPayload(pushToken: string, payload: PushPayload): void {
+    this.payloadsByToken.set(pushToken, [
+      ...this.getPayloads(pushToken),
+      payload,
+    ]);
+  }
 
   getPayloads(pushToken: string): PushPayload[] {
     return this.payloadsByToken.get(pushToken) ?? [];

@@ -30,6 +30,10 @@ export function createNotifier(
   pushSender: PushSender,
   logger: Logger,
 ): Notifier {
+  function logPushError(error: unknown): void {
+    logger.error({ err: error }, 'Failed to send a push');
+  }
+
   async function sendPushes(events: readonly MemberEvent[]): Promise<void> {
     const userIds = [...new Set(events.map(event => event.userId))];
     const devices = await database
@@ -41,7 +45,7 @@ export function createNotifier(
     for (const { userId, ...payload } of events) {
       for (const device of devices) {
         if (device.userId === userId && device.pushToken !== null) {
-          await pushSender.send(device.pushToken, payload);
+          await pushSender.send(device.pushToken, payload).catch(logPushError);
         }
       }
     }
@@ -57,9 +61,7 @@ export function createNotifier(
         io.to(getUserRoom(userId)).emit(payload.type, payload);
       }
       if (events.length > 0) {
-        await sendPushes(events).catch((error: unknown) =>
-          logger.error({ err: error }, 'Failed to send pushes'),
-        );
+        await sendPushes(events).catch(logPushError);
       }
     },
 
