@@ -7,7 +7,7 @@ export class FakeClock implements Clock {
     return new Date(this.currentTime);
   }
 
-  advance(durationMs: number): void {
+  advanceBy(durationMs: number): void {
     this.currentTime = addMilliseconds(this.currentTime, durationMs);
   }
 }

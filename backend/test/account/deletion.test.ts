@@ -126,27 +126,42 @@ describe('DELETE /account', () => {
     }
   });
 
-  it("keeps a linked friend's own records, and unlinks the shared copies", async () => {
-    const member = await createTestUser(server, {
-      birthday: '1990-08-01',
-      shareBirthday: true,
-    });
+  it("keeps a linked friend's own records", async () => {
+    const member = await createTestUser(server);
     const { recipient } = await linkWithSharedRecords(member);
     const expectedContacts = await pullRecords(recipient, 'connect');
 
     await deleteAccount(server, member);
 
     expect(await pullRecords(recipient, 'connect')).toEqual(expectedContacts);
+  });
+
+  it('ends a link, with its shared birthday', async () => {
+    const { sender, recipient } = await createLinkedUsers(server, {
+      birthday: '1990-08-01',
+      shareBirthday: true,
+    });
+
+    await deleteAccount(server, sender);
+
     expect(await pullRecords(recipient, 'friend')).toMatchObject([
       { linkedUserId: null, linkedBirthday: null },
     ]);
-    expect(await pullRecords(recipient, 'borrowing')).toMatchObject([
-      { syncState: 'unlinked' },
-    ]);
-    expect(await pullRecords(recipient, 'loveRec')).toMatchObject([
-      { syncState: 'unlinked' },
-    ]);
   });
+
+  it.each(['borrowing', 'loveRec'] as const)(
+    "unlinks a linked friend's copy of a %s",
+    async entity => {
+      const member = await createTestUser(server);
+      const { recipient } = await linkWithSharedRecords(member);
+
+      await deleteAccount(server, member);
+
+      expect(await pullRecords(recipient, entity)).toMatchObject([
+        { syncState: 'unlinked' },
+      ]);
+    },
+  );
 
   it("sends a tombstone for each request, so that others' phones erase it too", async () => {
     const { sender, recipient, requestId } = await requestLink(

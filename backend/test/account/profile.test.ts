@@ -45,11 +45,19 @@ describe('PATCH /account', () => {
     expect(body).toMatchObject({ id: user.id, phone: user.phone });
   });
 
-  it("trims the name, and delivers it to the member's other devices", async () => {
+  it('trims the name', async () => {
+    const user = await createTestUser(server);
+
+    const { body } = await user.patch('/account', { displayName: ' Bríd ' });
+
+    expect(body.displayName).toBe('Bríd');
+  });
+
+  it("reaches the member's other devices", async () => {
     const user = await createTestUser(server);
     const otherDevice = await signIn(server, user.phone);
 
-    await user.patch('/account', { displayName: ' Bríd ' }).expect(200);
+    await user.patch('/account', { displayName: 'Bríd' }).expect(200);
 
     expect(await pullRecords(otherDevice, 'user')).toMatchObject([
       { displayName: 'Bríd' },

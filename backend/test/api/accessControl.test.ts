@@ -190,7 +190,7 @@ describe.each(Object.entries(RELATIONSHIPS))(
         await createRelationship(server, caller, target.member);
         const expectedState = await readMemberState(target);
         // Ends the resend interval of any code that an earlier attempt requested.
-        server.clock.advance(MINUTE_MS);
+        server.clock.advanceBy(MINUTE_MS);
 
         const response = await send(caller, target);
 

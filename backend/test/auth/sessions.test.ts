@@ -57,17 +57,17 @@ describe('a session token', () => {
   it('expires after 180 days unused', async () => {
     const user = await createTestUser(server);
 
-    server.clock.advance(180 * DAY_MS);
+    server.clock.advanceBy(180 * DAY_MS);
 
     expectError(await user.get('/account/sessions'), 401, 'unauthorized');
   });
 
   it('is extended by use', async () => {
     const user = await createTestUser(server);
-    server.clock.advance(179 * DAY_MS);
+    server.clock.advanceBy(179 * DAY_MS);
     await listSessions(user);
 
-    server.clock.advance(179 * DAY_MS);
+    server.clock.advanceBy(179 * DAY_MS);
 
     expect(await listSessions(user)).toHaveLength(1);
   });
@@ -76,7 +76,7 @@ describe('a session token', () => {
     const user = await createTestUser(server);
     const lastUsedAt = server.clock.getNow().toISOString();
 
-    server.clock.advance(HOUR_MS - MINUTE_MS);
+    server.clock.advanceBy(HOUR_MS - MINUTE_MS);
 
     expect(await listSessions(user)).toMatchObject([{ lastUsedAt }]);
   });
@@ -85,7 +85,7 @@ describe('a session token', () => {
 describe('the device list', () => {
   it('names each device, most recently used first, and marks the current one', async () => {
     const firstDevice = await signIn(server, createPhone(), 'Pixel');
-    server.clock.advance(MINUTE_MS);
+    server.clock.advanceBy(MINUTE_MS);
     await signIn(server, firstDevice.phone, 'iPad');
 
     expect(await listSessions(firstDevice)).toMatchObject([

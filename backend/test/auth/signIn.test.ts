@@ -20,6 +20,13 @@ function postCode(phone: string) {
   return createClient(server).post('/auth/code', { phone });
 }
 
+function postCodeToFailingGateway(phone: string) {
+  vi.spyOn(server.smsSender, 'sendCode').mockRejectedValueOnce(
+    new Error('Gateway failure'),
+  );
+  return postCode(phone);
+}
+
 function postVerify(phone: string, code: string) {
   return createClient(server).post('/auth/verify', {
     phone,
@@ -41,7 +48,7 @@ async function enterWrongCodes(phone: string, code: string, count: number) {
 async function exhaustDailyAttempts(phone: string) {
   for (let sendCount = 0; sendCount < 4; sendCount += 1) {
     await enterWrongCodes(phone, await requestCode(server, phone), 5);
-    server.clock.advance(30 * SECOND_MS);
+    server.clock.advanceBy(30 * SECOND_MS);
   }
 }
 
@@ -76,7 +83,7 @@ describe('POST /auth/code', () => {
 
   it('refuses a resend within 30 seconds and names the remaining wait', async () => {
     const { phone } = await sendNewCode();
-    server.clock.advance(20 * SECOND_MS);
+    server.clock.advanceBy(20 * SECOND_MS);
 
     const response = await postCode(phone);
 
@@ -86,7 +93,7 @@ describe('POST /auth/code', () => {
 
   it('allows a resend after 30 seconds', async () => {
     const { phone } = await sendNewCode();
-    server.clock.advance(30 * SECOND_MS);
+    server.clock.advanceBy(30 * SECOND_MS);
 
     expect((await postCode(phone)).status).toBe(200);
   });
@@ -106,13 +113,16 @@ describe('POST /auth/code', () => {
     });
   });
 
-  it('answers 503 when the gateway fails, and allows an immediate retry', async () => {
-    const phone = createPhone();
-    vi.spyOn(server.smsSender, 'sendCode').mockRejectedValueOnce(
-      new Error('Gateway failure'),
-    );
+  it('answers 503 when the gateway fails', async () => {
+    const response = await postCodeToFailingGateway(createPhone());
 
-    expectError(await postCode(phone), 503, 'sms_unavailable');
+    expectError(response, 503, 'sms_unavailable');
+  });
+
+  it('allows an immediate retry after a gateway failure', async () => {
+    const phone = createPhone();
+    await postCodeToFailingGateway(phone).expect(503);
+
     expect((await postCode(phone)).status).toBe(200);
   });
 
@@ -197,14 +207,14 @@ describe('POST /auth/verify', () => {
 
   it('accepts a code just before it is 10 minutes old', async () => {
     const { phone, code } = await sendNewCode();
-    server.clock.advance(10 * MINUTE_MS - 1);
+    server.clock.advanceBy(10 * MINUTE_MS - 1);
 
     expect((await postVerify(phone, code)).status).toBe(200);
   });
 
   it('refuses a code that is 10 minutes old', async () => {
     const { phone, code } = await sendNewCode();
-    server.clock.advance(10 * MINUTE_MS);
+    server.clock.advanceBy(10 * MINUTE_MS);
 
     expectError(await postVerify(phone, code), 400, 'code_expired');
   });
@@ -229,7 +239,7 @@ describe('POST /auth/verify', () => {
   it('accepts the right code a day after 20 wrong ones', async () => {
     const phone = createPhone();
     await exhaustDailyAttempts(phone);
-    server.clock.advance(DAY_MS);
+    server.clock.advanceBy(DAY_MS);
 
     expect(
       (await postVerify(phone, await requestCode(server, phone))).status,

@@ -26,12 +26,12 @@ function postCode(
 
 describe('behind one trusted proxy', () => {
   const server = useTestServer({ smsLimits: SMS_LIMITS, trustedProxyCount: 1 });
-  beforeEach(() => server.clock.advance(DAY_MS));
+  beforeEach(() => server.clock.advanceBy(DAY_MS));
 
   async function sendCodes(phone: string, count: number, intervalMs: number) {
     for (let index = 0; index < count; index += 1) {
       await requestCode(server, phone);
-      server.clock.advance(intervalMs);
+      server.clock.advanceBy(intervalMs);
     }
   }
 

@@ -14,7 +14,7 @@ import { createPhone, requestCode } from '../support/users.js';
 const server = useTestServer();
 
 async function runMaintenanceAfter(dayCount: number) {
-  server.clock.advance(dayCount * DAY_MS);
+  server.clock.advanceBy(dayCount * DAY_MS);
   await server.runMaintenance();
 }
 
@@ -54,7 +54,7 @@ describe('maintenance', () => {
   it('keeps a decline in effect after its request has expired', async () => {
     const { sender, recipient, senderFriendId, requestId } =
       await createPendingRequest(server);
-    server.clock.advance(20 * DAY_MS);
+    server.clock.advanceBy(20 * DAY_MS);
     await recipient.post(`/links/${requestId}/decline`).expect(200);
 
     await runMaintenanceAfter(20);

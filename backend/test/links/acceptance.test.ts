@@ -127,7 +127,7 @@ describe('accepting a link request', () => {
 
   it('is refused after 30 days', async () => {
     const { recipient, requestId } = await createPendingRequest(server);
-    server.clock.advance(30 * DAY_MS);
+    server.clock.advanceBy(30 * DAY_MS);
 
     expectError(
       await recipient.post(`/links/${requestId}/accept`),

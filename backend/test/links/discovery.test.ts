@@ -54,12 +54,21 @@ describe('discovery', () => {
     expect(body).toEqual({ matchedPhoneHashes: [memberHash] });
   });
 
-  it('omits an undiscoverable member and the caller', async () => {
+  it('omits an undiscoverable member', async () => {
     const user = await createTestUser(server);
     const member = await createTestUser(server, { isDiscoverable: false });
 
     const { body } = await postMatch(user, [
       await hashAsClient(user, member.phone),
+    ]);
+
+    expect(body).toEqual({ matchedPhoneHashes: [] });
+  });
+
+  it('omits the caller', async () => {
+    const user = await createTestUser(server);
+
+    const { body } = await postMatch(user, [
       await hashAsClient(user, user.phone),
     ]);
 
@@ -76,7 +85,7 @@ describe('discovery', () => {
 describe('the discovery limit', () => {
   it('refuses number 2,501 until the window has passed', async () => {
     const { user } = await createUserWithLookups(2_500);
-    server.clock.advance(29 * DAY_MS);
+    server.clock.advanceBy(29 * DAY_MS);
 
     const response = await postMatch(user, createHashes(1));
 
@@ -99,14 +108,14 @@ describe('the discovery limit', () => {
 
   it('frees a number after 30 days', async () => {
     const { user } = await createUserWithLookups(2_500);
-    server.clock.advance(30 * DAY_MS);
+    server.clock.advanceBy(30 * DAY_MS);
 
     expect((await postMatch(user, createHashes(1))).status).toBe(200);
   });
 
   it('counts a number again when it is repeated after 30 days', async () => {
     const { user, hashes } = await createUserWithLookups(2_500);
-    server.clock.advance(30 * DAY_MS);
+    server.clock.advanceBy(30 * DAY_MS);
     await postMatch(user, hashes).expect(200);
 
     expectError(

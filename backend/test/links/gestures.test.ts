@@ -105,9 +105,9 @@ describe('the gesture limit', () => {
   it('frees each gesture 24 hours after it was sent', async () => {
     const { sender, senderFriendId } = await createLinkedUsers(server);
     await sendGestures(sender, senderFriendId, 3);
-    server.clock.advance(20 * HOUR_MS);
+    server.clock.advanceBy(20 * HOUR_MS);
     await sendGestures(sender, senderFriendId, 7);
-    server.clock.advance(4 * HOUR_MS);
+    server.clock.advanceBy(4 * HOUR_MS);
 
     expect(await sendGestures(sender, senderFriendId, 5)).toEqual({
       ok: 3,
@@ -115,9 +115,16 @@ describe('the gesture limit', () => {
     });
   });
 
-  it('is separate for each direction and recipient', async () => {
+  it('is separate for each direction', async () => {
     const { sender, recipient, senderFriendId, recipientFriendId } =
       await createLinkedUsers(server);
+    await sendGestures(sender, senderFriendId, 10);
+
+    expect((await postGesture(recipient, recipientFriendId)).status).toBe(200);
+  });
+
+  it('is separate for each recipient', async () => {
+    const { sender, senderFriendId } = await createLinkedUsers(server);
     const otherLink = await linkUsers(
       server,
       sender,
@@ -125,7 +132,6 @@ describe('the gesture limit', () => {
     );
     await sendGestures(sender, senderFriendId, 10);
 
-    expect((await postGesture(recipient, recipientFriendId)).status).toBe(200);
     expect((await postGesture(sender, otherLink.senderFriendId)).status).toBe(
       200,
     );

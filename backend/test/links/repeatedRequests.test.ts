@@ -20,7 +20,7 @@ describe('resending a request', () => {
       await createPendingRequest(server);
     const firstSentAt = server.clock.getNow().toISOString();
     await sender.delete(`/links/${requestId}`).expect(200);
-    server.clock.advance(dayCount * DAY_MS);
+    server.clock.advanceBy(dayCount * DAY_MS);
     const { id } = await sendLinkRequest(sender, senderFriendId);
     return { recipient, id, firstSentAt };
   }
@@ -135,7 +135,7 @@ describe('declining a request', () => {
     const { sender, recipient, senderFriendId, requestId } =
       await createDeclinedRequest();
     await sender.delete(`/links/${requestId}`).expect(200);
-    server.clock.advance(29 * DAY_MS);
+    server.clock.advanceBy(29 * DAY_MS);
 
     expect(await sendLinkRequest(sender, senderFriendId)).toMatchObject({
       status: 'pending',
@@ -149,7 +149,7 @@ describe('declining a request', () => {
 
   it('does not silence a request after 30 days', async () => {
     const { sender, recipient, senderFriendId } = await createDeclinedRequest();
-    server.clock.advance(30 * DAY_MS);
+    server.clock.advanceBy(30 * DAY_MS);
 
     const { id } = await sendLinkRequest(sender, senderFriendId);
 

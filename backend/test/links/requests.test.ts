@@ -166,7 +166,7 @@ describe('crossed requests', () => {
 
   it('do not link when the first has expired', async () => {
     const { sender, recipient } = await createPendingRequest(server);
-    server.clock.advance(30 * DAY_MS);
+    server.clock.advanceBy(30 * DAY_MS);
 
     await requestLink(server, recipient, sender);
 
@@ -177,14 +177,20 @@ describe('crossed requests', () => {
 });
 
 describe('a request is cancelled', () => {
-  it('by its sender, on both sides and repeatably', async () => {
+  it('by its sender, on both sides', async () => {
     const { sender, recipient, requestId } = await createPendingRequest(server);
 
-    await sender.delete(`/links/${requestId}`).expect(200);
     await sender.delete(`/links/${requestId}`).expect(200);
 
     expect(await pullRecords(sender, 'linkRequest')).toEqual([]);
     expect(await pullRecords(recipient, 'linkRequest')).toEqual([]);
+  });
+
+  it('a second time without an error', async () => {
+    const { sender, requestId } = await createPendingRequest(server);
+    await sender.delete(`/links/${requestId}`).expect(200);
+
+    expect((await sender.delete(`/links/${requestId}`)).status).toBe(200);
   });
 
   it("by a change of the friend's number", async () => {

@@ -5,6 +5,7 @@ import { describe, expect, it, onTestFinished } from 'vitest';
 import { DAY_MS } from '../../src/core/clock.js';
 import {
   createLinkedUsers,
+  createPendingRequest,
   postGesture,
   requestLink,
 } from '../support/links.js';
@@ -51,22 +52,27 @@ describe('a socket', () => {
     await expectEvent(connection, 'sync:changed');
   });
 
-  it('receives link:request and link:accepted', async () => {
-    const [sender, recipient] = [
-      await createTestUser(server),
-      await createTestUser(server),
-    ];
-    const senderConnection = await connectSocket(server, sender);
-    const recipientConnection = await connectSocket(server, recipient);
+  it('receives link:request', async () => {
+    const sender = await createTestUser(server);
+    const recipient = await createTestUser(server);
+    const connection = await connectSocket(server, recipient);
 
     const { requestId: id } = await requestLink(server, sender, recipient);
+
+    await expectEvent(connection, 'link:request', { type: 'link:request', id });
+  });
+
+  it('receives link:accepted', async () => {
+    const {
+      sender,
+      recipient,
+      requestId: id,
+    } = await createPendingRequest(server);
+    const connection = await connectSocket(server, sender);
+
     await recipient.post(`/links/${id}/accept`).expect(200);
 
-    await expectEvent(recipientConnection, 'link:request', {
-      type: 'link:request',
-      id,
-    });
-    await expectEvent(senderConnection, 'link:accepted', {
+    await expectEvent(connection, 'link:accepted', {
       type: 'link:accepted',
       id,
     });
@@ -98,7 +104,7 @@ describe('a socket', () => {
   it('is closed by maintenance only if its session has expired', async () => {
     const user = await createTestUser(server);
     const expiredConnection = await connectSocket(server, user);
-    server.clock.advance(180 * DAY_MS);
+    server.clock.advanceBy(180 * DAY_MS);
     const activeDevice = await signIn(server, user.phone);
     const activeConnection = await connectSocket(server, activeDevice);
 

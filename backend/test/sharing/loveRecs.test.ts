@@ -187,7 +187,7 @@ describe('ending a share', () => {
     await pushChanges(recipient, buildEdit(incoming, { status: 'liked' }));
     const shareOff = buildEdit(original, { sharedWithUserId: null });
     const shareOn = buildEdit(original, { sharedWithUserId: recipient.id });
-    server.clock.advance(1);
+    server.clock.advanceBy(1);
 
     await pushChanges(sender, shareOff);
     await pushChanges(sender, shareOn);

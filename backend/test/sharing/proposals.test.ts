@@ -243,7 +243,7 @@ describe('declining', () => {
   test('a whole-record edit made before the decline does not propose again', async () => {
     const share = await createProposal();
     const { entity, record } = buildEdit(share.original, { note: 'Offline' });
-    server.clock.advance(1);
+    server.clock.advanceBy(1);
     await declineProposal(share.recipient, share.incoming);
 
     await pushChanges(share.sender, { entity, record });

@@ -44,7 +44,7 @@ const DEFAULT_FIELDS = {
 /** Builds changes whose `updatedAt` values increase in the order in which they are built. */
 export function createChangeBuilders(server: TestServer) {
   function advanceTime() {
-    server.clock.advance(SECOND_MS);
+    server.clock.advanceBy(SECOND_MS);
     return server.clock.getNow().toISOString();
   }
 

@@ -26,7 +26,7 @@ const server = await startServer({
 });
 
 process.on('message', (timeMs: number) => {
-  clock.advance(timeMs - clock.getNow().getTime());
+  clock.advanceBy(timeMs - clock.getNow().getTime());
   process.send?.(timeMs);
 });
 process.on('disconnect', () => {

@@ -142,10 +142,10 @@ describe('guarantee 2: pull misses nothing', () => {
     const friend = buildCreate('friend');
     await pushChanges(firstDevice, friend);
     const offlineEdit = buildEdit(friend, { name: 'Edited offline' });
-    server.clock.advance(HOUR_MS);
+    server.clock.advanceBy(HOUR_MS);
     await pushChanges(secondDevice, buildCreate('friend'));
     const { cursor } = await pullChanges(secondDevice);
-    server.clock.advance(HOUR_MS);
+    server.clock.advanceBy(HOUR_MS);
 
     await pushChanges(firstDevice, offlineEdit);
 
@@ -156,10 +156,10 @@ describe('guarantee 2: pull misses nothing', () => {
   test("a write is pulled after the server's clock moves back", async () => {
     const user = await createTestUser(server);
     const friend = buildCreate('friend');
-    server.clock.advance(HOUR_MS);
+    server.clock.advanceBy(HOUR_MS);
     await pushChanges(user, buildCreate('friend'));
     const { cursor } = await pullChanges(user);
-    server.clock.advance(-HOUR_MS);
+    server.clock.advanceBy(-HOUR_MS);
 
     await pushChanges(user, friend);
 

@@ -38,16 +38,25 @@ describe('server-owned fields', () => {
     });
   });
 
-  test('phoneHash follows the phone', async () => {
+  test('phoneHash is the hash of the phone', async () => {
     const { user, friend } = await createUserWithFriend();
     const phone = '+12025550188';
 
     await pushChanges(user, buildEdit(friend, { phone }));
-    const withPhone = await pullRecord(user, friend);
-    await pushChanges(user, buildEdit(friend, { phone: null }));
 
     const { discoverySalt } = server.dependencies.config;
-    expect(withPhone?.phoneHash).toBe(hashPhone(discoverySalt, phone));
+    expect(await pullRecord(user, friend)).toMatchObject({
+      phoneHash: hashPhone(discoverySalt, phone),
+    });
+  });
+
+  test('phoneHash is cleared with the phone', async () => {
+    const user = await createTestUser(server);
+    const friend = buildCreate('friend', { phone: '+12025550188' });
+    await pushChanges(user, friend);
+
+    await pushChanges(user, buildEdit(friend, { phone: null }));
+
     expect(await pullRecord(user, friend)).toMatchObject({ phoneHash: null });
   });
 });
@@ -240,7 +249,7 @@ describe('guarantee 8: a wrong clock neither wins forever nor loses edits', () =
     const user = await createTestUser(server);
     const friend = buildCreate('friend');
     const edit = buildEdit(friend, { name: 'Slow clock' });
-    server.clock.advance(HOUR_MS);
+    server.clock.advanceBy(HOUR_MS);
     await pushChanges(user, friend);
 
     await pushChanges(user, edit);
