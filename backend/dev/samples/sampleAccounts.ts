@@ -13,10 +13,12 @@ import { sendGesture } from '../../src/services/gestures.js';
 import { unlinkFriend } from '../../src/services/links/linkedFriends.js';
 import { acceptLinkRequest } from '../../src/services/links/resolveRequest.js';
 import { sendLinkRequest } from '../../src/services/links/sendRequest.js';
+import { addBorrowings } from './borrowings.js';
 import { FRIENDS, getFriendId } from './friends.js';
+import { addLoveRecs } from './loveRecs.js';
+import type { Members } from './members.js';
 import { addPersonalRecords, SIGN_UP_DAY } from './personalRecords.js';
 import { type Member, type Person, SampleWriter } from './sampleWriter.js';
-import { addBorrowings, addLoveRecs, type Members } from './sharedRecords.js';
 
 const ALEX = { name: 'Alex Rivera', phone: '+12025550123' };
 
