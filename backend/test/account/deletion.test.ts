@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
-import { describe, expect, it, onTestFinished } from 'vitest';
+import { describe, expect, test, onTestFinished } from 'vitest';
 
 import { hashPhone } from '../../src/core/hashing.js';
 import { dumpTables, findTablesContaining } from '../support/catalogue.js';
@@ -87,7 +87,7 @@ async function createConnectedMember() {
 }
 
 describe('DELETE /account', () => {
-  it('leaves nothing of the account in any table', async () => {
+  test('leaves nothing of the account in any table', async () => {
     const { member, displayName } = await createConnectedMember();
     const phoneHash = hashPhone(
       server.dependencies.config.discoverySalt,
@@ -111,7 +111,7 @@ describe('DELETE /account', () => {
     }
   });
 
-  it('changes no row of unrelated members', async () => {
+  test('changes no row of unrelated members', async () => {
     await createConnectedMember();
     const rowsBefore = await dumpTables(server);
     const { member } = await createConnectedMember();
@@ -126,7 +126,7 @@ describe('DELETE /account', () => {
     }
   });
 
-  it("keeps a linked friend's own records", async () => {
+  test("keeps a linked friend's own records", async () => {
     const member = await createTestUser(server);
     const { recipient } = await linkWithSharedRecords(member);
     const expectedContacts = await pullRecords(recipient, 'connect');
@@ -136,7 +136,7 @@ describe('DELETE /account', () => {
     expect(await pullRecords(recipient, 'connect')).toEqual(expectedContacts);
   });
 
-  it('ends a link, with its shared birthday', async () => {
+  test('ends a link, with its shared birthday', async () => {
     const { sender, recipient } = await createLinkedUsers(server, {
       birthday: '1990-08-01',
       shareBirthday: true,
@@ -149,7 +149,7 @@ describe('DELETE /account', () => {
     ]);
   });
 
-  it.each(['borrowing', 'loveRec'] as const)(
+  test.each(['borrowing', 'loveRec'] as const)(
     "unlinks a linked friend's copy of a %s",
     async entity => {
       const member = await createTestUser(server);
@@ -163,7 +163,7 @@ describe('DELETE /account', () => {
     },
   );
 
-  it("sends a tombstone for each request, so that others' phones erase it too", async () => {
+  test("sends a tombstone for each request, so that others' phones erase it too", async () => {
     const { sender, recipient, requestId } = await requestLink(
       server,
       await createTestUser(server),
@@ -182,7 +182,7 @@ describe('DELETE /account', () => {
     });
   });
 
-  it('changes nothing when its last statement fails', async () => {
+  test('changes nothing when its last statement fails', async () => {
     const { sender, recipient } = await createLinkedUsers(server);
     const expectedChanges = [
       await pullChanges(sender),
@@ -205,7 +205,7 @@ describe('DELETE /account', () => {
     );
   });
 
-  it('succeeds for two linked members at once', async () => {
+  test('succeeds for two linked members at once', async () => {
     const { sender, recipient } = await createLinkedUsers(server);
 
     await Promise.all([
@@ -216,7 +216,7 @@ describe('DELETE /account', () => {
     expect(await findTablesContaining(server, sender.id)).toEqual([]);
   });
 
-  it('signs out every device', async () => {
+  test('signs out every device', async () => {
     const user = await createTestUser(server);
     const otherDevice = await signIn(server, user.phone);
 
@@ -225,7 +225,7 @@ describe('DELETE /account', () => {
     expectError(await otherDevice.get('/sync/pull'), 401, 'unauthorized');
   });
 
-  it('lets the number start again with an empty account', async () => {
+  test('lets the number start again with an empty account', async () => {
     const { sender } = await createLinkedUsers(server);
     await deleteAccount(server, sender);
 
@@ -238,7 +238,7 @@ describe('DELETE /account', () => {
     ]);
   });
 
-  it('keeps the account when the code is wrong', async () => {
+  test('keeps the account when the code is wrong', async () => {
     const user = await createTestUser(server);
     const code = getWrongCode(await requestCode(server, user.phone));
 

@@ -1,4 +1,4 @@
-import { describe, expect, it } from 'vitest';
+import { describe, expect, test } from 'vitest';
 
 import { pullChanges } from '../support/changes.js';
 import { createLinkedUsers, requestLink } from '../support/links.js';
@@ -17,7 +17,7 @@ import {
 const server = useTestServer();
 
 describe('PATCH /account', () => {
-  it('changes only the given fields', async () => {
+  test('changes only the given fields', async () => {
     const user = await createTestUser(server, {
       displayName: 'Ada',
       birthday: '1958-04-12',
@@ -34,7 +34,7 @@ describe('PATCH /account', () => {
     });
   });
 
-  it('ignores the fields that the server owns', async () => {
+  test('ignores the fields that the server owns', async () => {
     const user = await createTestUser(server);
 
     const { body } = await user.patch('/account', {
@@ -45,7 +45,7 @@ describe('PATCH /account', () => {
     expect(body).toMatchObject({ id: user.id, phone: user.phone });
   });
 
-  it('trims the name', async () => {
+  test('trims the name', async () => {
     const user = await createTestUser(server);
 
     const { body } = await user.patch('/account', { displayName: ' Bríd ' });
@@ -53,7 +53,7 @@ describe('PATCH /account', () => {
     expect(body.displayName).toBe('Bríd');
   });
 
-  it("reaches the member's other devices", async () => {
+  test("reaches the member's other devices", async () => {
     const user = await createTestUser(server);
     const otherDevice = await signIn(server, user.phone);
 
@@ -64,7 +64,7 @@ describe('PATCH /account', () => {
     ]);
   });
 
-  it.each([
+  test.each([
     ['displayName', ' '],
     ['displayName', 'x'.repeat(121)],
     ['birthday', '2001-02-29'],
@@ -83,7 +83,7 @@ describe('PATCH /account', () => {
 describe("a linked friend's birthday", () => {
   const birthday = '1990-08-01';
 
-  it.each([
+  test.each([
     { profile: { birthday }, changes: {}, expected: null },
     {
       profile: { birthday, shareBirthday: true },
@@ -123,7 +123,7 @@ describe("a linked friend's birthday", () => {
     },
   );
 
-  it('causes no change for the friend while it is private', async () => {
+  test('causes no change for the friend while it is private', async () => {
     const { sender, recipient } = await createLinkedUsers(server);
     const expectedChanges = await pullChanges(recipient);
 
@@ -143,7 +143,7 @@ describe('PUT /account/phone', () => {
     };
   }
 
-  it('moves the account with its records and links', async () => {
+  test('moves the account with its records and links', async () => {
     const { sender, recipient } = await createLinkedUsers(server);
 
     const { phone } = await changePhone(sender);
@@ -153,7 +153,7 @@ describe('PUT /account/phone', () => {
     ).toMatchObject([{ linkedUserId: recipient.id }]);
   });
 
-  it('releases the old number', async () => {
+  test('releases the old number', async () => {
     const user = await createTestUser(server);
 
     await changePhone(user);
@@ -161,7 +161,7 @@ describe('PUT /account/phone', () => {
     expect((await signIn(server, user.phone)).id).not.toBe(user.id);
   });
 
-  it('makes the member discoverable only under the new number', async () => {
+  test('makes the member discoverable only under the new number', async () => {
     const [user, sender] = [
       await createTestUser(server),
       await createTestUser(server),
@@ -181,7 +181,7 @@ describe('PUT /account/phone', () => {
     expect(await pullRecords(user, 'linkRequest')).toHaveLength(1);
   });
 
-  it('can be repeated', async () => {
+  test('can be repeated', async () => {
     const user = await createTestUser(server);
     const { phone, code } = await changePhone(user);
 
@@ -190,7 +190,7 @@ describe('PUT /account/phone', () => {
     ).toMatchObject({ id: user.id, phone });
   });
 
-  it("refuses another account's number", async () => {
+  test("refuses another account's number", async () => {
     const [user, other] = [
       await createTestUser(server),
       await createTestUser(server),
@@ -201,7 +201,7 @@ describe('PUT /account/phone', () => {
     expectError(response, 409, 'phone_in_use', 'phone');
   });
 
-  it('does not reveal that a number is in use without its code', async () => {
+  test('does not reveal that a number is in use without its code', async () => {
     const [user, { phone }] = [
       await createTestUser(server),
       await createTestUser(server),

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
 import type { Response } from 'supertest';
-import { beforeAll, describe, expect, it } from 'vitest';
+import { beforeAll, describe, expect, test } from 'vitest';
 
 import { MINUTE_MS } from '../../src/core/clock.js';
 import { hashPhone } from '../../src/core/hashing.js';
@@ -183,7 +183,7 @@ describe.each(Object.entries(RELATIONSHIPS))(
       target = await createTarget(server);
     });
 
-    it.each(Object.entries(ATTEMPTS))(
+    test.each(Object.entries(ATTEMPTS))(
       'reads and changes nothing private through %s',
       async (_operation, [expectedStatus, send]) => {
         const caller = await createTestUser(server);
@@ -219,7 +219,7 @@ describe('a caller without a session', () => {
     endpoint => !endpoint.isPublic,
   );
 
-  it.each(privateEndpoints)(
+  test.each(privateEndpoints)(
     'gets 401 from $method $path',
     async ({ method, path }) => {
       const response = await createClient(server)[method](

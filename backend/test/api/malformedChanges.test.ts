@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import { describe, expect, it } from 'vitest';
+import { describe, expect, test } from 'vitest';
 
 import { LIMITS } from '../../src/schemas/limits.js';
 import { RECORD_SCHEMAS } from '../../src/schemas/sync.js';
@@ -13,7 +13,7 @@ const server = useTestServer();
 const { buildCreate, buildDeletion, buildEdit } = createChangeBuilders(server);
 
 describe('a pushed change', () => {
-  it.each([
+  test.each([
     'friend',
     'connect',
     'specialDate',
@@ -44,7 +44,7 @@ describe('a pushed change', () => {
     },
   );
 
-  it('of any shape gets a result of its own', async () => {
+  test('of any shape gets a result of its own', async () => {
     const user = await createTestUser(server);
     const friend = buildCreate('friend');
     const edit = buildEdit(friend, { name: 'Grace' });
@@ -74,7 +74,7 @@ describe('a pushed field one past its limit', () => {
   const longText = 'x'.repeat(LIMITS.shortTextLength + 1);
   const longNote = 'x'.repeat(LIMITS.noteLength + 1);
 
-  it.each([
+  test.each([
     ['friend', 'name', longText],
     ['friend', 'intervalDays', LIMITS.minIntervalDays - 1],
     ['friend', 'intervalDays', LIMITS.maxIntervalDays + 1],

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import fc from 'fast-check';
 import type { Response } from 'supertest';
-import { describe, expect, it } from 'vitest';
+import { describe, expect, test } from 'vitest';
 
 import { type Endpoint, ENDPOINTS } from '../../src/schemas/endpoints.js';
 import { errorResponseSchema } from '../../src/schemas/errors.js';
@@ -60,7 +60,7 @@ function expectClientError(response: Response) {
 }
 
 describe.each(endpoints)('$method $path', endpoint => {
-  it('answers 400 to a body that is not JSON', async () => {
+  test('answers 400 to a body that is not JSON', async () => {
     const user = await createTestUser(server);
 
     await fc.assert(
@@ -76,7 +76,7 @@ describe.each(endpoints)('$method $path', endpoint => {
     );
   });
 
-  it('never answers 5xx to a JSON body of any shape', async () => {
+  test('never answers 5xx to a JSON body of any shape', async () => {
     const user = await createTestUser(server);
     const deepJson = '['.repeat(100_000) + ']'.repeat(100_000);
 
@@ -89,7 +89,7 @@ describe.each(endpoints)('$method $path', endpoint => {
     );
   });
 
-  it('answers 413 to a body past its size limit', async () => {
+  test('answers 413 to a body past its size limit', async () => {
     const user = await createTestUser(server);
     const maxBytes =
       endpoint.path === ENDPOINTS.pushChanges.path
@@ -109,7 +109,7 @@ describe.each(endpoints.filter(endpoint => endpoint.body))(
   endpoint => {
     const fields = Object.keys(endpoint.body?.parse(VALID_BODY) ?? {});
 
-    it.each(fields)(
+    test.each(fields)(
       'gets a 4xx for an invalid %s, and never a 5xx',
       async field => {
         const user = await createTestUser(server);
@@ -137,7 +137,7 @@ describe.each(endpoints.filter(endpoint => endpoint.body))(
 describe.each(endpoints.filter(endpoint => endpoint.params))(
   'the id of $method $path',
   endpoint => {
-    it('gets a 4xx when it is not a uuid', async () => {
+    test('gets a 4xx when it is not a uuid', async () => {
       const user = await createTestUser(server);
       const idArbitrary = fc
         .uint8Array({ minLength: 3 })
@@ -159,7 +159,7 @@ describe.each(endpoints.filter(endpoint => endpoint.params))(
 );
 
 describe('the query of GET /sync/pull', () => {
-  it.each(['since', 'limit'])(
+  test.each(['since', 'limit'])(
     'names %s when it is not a whole number in range',
     async field => {
       const user = await createTestUser(server);
@@ -184,7 +184,7 @@ describe('the query of GET /sync/pull', () => {
     },
   );
 
-  it.each([`limit=${LIMITS.pullPageSize + 1}`, 'limit=0', 'since=1&since=2'])(
+  test.each([`limit=${LIMITS.pullPageSize + 1}`, 'limit=0', 'since=1&since=2'])(
     'refuses %s',
     async query => {
       const user = await createTestUser(server);
@@ -195,7 +195,7 @@ describe('the query of GET /sync/pull', () => {
 });
 
 describe('a malformed header', () => {
-  it.each([
+  test.each([
     ['Authorization', 'Bearer'],
     ['Authorization', `Bearer ${'\u00ff'.repeat(8_000)}`],
     ['Content-Encoding', 'gzip'],
@@ -211,7 +211,7 @@ describe('a malformed header', () => {
 describe('a field one past its limit', () => {
   const longText = 'x'.repeat(LIMITS.shortTextLength + 1);
 
-  it.each<[keyof typeof ENDPOINTS, string, unknown]>([
+  test.each<[keyof typeof ENDPOINTS, string, unknown]>([
     ['verifyCode', 'deviceName', longText],
     ['verifyCode', 'code', '1234567'],
     ['requestCode', 'phone', '+1234567890123456'],

@@ -1,4 +1,4 @@
-import { describe, expect, it } from 'vitest';
+import { describe, expect, test } from 'vitest';
 
 import { pullChanges } from '../support/changes.js';
 import { linkUsers, postGesture, requestLink } from '../support/links.js';
@@ -20,7 +20,7 @@ describe.each([
   'pending requester',
   'former linked friend',
 ] as const)('a %s with a friend record of the member', relationship => {
-  it('can send the member no gesture, borrowing or recommendation', async () => {
+  test('can send the member no gesture, borrowing or recommendation', async () => {
     const [caller, member] = [
       await createTestUser(server),
       await createTestUser(server),
@@ -43,21 +43,24 @@ describe.each([
 });
 
 describe('a pending requester', () => {
-  it.each(['accept', 'decline'])('cannot %s the own request', async action => {
-    const { sender, requestId } = await requestLink(
-      server,
-      await createTestUser(server),
-      await createTestUser(server),
-    );
+  test.each(['accept', 'decline'])(
+    'cannot %s the own request',
+    async action => {
+      const { sender, requestId } = await requestLink(
+        server,
+        await createTestUser(server),
+        await createTestUser(server),
+      );
 
-    expectError(
-      await sender.post(`/links/${requestId}/${action}`),
-      404,
-      'not_found',
-    );
-  });
+      expectError(
+        await sender.post(`/links/${requestId}/${action}`),
+        404,
+        'not_found',
+      );
+    },
+  );
 
-  it("cannot read the recipient's name by blocking", async () => {
+  test("cannot read the recipient's name by blocking", async () => {
     const { sender, recipient } = await requestLink(
       server,
       await createTestUser(server),
@@ -73,7 +76,7 @@ describe('a pending requester', () => {
 });
 
 describe('a linked friend', () => {
-  it('sees the shared birthday and the shared record, and no other record', async () => {
+  test('sees the shared birthday and the shared record, and no other record', async () => {
     const [caller, { member }] = [
       await createTestUser(server),
       await createTarget(server),

@@ -1,4 +1,4 @@
-import { describe, expect, it } from 'vitest';
+import { describe, expect, test } from 'vitest';
 
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '../../src/core/clock.js';
 import type { SessionSummary } from '../../src/schemas/account.js';
@@ -26,19 +26,19 @@ async function getSessionPath(user: TestUser) {
 }
 
 describe('a session token', () => {
-  it('holds 256 bits', async () => {
+  test('holds 256 bits', async () => {
     const { sessionToken } = await createTestUser(server);
 
     expect(Buffer.from(sessionToken, 'base64url')).toHaveLength(32);
   });
 
-  it('is not stored in plain text', async () => {
+  test('is not stored in plain text', async () => {
     const { sessionToken } = await createTestUser(server);
 
     expect(await findTablesContaining(server, sessionToken)).toEqual([]);
   });
 
-  it('is refused when unknown', async () => {
+  test('is refused when unknown', async () => {
     expectError(
       await createClient(server, 'unknown').get('/account/sessions'),
       401,
@@ -46,7 +46,7 @@ describe('a session token', () => {
     );
   });
 
-  it('is refused after logout', async () => {
+  test('is refused after logout', async () => {
     const user = await createTestUser(server);
 
     await user.post('/auth/logout').expect(200);
@@ -54,7 +54,7 @@ describe('a session token', () => {
     expectError(await user.get('/account/sessions'), 401, 'unauthorized');
   });
 
-  it('expires after 180 days unused', async () => {
+  test('expires after 180 days unused', async () => {
     const user = await createTestUser(server);
 
     server.clock.advanceBy(180 * DAY_MS);
@@ -62,7 +62,7 @@ describe('a session token', () => {
     expectError(await user.get('/account/sessions'), 401, 'unauthorized');
   });
 
-  it('is extended by use', async () => {
+  test('is extended by use', async () => {
     const user = await createTestUser(server);
     server.clock.advanceBy(179 * DAY_MS);
     await listSessions(user);
@@ -72,7 +72,7 @@ describe('a session token', () => {
     expect(await listSessions(user)).toHaveLength(1);
   });
 
-  it('does not write lastUsedAt twice within an hour', async () => {
+  test('does not write lastUsedAt twice within an hour', async () => {
     const user = await createTestUser(server);
     const lastUsedAt = server.clock.getNow().toISOString();
 
@@ -83,7 +83,7 @@ describe('a session token', () => {
 });
 
 describe('the device list', () => {
-  it('names each device, most recently used first, and marks the current one', async () => {
+  test('names each device, most recently used first, and marks the current one', async () => {
     const firstDevice = await signIn(server, createPhone(), 'Pixel');
     server.clock.advanceBy(MINUTE_MS);
     await signIn(server, firstDevice.phone, 'iPad');
@@ -94,7 +94,7 @@ describe('the device list', () => {
     ]);
   });
 
-  it('signs out only the revoked device', async () => {
+  test('signs out only the revoked device', async () => {
     const user = await createTestUser(server);
     const otherDevice = await signIn(server, user.phone);
 
@@ -108,7 +108,7 @@ describe('the device list', () => {
     expect(await listSessions(user)).toMatchObject([{ isCurrent: true }]);
   });
 
-  it('accepts a repeated revocation', async () => {
+  test('accepts a repeated revocation', async () => {
     const user = await createTestUser(server);
     const path = await getSessionPath(await signIn(server, user.phone));
     await user.delete(path).expect(200);

@@ -1,4 +1,4 @@
-import { describe, expect, it, vi } from 'vitest';
+import { describe, expect, test, vi } from 'vitest';
 
 import { DAY_MS, MINUTE_MS, SECOND_MS } from '../../src/core/clock.js';
 import { computeSha256 } from '../../src/core/hashing.js';
@@ -53,13 +53,13 @@ async function exhaustDailyAttempts(phone: string) {
 }
 
 describe('POST /auth/code', () => {
-  it('sends a code of six digits', async () => {
+  test('sends a code of six digits', async () => {
     const { code } = await sendNewCode();
 
     expect(code).toMatch(/^\d{6}$/);
   });
 
-  it('answers a member and a non-member alike', async () => {
+  test('answers a member and a non-member alike', async () => {
     const member = await createTestUser(server);
 
     const responses = [
@@ -74,14 +74,14 @@ describe('POST /auth/code', () => {
     ]);
   });
 
-  it.each(['2025550123', '+1202', '+999123456789', '+1202555012345'])(
+  test.each(['2025550123', '+1202', '+999123456789', '+1202555012345'])(
     'rejects the phone %s',
     async phone => {
       expectError(await postCode(phone), 400, 'validation_failed', 'phone');
     },
   );
 
-  it('refuses a resend within 30 seconds and names the remaining wait', async () => {
+  test('refuses a resend within 30 seconds and names the remaining wait', async () => {
     const { phone } = await sendNewCode();
     server.clock.advanceBy(20 * SECOND_MS);
 
@@ -91,20 +91,20 @@ describe('POST /auth/code', () => {
     expect(response.get('Retry-After')).toBe('10');
   });
 
-  it('allows a resend after 30 seconds', async () => {
+  test('allows a resend after 30 seconds', async () => {
     const { phone } = await sendNewCode();
     server.clock.advanceBy(30 * SECOND_MS);
 
     expect((await postCode(phone)).status).toBe(200);
   });
 
-  it('allows a new code at once after the last one was used', async () => {
+  test('allows a new code at once after the last one was used', async () => {
     const { phone } = await signIn(server, createPhone());
 
     expect((await postCode(phone)).status).toBe(200);
   });
 
-  it('sends one code for concurrent requests', async () => {
+  test('sends one code for concurrent requests', async () => {
     const phone = createPhone();
 
     expect(await countConcurrentOutcomes(12, () => postCode(phone))).toEqual({
@@ -113,20 +113,20 @@ describe('POST /auth/code', () => {
     });
   });
 
-  it('answers 503 when the gateway fails', async () => {
+  test('answers 503 when the gateway fails', async () => {
     const response = await postCodeToFailingGateway(createPhone());
 
     expectError(response, 503, 'sms_unavailable');
   });
 
-  it('allows an immediate retry after a gateway failure', async () => {
+  test('allows an immediate retry after a gateway failure', async () => {
     const phone = createPhone();
     await postCodeToFailingGateway(phone).expect(503);
 
     expect((await postCode(phone)).status).toBe(200);
   });
 
-  it('stores neither the number nor an unkeyed form of the code', async () => {
+  test('stores neither the number nor an unkeyed form of the code', async () => {
     const { phone, code } = await sendNewCode();
 
     for (const text of [phone, `"${code}"`, computeSha256(code)]) {
@@ -136,7 +136,7 @@ describe('POST /auth/code', () => {
 });
 
 describe('POST /auth/verify', () => {
-  it('creates an account without a profile on the first sign-in', async () => {
+  test('creates an account without a profile on the first sign-in', async () => {
     const { phone, code } = await sendNewCode();
 
     const { body } = await postVerify(phone, code);
@@ -149,7 +149,7 @@ describe('POST /auth/verify', () => {
     });
   });
 
-  it('returns the same account and its profile on a later sign-in', async () => {
+  test('returns the same account and its profile on a later sign-in', async () => {
     const { id, phone } = await createTestUser(server, { displayName: 'Ada' });
 
     const { body } = await postVerify(phone, await requestCode(server, phone));
@@ -157,7 +157,7 @@ describe('POST /auth/verify', () => {
     expect(body.user).toMatchObject({ id, displayName: 'Ada' });
   });
 
-  it('treats a number with a trunk prefix as its canonical form', async () => {
+  test('treats a number with a trunk prefix as its canonical form', async () => {
     const { code } = await sendNewCode('+447700900123');
 
     const { body } = await postVerify('+4407700900123', code);
@@ -165,7 +165,7 @@ describe('POST /auth/verify', () => {
     expect(body.user.phone).toBe('+447700900123');
   });
 
-  it('reports the remaining attempts after a wrong code', async () => {
+  test('reports the remaining attempts after a wrong code', async () => {
     const { phone, code } = await sendNewCode();
 
     const response = await postVerify(phone, getWrongCode(code));
@@ -174,21 +174,21 @@ describe('POST /auth/verify', () => {
     expect(response.body.error.remainingAttempts).toBe(4);
   });
 
-  it('accepts the right code on the fifth attempt', async () => {
+  test('accepts the right code on the fifth attempt', async () => {
     const { phone, code } = await sendNewCode();
     await enterWrongCodes(phone, code, 4);
 
     expect((await postVerify(phone, code)).status).toBe(200);
   });
 
-  it('refuses the right code after five wrong ones', async () => {
+  test('refuses the right code after five wrong ones', async () => {
     const { phone, code } = await sendNewCode();
     await enterWrongCodes(phone, code, 5);
 
     expectError(await postVerify(phone, code), 400, 'too_many_attempts');
   });
 
-  it('checks only five of many concurrent wrong codes', async () => {
+  test('checks only five of many concurrent wrong codes', async () => {
     const { phone, code } = await sendNewCode();
 
     expect(await enterWrongCodes(phone, code, 30)).toEqual({
@@ -197,7 +197,7 @@ describe('POST /auth/verify', () => {
     });
   });
 
-  it('creates one session for concurrent uses of a code', async () => {
+  test('creates one session for concurrent uses of a code', async () => {
     const { phone, code } = await sendNewCode();
 
     expect(
@@ -205,27 +205,27 @@ describe('POST /auth/verify', () => {
     ).toEqual({ ok: 1, code_expired: 7 });
   });
 
-  it('accepts a code just before it is 10 minutes old', async () => {
+  test('accepts a code just before it is 10 minutes old', async () => {
     const { phone, code } = await sendNewCode();
     server.clock.advanceBy(10 * MINUTE_MS - 1);
 
     expect((await postVerify(phone, code)).status).toBe(200);
   });
 
-  it('refuses a code that is 10 minutes old', async () => {
+  test('refuses a code that is 10 minutes old', async () => {
     const { phone, code } = await sendNewCode();
     server.clock.advanceBy(10 * MINUTE_MS);
 
     expectError(await postVerify(phone, code), 400, 'code_expired');
   });
 
-  it('refuses a code that was sent to another number', async () => {
+  test('refuses a code that was sent to another number', async () => {
     const { code } = await sendNewCode();
 
     expectError(await postVerify(createPhone(), code), 400, 'code_expired');
   });
 
-  it('refuses even the right code after 20 wrong ones across resends', async () => {
+  test('refuses even the right code after 20 wrong ones across resends', async () => {
     const phone = createPhone();
     await exhaustDailyAttempts(phone);
 
@@ -236,7 +236,7 @@ describe('POST /auth/verify', () => {
     );
   });
 
-  it('accepts the right code a day after 20 wrong ones', async () => {
+  test('accepts the right code a day after 20 wrong ones', async () => {
     const phone = createPhone();
     await exhaustDailyAttempts(phone);
     server.clock.advanceBy(DAY_MS);

@@ -1,4 +1,4 @@
-import { beforeEach, describe, expect, it } from 'vitest';
+import { beforeEach, describe, expect, test } from 'vitest';
 
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '../../src/core/clock.js';
 import type { SmsLimits } from '../../src/core/config.js';
@@ -35,7 +35,7 @@ describe('behind one trusted proxy', () => {
     }
   }
 
-  it('refuses the sixth code to a phone until the first is an hour old', async () => {
+  test('refuses the sixth code to a phone until the first is an hour old', async () => {
     const phone = createPhone();
     await sendCodes(phone, 5, MINUTE_MS);
 
@@ -45,14 +45,14 @@ describe('behind one trusted proxy', () => {
     expect(response.get('Retry-After')).toBe(String(55 * 60));
   });
 
-  it('refuses the eleventh code to a phone in a day', async () => {
+  test('refuses the eleventh code to a phone in a day', async () => {
     const phone = createPhone();
     await sendCodes(phone, 10, HOUR_MS);
 
     expectError(await postCode(server, phone), 429, 'rate_limited');
   });
 
-  it('leaves the last code valid when it refuses a resend', async () => {
+  test('leaves the last code valid when it refuses a resend', async () => {
     const phone = createPhone();
     await sendCodes(phone, 5, MINUTE_MS);
     await postCode(server, phone).expect(429);
@@ -67,7 +67,7 @@ describe('behind one trusted proxy', () => {
     expect(response.status).toBe(200);
   });
 
-  it('counts the addresses of one IPv6 /64 network together', async () => {
+  test('counts the addresses of one IPv6 /64 network together', async () => {
     const outcomes = await countConcurrentOutcomes(9, index =>
       postCode(server, createPhone(), `2001:db8::${index + 1}`),
     );
@@ -75,7 +75,7 @@ describe('behind one trusted proxy', () => {
     expect(outcomes).toEqual({ ok: 6, rate_limited: 3 });
   });
 
-  it('limits the daily total across addresses', async () => {
+  test('limits the daily total across addresses', async () => {
     const outcomes = await countConcurrentOutcomes(20, index =>
       postCode(server, createPhone(), `192.0.2.${index + 1}`),
     );
@@ -83,7 +83,7 @@ describe('behind one trusted proxy', () => {
     expect(outcomes).toEqual({ ok: 15, rate_limited: 5 });
   });
 
-  it('refuses a country outside the allowlist', async () => {
+  test('refuses a country outside the allowlist', async () => {
     expectError(
       await postCode(server, '+33612345678'),
       400,
@@ -96,7 +96,7 @@ describe('behind one trusted proxy', () => {
 describe('without a trusted proxy', () => {
   const server = useTestServer({ smsLimits: SMS_LIMITS });
 
-  it('ignores X-Forwarded-For', async () => {
+  test('ignores X-Forwarded-For', async () => {
     const outcomes = await countConcurrentOutcomes(9, index =>
       postCode(server, createPhone(), `192.0.2.${index + 1}`),
     );

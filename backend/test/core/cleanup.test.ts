@@ -1,4 +1,4 @@
-import { describe, expect, it } from 'vitest';
+import { describe, expect, test } from 'vitest';
 
 import { DAY_MS } from '../../src/core/clock.js';
 import { dumpTables } from '../support/catalogue.js';
@@ -19,7 +19,7 @@ async function runMaintenanceAfter(dayCount: number) {
 }
 
 describe('maintenance', () => {
-  it('deletes expired codes, sessions and counters', async () => {
+  test('deletes expired codes, sessions and counters', async () => {
     await createPendingRequest(server);
     await requestCode(server, createPhone());
 
@@ -32,7 +32,7 @@ describe('maintenance', () => {
     });
   });
 
-  it('keeps every row that has not expired', async () => {
+  test('keeps every row that has not expired', async () => {
     await createPendingRequest(server);
     await requestCode(server, createPhone());
     const expectedRows = await dumpTables(server);
@@ -42,7 +42,7 @@ describe('maintenance', () => {
     expect(await dumpTables(server)).toEqual(expectedRows);
   });
 
-  it('deletes both copies of an expired link request', async () => {
+  test('deletes both copies of an expired link request', async () => {
     const { sender, recipient } = await createPendingRequest(server);
 
     await runMaintenanceAfter(30);
@@ -51,7 +51,7 @@ describe('maintenance', () => {
     expect(await pullRecords(recipient, 'linkRequest')).toEqual([]);
   });
 
-  it('keeps a decline in effect after its request has expired', async () => {
+  test('keeps a decline in effect after its request has expired', async () => {
     const { sender, recipient, senderFriendId, requestId } =
       await createPendingRequest(server);
     server.clock.advanceBy(20 * DAY_MS);
@@ -65,7 +65,7 @@ describe('maintenance', () => {
     ]);
   });
 
-  it('keeps a link after deleting its accepted request', async () => {
+  test('keeps a link after deleting its accepted request', async () => {
     const { sender, recipient } = await createLinkedUsers(server);
 
     await runMaintenanceAfter(60);

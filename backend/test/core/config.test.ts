@@ -1,7 +1,7 @@
 import { readFileSync } from 'node:fs';
 import { parseEnv } from 'node:util';
 
-import { describe, expect, it } from 'vitest';
+import { describe, expect, test } from 'vitest';
 
 import { loadConfig } from '../../src/core/config.js';
 
@@ -16,13 +16,13 @@ const ENVIRONMENT = {
 };
 
 describe('loadConfig', () => {
-  it.each(Object.keys(ENVIRONMENT))('requires %s', name => {
+  test.each(Object.keys(ENVIRONMENT))('requires %s', name => {
     expect(() => loadConfig({ ...ENVIRONMENT, [name]: '' })).toThrow(
       `Invalid configuration: ${name} is required`,
     );
   });
 
-  it('names a short secret without quoting it', () => {
+  test('names a short secret without quoting it', () => {
     const environment = { ...ENVIRONMENT, HMAC_SECRET: 'hunter2' };
 
     expect(() => loadConfig(environment)).toThrow(
@@ -30,14 +30,14 @@ describe('loadConfig', () => {
     );
   });
 
-  it('limits a phone to 5 codes an hour and 10 a day', () => {
+  test('limits a phone to 5 codes an hour and 10 a day', () => {
     expect(loadConfig(ENVIRONMENT).smsLimits).toMatchObject({
       perPhoneHourly: 5,
       perPhoneDaily: 10,
     });
   });
 
-  it('reads a country list with spaces, lower case and a trailing comma', () => {
+  test('reads a country list with spaces, lower case and a trailing comma', () => {
     const { smsLimits } = loadConfig({
       ...ENVIRONMENT,
       SMS_ALLOWED_COUNTRIES: 'us, GB,',
@@ -46,13 +46,13 @@ describe('loadConfig', () => {
     expect(smsLimits.allowedCountries).toEqual(['US', 'GB']);
   });
 
-  it('rejects an unknown country code', () => {
+  test('rejects an unknown country code', () => {
     expect(() =>
       loadConfig({ ...ENVIRONMENT, SMS_ALLOWED_COUNTRIES: 'UK' }),
     ).toThrow('SMS_ALLOWED_COUNTRIES');
   });
 
-  it('has the defaults that .env.example shows', () => {
+  test('has the defaults that .env.example shows', () => {
     const example = parseEnv(
       readFileSync(new URL('../../.env.example', import.meta.url), 'utf8'),
     );

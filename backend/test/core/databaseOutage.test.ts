@@ -1,5 +1,5 @@
 import { sql } from 'drizzle-orm';
-import { describe, expect, it } from 'vitest';
+import { describe, expect, test } from 'vitest';
 
 import { runAdminStatement } from '../../dev/databases.js';
 import { createDatabase } from '../../src/db/client.js';
@@ -33,15 +33,18 @@ async function runDuringOutage<T>(work: () => PromiseLike<T>): Promise<T> {
 }
 
 describe('a database outage', () => {
-  it.each(['/health', '/sync/pull'])('makes GET %s answer 503', async path => {
-    const user = await createTestUser(server);
+  test.each(['/health', '/sync/pull'])(
+    'makes GET %s answer 503',
+    async path => {
+      const user = await createTestUser(server);
 
-    const response = await runDuringOutage(() => user.get(path));
+      const response = await runDuringOutage(() => user.get(path));
 
-    expectError(response, 503, 'service_unavailable');
-  });
+      expectError(response, 503, 'service_unavailable');
+    },
+  );
 
-  it('ends without a restart of the server', async () => {
+  test('ends without a restart of the server', async () => {
     const user = await createTestUser(server);
 
     await runDuringOutage(() => user.get('/health'));
@@ -51,7 +54,7 @@ describe('a database outage', () => {
     );
   });
 
-  it('fails an open transaction as unavailable', async () => {
+  test('fails an open transaction as unavailable', async () => {
     const error = await server.dependencies.database
       .transaction(transaction =>
         runDuringOutage(() => transaction.execute(sql`select 1`)),
@@ -61,7 +64,7 @@ describe('a database outage', () => {
     expect(isDatabaseUnavailableError(error)).toBe(true);
   });
 
-  it('frees the pool slot of a client that its holder never releases', async () => {
+  test('frees the pool slot of a client that its holder never releases', async () => {
     const { config, logger } = server.dependencies;
     const pool = createDatabase(config.databaseUrl, 1, logger).$client;
     await pool.connect();

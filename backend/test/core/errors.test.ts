@@ -1,4 +1,4 @@
-import { describe, expect, it, vi } from 'vitest';
+import { describe, expect, test, vi } from 'vitest';
 
 import { LIMITS } from '../../src/schemas/limits.js';
 import { expectError } from '../support/responses.js';
@@ -21,7 +21,7 @@ function postRawBody(body: string, headers: Record<string, string> = {}) {
 }
 
 describe('an error response', () => {
-  it('names the path of an unknown route', async () => {
+  test('names the path of an unknown route', async () => {
     expectError(
       await createClient(server).get('/feed'),
       404,
@@ -30,7 +30,7 @@ describe('an error response', () => {
     );
   });
 
-  it('names the path when its percent-encoding is invalid', async () => {
+  test('names the path when its percent-encoding is invalid', async () => {
     const user = await createTestUser(server);
 
     expectError(
@@ -41,14 +41,14 @@ describe('an error response', () => {
     );
   });
 
-  it.each(['{"phone":', '"text"', '[]', 'phone=1'])(
+  test.each(['{"phone":', '"text"', '[]', 'phone=1'])(
     'names the body for %s',
     async body => {
       expectError(await postRawBody(body), 400, 'validation_failed', 'body');
     },
   );
 
-  it.each<Record<string, string>>([
+  test.each<Record<string, string>>([
     { 'Content-Encoding': 'gzip' },
     { 'Content-Encoding': 'unknown' },
     { 'Content-Type': 'application/json; charset=latin1' },
@@ -61,13 +61,13 @@ describe('an error response', () => {
     );
   });
 
-  it('names the body when it is too large', async () => {
+  test('names the body when it is too large', async () => {
     const body = JSON.stringify({ phone: 'x'.repeat(LIMITS.defaultBodyBytes) });
 
     expectError(await postRawBody(body), 413, 'payload_too_large', 'body');
   });
 
-  it('names the required field when there is no body', async () => {
+  test('names the required field when there is no body', async () => {
     expectError(
       await createClient(server).post('/auth/code'),
       400,
@@ -76,7 +76,7 @@ describe('an error response', () => {
     );
   });
 
-  it('hides the message of an unexpected error', async () => {
+  test('hides the message of an unexpected error', async () => {
     vi.spyOn(server.clock, 'getNow').mockImplementationOnce(() => {
       throw new Error('Internal detail');
     });
@@ -98,7 +98,7 @@ describe('the log', () => {
     return findLine() ?? '';
   }
 
-  it('has the route and status under the X-Request-Id of the response', async () => {
+  test('has the route and status under the X-Request-Id of the response', async () => {
     const response = await createClient(server).get('/health');
 
     const line = await waitForRequestLog(response.get('X-Request-Id'));
@@ -109,7 +109,7 @@ describe('the log', () => {
     });
   });
 
-  it('holds no phone number, code or token', async () => {
+  test('holds no phone number, code or token', async () => {
     const user = await createTestUser(server);
     const code = await requestCode(server, user.phone);
     const response = await user.put(`/account/phone?phone=${user.phone}`, {
@@ -128,7 +128,7 @@ describe('the log', () => {
     }
   });
 
-  it('has the SQLSTATE of a failed query and none of its values', async () => {
+  test('has the SQLSTATE of a failed query and none of its values', async () => {
     const user = await createTestUser(server);
     await server.dependencies.database.execute(
       "alter table users add check (display_name not like 'Private%')",

@@ -1,4 +1,4 @@
-import { describe, expect, it, vi } from 'vitest';
+import { describe, expect, test, vi } from 'vitest';
 
 import { startTestServer, useTestServer } from '../support/server.js';
 import { connectSocket } from '../support/sockets.js';
@@ -7,7 +7,7 @@ import { createClient, createPhone, createTestUser } from '../support/users.js';
 const server = useTestServer();
 
 describe('closing the server', () => {
-  it('finishes a request in progress', async () => {
+  test('finishes a request in progress', async () => {
     const closingServer = await startTestServer(server.dependencies.config);
     let closing: Promise<void> | undefined;
     vi.spyOn(closingServer.smsSender, 'sendCode').mockImplementation(
@@ -32,7 +32,7 @@ describe('closing the server', () => {
     expect(response.status).toBe(200);
   });
 
-  it('closes sockets in a way that makes clients reconnect', async () => {
+  test('closes sockets in a way that makes clients reconnect', async () => {
     const closingServer = await startTestServer(server.dependencies.config);
     const { socket } = await connectSocket(
       closingServer,

@@ -1,4 +1,4 @@
-import { describe, expect, it, onTestFinished } from 'vitest';
+import { describe, expect, test, onTestFinished } from 'vitest';
 
 import {
   createTestDatabase,
@@ -12,7 +12,7 @@ import {
 import { createClient } from '../support/users.js';
 
 describe('the dev entry', () => {
-  it('creates its database and signs a test login in with the code from /dev/sms', async () => {
+  test('creates its database and signs a test login in with the code from /dev/sms', async () => {
     const database = reserveTestDatabase();
     onTestFinished(database.drop);
     const client = createClient(await startDevProcess(database.url));
@@ -29,7 +29,7 @@ describe('the dev entry', () => {
     expect(response.body.user.displayName).toBe('Alex Rivera');
   });
 
-  it('names the fix in one line when PostgreSQL is unreachable', async () => {
+  test('names the fix in one line when PostgreSQL is unreachable', async () => {
     const { output, exitCode } = spawnEntry('dev/main.ts', {
       DATABASE_URL: 'postgres://fondly@localhost/fondly?host=/nonexistent',
     });
@@ -59,20 +59,20 @@ describe('the production entry', () => {
     return { client, stop };
   }
 
-  it('refuses to start without its secrets', async () => {
+  test('refuses to start without its secrets', async () => {
     const { output, exitCode } = spawnEntry('src/main.ts', { HMAC_SECRET: '' });
 
     expect(await exitCode).toBe(1);
     expect(output.stderr).toContain('HMAC_SECRET is required');
   });
 
-  it('has no dev routes', async () => {
+  test('has no dev routes', async () => {
     const { client } = await startProductionServer();
 
     expect((await client.get('/dev/sms')).status).toBe(404);
   });
 
-  it('exits with code 0 on SIGTERM', async () => {
+  test('exits with code 0 on SIGTERM', async () => {
     const { stop } = await startProductionServer();
 
     expect(await stop()).toBe(0);

@@ -1,4 +1,4 @@
-import { beforeAll, describe, expect, it } from 'vitest';
+import { beforeAll, describe, expect, test } from 'vitest';
 
 import { addSampleAccounts } from '../../dev/samples/sampleAccounts.js';
 import { syncStateSchema } from '../../src/schemas/records/common.js';
@@ -12,7 +12,7 @@ const server = useTestServer();
 describe('the sample accounts', () => {
   beforeAll(() => addSampleAccounts(server.dependencies));
 
-  it('give the main login 24 active friends, 6 of them linked', async () => {
+  test('give the main login 24 active friends, 6 of them linked', async () => {
     const friends = await pullRecords(
       await signIn(server, '+12025550123'),
       'friend',
@@ -26,7 +26,7 @@ describe('the sample accounts', () => {
     );
   });
 
-  it('give the main login a borrowing in every sync state', async () => {
+  test('give the main login a borrowing in every sync state', async () => {
     const borrowings = await pullRecords(
       await signIn(server, '+12025550123'),
       'borrowing',
@@ -37,7 +37,7 @@ describe('the sample accounts', () => {
     );
   });
 
-  it('are not added twice', async () => {
+  test('are not added twice', async () => {
     const expectedRows = await dumpTables(server);
 
     await addSampleAccounts(server.dependencies);

@@ -1,5 +1,5 @@
 import { eq } from 'drizzle-orm';
-import { describe, expect, it } from 'vitest';
+import { describe, expect, test } from 'vitest';
 
 import { DAY_MS } from '../../src/core/clock.js';
 import { users } from '../../src/db/schema/users.js';
@@ -18,7 +18,7 @@ import { createTestUser } from '../support/users.js';
 const server = useTestServer();
 
 describe('accepting a link request', () => {
-  it("links the sender's friend record", async () => {
+  test("links the sender's friend record", async () => {
     const { sender, recipient } = await createLinkedUsers(server);
 
     expect(await pullRecords(sender, 'friend')).toMatchObject([
@@ -26,7 +26,7 @@ describe('accepting a link request', () => {
     ]);
   });
 
-  it("links the recipient's friend record with the sender's number", async () => {
+  test("links the recipient's friend record with the sender's number", async () => {
     const { sender, recipient, requestId } = await createPendingRequest(server);
     const { id } = await createFriend(server, recipient, {
       phone: sender.phone,
@@ -39,7 +39,7 @@ describe('accepting a link request', () => {
     ]);
   });
 
-  it('treats a JSON null body as an absent one', async () => {
+  test('treats a JSON null body as an absent one', async () => {
     const { recipient, requestId } = await createPendingRequest(server);
 
     const response = await recipient
@@ -50,7 +50,7 @@ describe('accepting a link request', () => {
     expect(response.status).toBe(200);
   });
 
-  it('links the friend record that the recipient chose', async () => {
+  test('links the friend record that the recipient chose', async () => {
     const { sender, recipient, recipientFriendId } =
       await createLinkedUsers(server);
 
@@ -59,7 +59,7 @@ describe('accepting a link request', () => {
     ]);
   });
 
-  it('creates a friend record when none has the number', async () => {
+  test('creates a friend record when none has the number', async () => {
     const { sender, recipient, requestId } = await createPendingRequest(server);
 
     await recipient
@@ -77,7 +77,7 @@ describe('accepting a link request', () => {
     ]);
   });
 
-  it('creates one friend and one notification when repeated concurrently', async () => {
+  test('creates one friend and one notification when repeated concurrently', async () => {
     const { sender, recipient, senderFriendId, requestId } =
       await createPendingRequest(server);
 
@@ -95,7 +95,7 @@ describe('accepting a link request', () => {
     ]);
   });
 
-  it('does not link again when repeated after an unlink', async () => {
+  test('does not link again when repeated after an unlink', async () => {
     const { sender, recipient, senderFriendId, requestId } =
       await createLinkedUsers(server);
     await sender.delete(`/friends/${senderFriendId}/link`).expect(200);
@@ -107,7 +107,7 @@ describe('accepting a link request', () => {
     ]);
   });
 
-  it('links both sides or neither when it races with a cancellation', async () => {
+  test('links both sides or neither when it races with a cancellation', async () => {
     const { sender, recipient, requestId } = await createPendingRequest(server);
 
     const [acceptance, cancellation] = await Promise.all([
@@ -125,7 +125,7 @@ describe('accepting a link request', () => {
     );
   });
 
-  it('is refused after 30 days', async () => {
+  test('is refused after 30 days', async () => {
     const { recipient, requestId } = await createPendingRequest(server);
     server.clock.advanceBy(30 * DAY_MS);
 
@@ -136,7 +136,7 @@ describe('accepting a link request', () => {
     );
   });
 
-  it('is refused after a decline', async () => {
+  test('is refused after a decline', async () => {
     const { recipient, requestId } = await createPendingRequest(server);
     await recipient.post(`/links/${requestId}/decline`).expect(200);
 
@@ -147,7 +147,7 @@ describe('accepting a link request', () => {
     );
   });
 
-  it('is refused for a friend record that is linked to another member', async () => {
+  test('is refused for a friend record that is linked to another member', async () => {
     const { recipient, requestId } = await createPendingRequest(server);
     const { recipientFriendId } = await linkUsers(
       server,
@@ -162,7 +162,7 @@ describe('accepting a link request', () => {
     expectError(response, 409, 'already_linked', 'friendId');
   });
 
-  it("is refused when the sender's friend record was linked to another member meanwhile", async () => {
+  test("is refused when the sender's friend record was linked to another member meanwhile", async () => {
     const { sender, recipient, senderFriendId, requestId } =
       await createPendingRequest(server);
     const otherRequest = await requestLink(
@@ -183,7 +183,7 @@ describe('accepting a link request', () => {
     );
   });
 
-  it('is refused when a new friend would exceed the account limit', async () => {
+  test('is refused when a new friend would exceed the account limit', async () => {
     const { recipient, requestId } = await createPendingRequest(server);
     await server.dependencies.database
       .update(users)

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
-import { describe, expect, it } from 'vitest';
+import { describe, expect, test } from 'vitest';
 
 import { DAY_MS } from '../../src/core/clock.js';
 import { computeSha256 } from '../../src/core/hashing.js';
@@ -38,7 +38,7 @@ async function createUserWithLookups(lookupCount: number) {
 }
 
 describe('discovery', () => {
-  it("returns the members' hashes and nothing else", async () => {
+  test("returns the members' hashes and nothing else", async () => {
     const [user, member] = [
       await createTestUser(server),
       await createTestUser(server),
@@ -54,7 +54,7 @@ describe('discovery', () => {
     expect(body).toEqual({ matchedPhoneHashes: [memberHash] });
   });
 
-  it('omits an undiscoverable member', async () => {
+  test('omits an undiscoverable member', async () => {
     const user = await createTestUser(server);
     const member = await createTestUser(server, { isDiscoverable: false });
 
@@ -65,7 +65,7 @@ describe('discovery', () => {
     expect(body).toEqual({ matchedPhoneHashes: [] });
   });
 
-  it('omits the caller', async () => {
+  test('omits the caller', async () => {
     const user = await createTestUser(server);
 
     const { body } = await postMatch(user, [
@@ -75,7 +75,7 @@ describe('discovery', () => {
     expect(body).toEqual({ matchedPhoneHashes: [] });
   });
 
-  it('accepts an empty list', async () => {
+  test('accepts an empty list', async () => {
     const { body } = await postMatch(await createTestUser(server), []);
 
     expect(body).toEqual({ matchedPhoneHashes: [] });
@@ -83,7 +83,7 @@ describe('discovery', () => {
 });
 
 describe('the discovery limit', () => {
-  it('refuses number 2,501 until the window has passed', async () => {
+  test('refuses number 2,501 until the window has passed', async () => {
     const { user } = await createUserWithLookups(2_500);
     server.clock.advanceBy(29 * DAY_MS);
 
@@ -93,27 +93,27 @@ describe('the discovery limit', () => {
     expect(response.get('Retry-After')).toBe('86400');
   });
 
-  it('does not count a repeated number', async () => {
+  test('does not count a repeated number', async () => {
     const { user, hashes } = await createUserWithLookups(2_500);
 
     expect((await postMatch(user, hashes)).status).toBe(200);
   });
 
-  it('does not count a refused batch', async () => {
+  test('does not count a refused batch', async () => {
     const { user } = await createUserWithLookups(2_490);
     await postMatch(user, createHashes(11)).expect(429);
 
     expect((await postMatch(user, createHashes(10))).status).toBe(200);
   });
 
-  it('frees a number after 30 days', async () => {
+  test('frees a number after 30 days', async () => {
     const { user } = await createUserWithLookups(2_500);
     server.clock.advanceBy(30 * DAY_MS);
 
     expect((await postMatch(user, createHashes(1))).status).toBe(200);
   });
 
-  it('counts a number again when it is repeated after 30 days', async () => {
+  test('counts a number again when it is repeated after 30 days', async () => {
     const { user, hashes } = await createUserWithLookups(2_500);
     server.clock.advanceBy(30 * DAY_MS);
     await postMatch(user, hashes).expect(200);
@@ -125,7 +125,7 @@ describe('the discovery limit', () => {
     );
   });
 
-  it('is exact under concurrent requests', async () => {
+  test('is exact under concurrent requests', async () => {
     const user = await createTestUser(server);
 
     const outcomes = await countConcurrentOutcomes(8, () =>
@@ -135,7 +135,7 @@ describe('the discovery limit', () => {
     expect(outcomes).toEqual({ ok: 5, discovery_limit_reached: 3 });
   });
 
-  it('survives account deletion', async () => {
+  test('survives account deletion', async () => {
     const { user } = await createUserWithLookups(2_500);
     await deleteAccount(server, user);
 
@@ -147,7 +147,7 @@ describe('the discovery limit', () => {
     expectError(response, 429, 'discovery_limit_reached');
   });
 
-  it('counts a link request that finds no member', async () => {
+  test('counts a link request that finds no member', async () => {
     const { user } = await createUserWithLookups(2_499);
     const friend = await createFriend(server, user, { phone: createPhone() });
     await user.post('/links', { friendId: friend.id }).expect(404);
@@ -159,7 +159,7 @@ describe('the discovery limit', () => {
     );
   });
 
-  it('refuses a link request to a new number', async () => {
+  test('refuses a link request to a new number', async () => {
     const { user } = await createUserWithLookups(2_500);
     const friend = await createFriend(server, user, {
       phone: (await createTestUser(server)).phone,

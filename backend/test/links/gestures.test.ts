@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
-import { describe, expect, it } from 'vitest';
+import { describe, expect, test } from 'vitest';
 
 import { HOUR_MS } from '../../src/core/clock.js';
 import { pullChanges } from '../support/changes.js';
@@ -22,7 +22,7 @@ function sendGestures(sender: TestUser, friendId: string, count: number) {
 }
 
 describe('a gesture', () => {
-  it("arrives with the recipient's own friend id", async () => {
+  test("arrives with the recipient's own friend id", async () => {
     const { sender, recipient, senderFriendId, recipientFriendId } =
       await createLinkedUsers(server);
 
@@ -38,7 +38,7 @@ describe('a gesture', () => {
     ]);
   });
 
-  it('is pushed to each device with only its type and id', async () => {
+  test('is pushed to each device with only its type and id', async () => {
     const { sender, recipient, senderFriendId } =
       await createLinkedUsers(server);
     const devices = [
@@ -55,7 +55,7 @@ describe('a gesture', () => {
     ).toEqual([expectedPayloads, expectedPayloads]);
   });
 
-  it('gives the sender no receipt or logged contact', async () => {
+  test('gives the sender no receipt or logged contact', async () => {
     const { sender, senderFriendId } = await createLinkedUsers(server);
     const expectedChanges = await pullChanges(sender);
 
@@ -65,7 +65,7 @@ describe('a gesture', () => {
     expect(await pullChanges(sender)).toEqual(expectedChanges);
   });
 
-  it('is stored and pushed once when its id is repeated', async () => {
+  test('is stored and pushed once when its id is repeated', async () => {
     const { sender, recipient, senderFriendId } =
       await createLinkedUsers(server);
     const id = randomUUID();
@@ -83,7 +83,7 @@ describe('a gesture', () => {
     ).toHaveLength(1);
   });
 
-  it('needs an accepted link', async () => {
+  test('needs an accepted link', async () => {
     const { sender, senderFriendId } = await createPendingRequest(server);
 
     expectError(await postGesture(sender, senderFriendId), 409, 'not_linked');
@@ -91,7 +91,7 @@ describe('a gesture', () => {
 });
 
 describe('the gesture limit', () => {
-  it('admits exactly 10 of 25 concurrent gestures', async () => {
+  test('admits exactly 10 of 25 concurrent gestures', async () => {
     const { sender, recipient, senderFriendId } =
       await createLinkedUsers(server);
 
@@ -102,7 +102,7 @@ describe('the gesture limit', () => {
     expect(await pullRecords(recipient, 'gesture')).toHaveLength(10);
   });
 
-  it('frees each gesture 24 hours after it was sent', async () => {
+  test('frees each gesture 24 hours after it was sent', async () => {
     const { sender, senderFriendId } = await createLinkedUsers(server);
     await sendGestures(sender, senderFriendId, 3);
     server.clock.advanceBy(20 * HOUR_MS);
@@ -115,7 +115,7 @@ describe('the gesture limit', () => {
     });
   });
 
-  it('is separate for each direction', async () => {
+  test('is separate for each direction', async () => {
     const { sender, recipient, senderFriendId, recipientFriendId } =
       await createLinkedUsers(server);
     await sendGestures(sender, senderFriendId, 10);
@@ -123,7 +123,7 @@ describe('the gesture limit', () => {
     expect((await postGesture(recipient, recipientFriendId)).status).toBe(200);
   });
 
-  it('is separate for each recipient', async () => {
+  test('is separate for each recipient', async () => {
     const { sender, senderFriendId } = await createLinkedUsers(server);
     const otherLink = await linkUsers(
       server,
@@ -137,7 +137,7 @@ describe('the gesture limit', () => {
     );
   });
 
-  it('is not reset by linking again', async () => {
+  test('is not reset by linking again', async () => {
     const { sender, recipient, senderFriendId } =
       await createLinkedUsers(server);
     await sendGestures(sender, senderFriendId, 10);

@@ -1,4 +1,4 @@
-import { describe, expect, it } from 'vitest';
+import { describe, expect, test } from 'vitest';
 
 import { DAY_MS } from '../../src/core/clock.js';
 import { pullChanges } from '../support/changes.js';
@@ -25,13 +25,13 @@ describe('resending a request', () => {
     return { recipient, id, firstSentAt };
   }
 
-  it('within 30 days of a cancelled one sends no push', async () => {
+  test('within 30 days of a cancelled one sends no push', async () => {
     const { recipient } = await resendAfterDays(29);
 
     expect(server.pushSender.getPayloads(recipient.pushToken)).toHaveLength(1);
   });
 
-  it("within 30 days delivers it with the first request's createdAt", async () => {
+  test("within 30 days delivers it with the first request's createdAt", async () => {
     const { recipient, id, firstSentAt } = await resendAfterDays(29);
 
     expect(await pullRecords(recipient, 'linkRequest')).toMatchObject([
@@ -39,13 +39,13 @@ describe('resending a request', () => {
     ]);
   });
 
-  it('after 30 days sends a push', async () => {
+  test('after 30 days sends a push', async () => {
     const { recipient } = await resendAfterDays(30);
 
     expect(server.pushSender.getPayloads(recipient.pushToken)).toHaveLength(2);
   });
 
-  it('after an unlink sends a push', async () => {
+  test('after an unlink sends a push', async () => {
     const { sender, recipient, senderFriendId } =
       await createLinkedUsers(server);
     await sender.delete(`/friends/${senderFriendId}/link`).expect(200);
@@ -76,13 +76,13 @@ describe('the limit of 20 requests a day to one member', () => {
     return sender.post('/links', { friendId: senderFriendId });
   }
 
-  it('refuses the 21st', async () => {
+  test('refuses the 21st', async () => {
     const response = await resendPastLimit(await createPendingRequest(server));
 
     expectError(response, 429, 'rate_limited');
   });
 
-  it('is the same for a blocked sender', async () => {
+  test('is the same for a blocked sender', async () => {
     const request = await createPendingRequest(server);
     await request.recipient
       .post('/blocks', { userId: request.sender.id })
@@ -91,7 +91,7 @@ describe('the limit of 20 requests a day to one member', () => {
     expectError(await resendPastLimit(request), 429, 'rate_limited');
   });
 
-  it('does not count the retry of an open request', async () => {
+  test('does not count the retry of an open request', async () => {
     const request = await createPendingRequest(server);
     const expectedId = await resendUpToLimit(request);
 
@@ -113,7 +113,7 @@ describe('declining a request', () => {
     return request;
   }
 
-  it('changes nothing for the sender', async () => {
+  test('changes nothing for the sender', async () => {
     const { sender, recipient, requestId } = await createPendingRequest(server);
     const expectedChanges = await pullChanges(sender);
 
@@ -123,7 +123,7 @@ describe('declining a request', () => {
     expect(server.pushSender.getPayloads(sender.pushToken)).toEqual([]);
   });
 
-  it('can be repeated', async () => {
+  test('can be repeated', async () => {
     const { recipient, requestId } = await createDeclinedRequest();
 
     expect((await recipient.post(`/links/${requestId}/decline`)).status).toBe(
@@ -131,7 +131,7 @@ describe('declining a request', () => {
     );
   });
 
-  it('silences a new request within 30 days', async () => {
+  test('silences a new request within 30 days', async () => {
     const { sender, recipient, senderFriendId, requestId } =
       await createDeclinedRequest();
     await sender.delete(`/links/${requestId}`).expect(200);
@@ -147,7 +147,7 @@ describe('declining a request', () => {
     expect(server.pushSender.getPayloads(recipient.pushToken)).toHaveLength(1);
   });
 
-  it('does not silence a request after 30 days', async () => {
+  test('does not silence a request after 30 days', async () => {
     const { sender, recipient, senderFriendId } = await createDeclinedRequest();
     server.clock.advanceBy(30 * DAY_MS);
 
@@ -159,7 +159,7 @@ describe('declining a request', () => {
     });
   });
 
-  it('still lets the recipient link by sending a request', async () => {
+  test('still lets the recipient link by sending a request', async () => {
     const { sender, recipient } = await createDeclinedRequest();
 
     await requestLink(server, recipient, sender);

@@ -1,4 +1,4 @@
-import { describe, expect, it } from 'vitest';
+import { describe, expect, test } from 'vitest';
 
 import { DAY_MS } from '../../src/core/clock.js';
 import {
@@ -20,7 +20,7 @@ import { createPhone, createTestUser } from '../support/users.js';
 const server = useTestServer();
 
 describe('sending a link request', () => {
-  it("shows the recipient the sender's name and number, and not the sender's friend id", async () => {
+  test("shows the recipient the sender's name and number, and not the sender's friend id", async () => {
     const { sender, recipient, requestId } = await createPendingRequest(server);
 
     expect(await pullRecords(recipient, 'linkRequest')).toMatchObject([
@@ -34,7 +34,7 @@ describe('sending a link request', () => {
     ]);
   });
 
-  it('links nobody before it is accepted', async () => {
+  test('links nobody before it is accepted', async () => {
     const { sender } = await createPendingRequest(server);
 
     expect(await pullRecords(sender, 'friend')).toMatchObject([
@@ -42,7 +42,7 @@ describe('sending a link request', () => {
     ]);
   });
 
-  it('notifies the recipient once when repeated', async () => {
+  test('notifies the recipient once when repeated', async () => {
     const { sender, recipient, senderFriendId, requestId } =
       await createPendingRequest(server);
 
@@ -56,7 +56,7 @@ describe('sending a link request', () => {
     ]);
   });
 
-  it('returns the accepted request when repeated after linking', async () => {
+  test('returns the accepted request when repeated after linking', async () => {
     const { sender, senderFriendId, requestId } =
       await createLinkedUsers(server);
 
@@ -66,7 +66,7 @@ describe('sending a link request', () => {
     });
   });
 
-  it("gives the same 404 for a non-member, an undiscoverable member and one's own number", async () => {
+  test("gives the same 404 for a non-member, an undiscoverable member and one's own number", async () => {
     const sender = await createTestUser(server);
     const hiddenMember = await createTestUser(server, {
       isDiscoverable: false,
@@ -83,7 +83,7 @@ describe('sending a link request', () => {
     expect(responseTexts.size).toBe(1);
   });
 
-  it('names friendId when the friend has no number', async () => {
+  test('names friendId when the friend has no number', async () => {
     const sender = await createTestUser(server);
     const friend = await createFriend(server, sender, { phone: null });
 
@@ -95,7 +95,7 @@ describe('sending a link request', () => {
     );
   });
 
-  it('refuses a second friend record of a linked member', async () => {
+  test('refuses a second friend record of a linked member', async () => {
     const { sender, recipient } = await createLinkedUsers(server);
     const duplicate = await createFriend(server, sender, {
       phone: recipient.phone,
@@ -108,7 +108,7 @@ describe('sending a link request', () => {
     );
   });
 
-  it('replaces the request from another friend record with the same number', async () => {
+  test('replaces the request from another friend record with the same number', async () => {
     const { sender, recipient } = await createPendingRequest(server);
 
     const { requestId } = await requestLink(server, sender, recipient);
@@ -120,7 +120,7 @@ describe('sending a link request', () => {
 });
 
 describe('crossed requests', () => {
-  it('link at once', async () => {
+  test('link at once', async () => {
     const { sender, recipient } = await createPendingRequest(server);
 
     await requestLink(server, recipient, sender);
@@ -133,7 +133,7 @@ describe('crossed requests', () => {
     ]);
   });
 
-  it('leave no request pending when sent concurrently', async () => {
+  test('leave no request pending when sent concurrently', async () => {
     const [ada, ben] = [
       await createTestUser(server),
       await createTestUser(server),
@@ -153,7 +153,7 @@ describe('crossed requests', () => {
     );
   });
 
-  it('link when the first sender is undiscoverable', async () => {
+  test('link when the first sender is undiscoverable', async () => {
     const { sender, recipient } = await createPendingRequest(server);
     await sender.patch('/account', { isDiscoverable: false }).expect(200);
 
@@ -164,7 +164,7 @@ describe('crossed requests', () => {
     ]);
   });
 
-  it('do not link when the first has expired', async () => {
+  test('do not link when the first has expired', async () => {
     const { sender, recipient } = await createPendingRequest(server);
     server.clock.advanceBy(30 * DAY_MS);
 
@@ -177,7 +177,7 @@ describe('crossed requests', () => {
 });
 
 describe('a request is cancelled', () => {
-  it('by its sender, on both sides', async () => {
+  test('by its sender, on both sides', async () => {
     const { sender, recipient, requestId } = await createPendingRequest(server);
 
     await sender.delete(`/links/${requestId}`).expect(200);
@@ -186,14 +186,14 @@ describe('a request is cancelled', () => {
     expect(await pullRecords(recipient, 'linkRequest')).toEqual([]);
   });
 
-  it('a second time without an error', async () => {
+  test('a second time without an error', async () => {
     const { sender, requestId } = await createPendingRequest(server);
     await sender.delete(`/links/${requestId}`).expect(200);
 
     expect((await sender.delete(`/links/${requestId}`)).status).toBe(200);
   });
 
-  it("by a change of the friend's number", async () => {
+  test("by a change of the friend's number", async () => {
     const { sender, recipient, senderFriendId } =
       await createPendingRequest(server);
 
@@ -202,7 +202,7 @@ describe('a request is cancelled', () => {
     expect(await pullRecords(recipient, 'linkRequest')).toEqual([]);
   });
 
-  it('by the deletion of the friend', async () => {
+  test('by the deletion of the friend', async () => {
     const { sender, recipient, senderFriendId } =
       await createPendingRequest(server);
 
@@ -211,7 +211,7 @@ describe('a request is cancelled', () => {
     expect(await pullRecords(recipient, 'linkRequest')).toEqual([]);
   });
 
-  it('by linking the friend to another member', async () => {
+  test('by linking the friend to another member', async () => {
     const { sender, recipient, senderFriendId } =
       await createPendingRequest(server);
     const other = await createTestUser(server);
@@ -224,7 +224,7 @@ describe('a request is cancelled', () => {
     expect(await pullRecords(recipient, 'linkRequest')).toEqual([]);
   });
 
-  it('only while it is pending', async () => {
+  test('only while it is pending', async () => {
     const { sender, requestId } = await createLinkedUsers(server);
 
     expectError(await sender.delete(`/links/${requestId}`), 409, 'not_pending');

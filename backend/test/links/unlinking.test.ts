@@ -1,4 +1,4 @@
-import { describe, expect, it } from 'vitest';
+import { describe, expect, test } from 'vitest';
 
 import { pullChanges } from '../support/changes.js';
 import {
@@ -23,7 +23,7 @@ const UNLINKED_FRIEND = { linkedUserId: null, linkedBirthday: null };
 const SHARED_BIRTHDAY = { birthday: '1990-08-01', shareBirthday: true };
 
 describe('a link', () => {
-  it('ends on both sides, with the shared birthday, on unlink', async () => {
+  test('ends on both sides, with the shared birthday, on unlink', async () => {
     const { sender, recipient, senderFriendId } = await createLinkedUsers(
       server,
       SHARED_BIRTHDAY,
@@ -39,7 +39,7 @@ describe('a link', () => {
     ]);
   });
 
-  it('can be ended by both sides at once', async () => {
+  test('can be ended by both sides at once', async () => {
     const { sender, recipient, senderFriendId, recipientFriendId } =
       await createLinkedUsers(server);
 
@@ -51,7 +51,7 @@ describe('a link', () => {
     expect(responses.map(response => response.status)).toEqual([200, 200]);
   });
 
-  it('ends when the friend is deleted', async () => {
+  test('ends when the friend is deleted', async () => {
     const { sender, recipient, senderFriendId } = await createLinkedUsers(
       server,
       SHARED_BIRTHDAY,
@@ -64,7 +64,7 @@ describe('a link', () => {
     ]);
   });
 
-  it("survives a change of the friend's number", async () => {
+  test("survives a change of the friend's number", async () => {
     const { sender, recipient, senderFriendId } =
       await createLinkedUsers(server);
 
@@ -75,7 +75,7 @@ describe('a link', () => {
     ]);
   });
 
-  it('can be made again after an unlink', async () => {
+  test('can be made again after an unlink', async () => {
     const { sender, recipient, senderFriendId, recipientFriendId } =
       await createLinkedUsers(server);
     await sender.delete(`/friends/${senderFriendId}/link`).expect(200);
@@ -100,7 +100,7 @@ describe('blocking', () => {
     return request;
   }
 
-  it('declines the request of a requester', async () => {
+  test('declines the request of a requester', async () => {
     const { recipient } = await createBlockedRequest();
 
     expect(await pullRecords(recipient, 'linkRequest')).toMatchObject([
@@ -108,7 +108,7 @@ describe('blocking', () => {
     ]);
   });
 
-  it('changes nothing for the requester', async () => {
+  test('changes nothing for the requester', async () => {
     const { sender, recipient } = await createPendingRequest(server);
     const expectedChanges = await pullChanges(sender);
 
@@ -117,7 +117,7 @@ describe('blocking', () => {
     expect(await pullChanges(sender)).toEqual(expectedChanges);
   });
 
-  it('lists the member once, under the name known then', async () => {
+  test('lists the member once, under the name known then', async () => {
     const { sender, recipient } = await createBlockedRequest();
     await sender.patch('/account', { displayName: 'Renamed' }).expect(200);
     await recipient.post('/blocks', { userId: sender.id }).expect(200);
@@ -129,7 +129,7 @@ describe('blocking', () => {
     ]);
   });
 
-  it('ends a link', async () => {
+  test('ends a link', async () => {
     const { sender, recipient } = await createLinkedUsers(server);
 
     await recipient.post('/blocks', { userId: sender.id }).expect(200);
@@ -139,7 +139,7 @@ describe('blocking', () => {
     ]);
   });
 
-  it('silences later requests, which look pending to their sender', async () => {
+  test('silences later requests, which look pending to their sender', async () => {
     const { sender, recipient, senderFriendId } =
       await createLinkedUsers(server);
     await recipient.post('/blocks', { userId: sender.id }).expect(200);
@@ -153,7 +153,7 @@ describe('blocking', () => {
     expect(server.pushSender.getPayloads(recipient.pushToken)).toHaveLength(1);
   });
 
-  it("cancels the blocker's own request", async () => {
+  test("cancels the blocker's own request", async () => {
     const { sender, recipient, senderFriendId } =
       await createLinkedUsers(server);
     await sender.delete(`/friends/${senderFriendId}/link`).expect(200);
@@ -168,7 +168,7 @@ describe('blocking', () => {
     );
   });
 
-  it('is undone by unblocking, after which a new request arrives', async () => {
+  test('is undone by unblocking, after which a new request arrives', async () => {
     const { sender, recipient, senderFriendId, requestId } =
       await createBlockedRequest();
     await sender.delete(`/links/${requestId}`).expect(200);
@@ -181,7 +181,7 @@ describe('blocking', () => {
     ]);
   });
 
-  it("refuses the blocker's own request without shouldUnblock", async () => {
+  test("refuses the blocker's own request without shouldUnblock", async () => {
     const { sender, recipient } = await createBlockedRequest();
     const friend = await createFriend(server, recipient, {
       phone: sender.phone,
@@ -192,7 +192,7 @@ describe('blocking', () => {
     expectError(response, 409, 'member_blocked');
   });
 
-  it("is undone by the blocker's own request with shouldUnblock", async () => {
+  test("is undone by the blocker's own request with shouldUnblock", async () => {
     const { sender, recipient } = await createBlockedRequest();
     const friend = await createFriend(server, recipient, {
       phone: sender.phone,

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { io } from 'socket.io-client';
-import { describe, expect, it, onTestFinished } from 'vitest';
+import { describe, expect, test, onTestFinished } from 'vitest';
 
 import { PROPERTY_OPTIONS, valueArbitrary } from '../support/arbitraries.js';
 import { useTestServer } from '../support/server.js';
@@ -32,7 +32,7 @@ function sendFirstPacket(packet: string): Promise<string> {
 }
 
 describe('a socket handshake', () => {
-  it('is refused with any generated token', async () => {
+  test('is refused with any generated token', async () => {
     await fc.assert(
       fc.asyncProperty(valueArbitrary, async sessionToken => {
         await expect(connectSocket(server, { sessionToken })).rejects.toThrow(
@@ -43,7 +43,7 @@ describe('a socket handshake', () => {
     );
   });
 
-  it.each([
+  test.each([
     ['past the size limit', `0{"token":"${'x'.repeat(4_096)}"}`],
     ['that is not JSON', '0{"token":'],
     ['that is not an object', '0[]'],
@@ -55,7 +55,7 @@ describe('a socket handshake', () => {
     );
   });
 
-  it('gets a 400 for a generated query', async () => {
+  test('gets a 400 for a generated query', async () => {
     await fc.assert(
       fc.asyncProperty(
         fc.dictionary(fc.constantFrom('EIO', 'transport', 'sid'), fc.string()),

@@ -1,13 +1,13 @@
 import { randomUUID } from 'node:crypto';
 
-import { expect, it, vi } from 'vitest';
+import { expect, test, vi } from 'vitest';
 
 import { useTestServer } from '../support/server.js';
 import { createTestUser, signIn } from '../support/users.js';
 
 const server = useTestServer();
 
-it("a failed push does not stop the push to the member's other device", async () => {
+test("a failed push does not stop the push to the member's other device", async () => {
   const user = await createTestUser(server);
   const devices = [user, await signIn(server, user.phone)];
   const payload = { type: 'gesture:new', id: randomUUID() } as const;

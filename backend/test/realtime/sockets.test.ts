@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
-import { describe, expect, it, onTestFinished } from 'vitest';
+import { describe, expect, test, onTestFinished } from 'vitest';
 
 import { DAY_MS } from '../../src/core/clock.js';
 import {
@@ -31,7 +31,7 @@ function expectDisconnection({ socket }: TestSocket) {
 }
 
 describe('a socket', () => {
-  it.each([undefined, 'unknown', { nested: true }])(
+  test.each([undefined, 'unknown', { nested: true }])(
     'is refused with the token %o',
     async sessionToken => {
       await expect(connectSocket(server, { sessionToken })).rejects.toThrow(
@@ -40,7 +40,7 @@ describe('a socket', () => {
     },
   );
 
-  it("receives sync:changed after a write on the member's other device", async () => {
+  test("receives sync:changed after a write on the member's other device", async () => {
     const user = await createTestUser(server);
     const connection = await connectSocket(
       server,
@@ -52,7 +52,7 @@ describe('a socket', () => {
     await expectEvent(connection, 'sync:changed');
   });
 
-  it('receives link:request', async () => {
+  test('receives link:request', async () => {
     const sender = await createTestUser(server);
     const recipient = await createTestUser(server);
     const connection = await connectSocket(server, recipient);
@@ -62,7 +62,7 @@ describe('a socket', () => {
     await expectEvent(connection, 'link:request', { type: 'link:request', id });
   });
 
-  it('receives link:accepted', async () => {
+  test('receives link:accepted', async () => {
     const {
       sender,
       recipient,
@@ -78,7 +78,7 @@ describe('a socket', () => {
     });
   });
 
-  it("receives none of other members' events", async () => {
+  test("receives none of other members' events", async () => {
     const stranger = await createTestUser(server);
     const connection = await connectSocket(server, stranger);
     const { sender, senderFriendId } = await createLinkedUsers(server);
@@ -92,7 +92,7 @@ describe('a socket', () => {
     expect(connection.events).toEqual([]);
   });
 
-  it('is closed when the account is deleted', async () => {
+  test('is closed when the account is deleted', async () => {
     const user = await createTestUser(server);
     const connection = await connectSocket(server, user);
 
@@ -101,7 +101,7 @@ describe('a socket', () => {
     await expectDisconnection(connection);
   });
 
-  it('is closed by maintenance only if its session has expired', async () => {
+  test('is closed by maintenance only if its session has expired', async () => {
     const user = await createTestUser(server);
     const expiredConnection = await connectSocket(server, user);
     server.clock.advanceBy(180 * DAY_MS);
@@ -117,7 +117,7 @@ describe('a socket', () => {
 });
 
 describe('a push token', () => {
-  it('receives nothing after logout', async () => {
+  test('receives nothing after logout', async () => {
     const { sender, recipient, senderFriendId } =
       await createLinkedUsers(server);
     const device = await signIn(server, recipient.phone);
@@ -128,7 +128,7 @@ describe('a push token', () => {
     expect(server.pushSender.getPayloads(device.pushToken)).toEqual([]);
   });
 
-  it('receives nothing for its previous account once another registers it', async () => {
+  test('receives nothing for its previous account once another registers it', async () => {
     const { sender, recipient, senderFriendId } =
       await createLinkedUsers(server);
     const { pushToken } = await signIn(server, recipient.phone);
@@ -162,7 +162,7 @@ describe('with two server instances', () => {
     return connection;
   }
 
-  it('a gesture sent through one reaches a member connected to the other', async () => {
+  test('a gesture sent through one reaches a member connected to the other', async () => {
     const { sender, recipient, senderFriendId } =
       await createLinkedUsers(server);
     const connection = await connectToSecondInstance(recipient);
@@ -174,7 +174,7 @@ describe('with two server instances', () => {
     await expectEvent(connection, 'push', { type: 'gesture:new', id });
   });
 
-  it('a session revoked through one loses its socket on the other', async () => {
+  test('a session revoked through one loses its socket on the other', async () => {
     const user = await createTestUser(server);
     const connection = await connectToSecondInstance(user);
 

@@ -1,5 +1,5 @@
 import pg from 'pg';
-import { describe, expect, inject, it, onTestFinished } from 'vitest';
+import { describe, expect, inject, test, onTestFinished } from 'vitest';
 
 import { pullChanges, pullLiveChanges } from '../support/changes.js';
 import { startCluster } from '../support/cluster.js';
@@ -35,7 +35,7 @@ describe('a server that is killed', SUITE_OPTIONS, () => {
     };
   }
 
-  it('under load loses no acknowledged change', async () => {
+  test('under load loses no acknowledged change', async () => {
     const { client, kill, restart } = await startServer();
     const load = new PushLoad(client);
 
@@ -50,7 +50,7 @@ describe('a server that is killed', SUITE_OPTIONS, () => {
     expect(await findLostIds(client, load)).toEqual([]);
   });
 
-  it('halfway through a push stores none of it', async () => {
+  test('halfway through a push stores none of it', async () => {
     const { databaseUrl, client, kill, restart } = await startServer();
     const lockHolder = new pg.Client(databaseUrl);
     await lockHolder.connect();
@@ -78,7 +78,7 @@ describe('a server that is killed', SUITE_OPTIONS, () => {
 
 describe('PostgreSQL restarted under load', SUITE_OPTIONS, () => {
   // An immediate shutdown is a crash: the next start replays the write-ahead log.
-  it.each(['fast', 'immediate'])(
+  test.each(['fast', 'immediate'])(
     'in %s mode loses no acknowledged change, and the server answers 503 until it recovers',
     async shutdownMode => {
       const cluster = await startCluster();

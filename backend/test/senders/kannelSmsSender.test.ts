@@ -2,7 +2,7 @@ import { once } from 'node:events';
 import { createServer, type RequestListener } from 'node:http';
 import type { AddressInfo } from 'node:net';
 
-import { describe, expect, it, onTestFinished } from 'vitest';
+import { describe, expect, test, onTestFinished } from 'vitest';
 
 import { createKannelSmsSender } from '../../src/senders/kannelSmsSender.js';
 
@@ -22,7 +22,7 @@ async function createSenderWithGateway(handleRequest: RequestListener) {
 }
 
 describe('the Kannel SMS sender', () => {
-  it('sends the credentials, number and code as encoded query parameters', async () => {
+  test('sends the credentials, number and code as encoded query parameters', async () => {
     let query = '';
     const sender = await createSenderWithGateway((request, response) => {
       query = request.url?.split('?')[1] ?? '';
@@ -41,7 +41,7 @@ describe('the Kannel SMS sender', () => {
     });
   });
 
-  it.each([
+  test.each([
     [202, '3: Queued for later delivery', 'HTTP status 202, result code 3'],
     [
       403,
@@ -66,7 +66,7 @@ describe('the Kannel SMS sender', () => {
     },
   );
 
-  it('rejects when the connection breaks', async () => {
+  test('rejects when the connection breaks', async () => {
     const sender = await createSenderWithGateway(request => request.destroy());
 
     await expect(sender.sendCode('+13035550100', '012345')).rejects.toThrow(
