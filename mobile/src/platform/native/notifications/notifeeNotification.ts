@@ -6,6 +6,7 @@ import {
 } from '@notifee/react-native';
 import { Platform } from 'react-native';
 import { v4 as createUuid } from 'uuid';
+import { lightColors } from '../../../theme/colors';
 import type {
   LocalNotification,
   NotificationCategory,
@@ -48,7 +49,7 @@ export function toNotifeeNotification(
     android: {
       channelId: notification.category,
       smallIcon: 'ic_notification',
-      color: '#655BF7',
+      color: lightColors.accent,
       // Without a pressAction, a press does not open the app.
       pressAction: { id: 'default' },
       sound: 'default',
