@@ -17,6 +17,7 @@ export interface OutboxEntry extends QueuedEdit {
 }
 
 export interface OutboxBatchLimits {
+  afterSequence: number;
   maxCount: number;
   maxBytes: number;
 }
@@ -64,11 +65,11 @@ export function readOutboxBatch(
       SELECT sequence FROM (
         SELECT sequence, sum(byte_count) OVER (ORDER BY sequence) AS total_bytes FROM (
           SELECT sequence, length(CAST(data AS BLOB)) AS byte_count FROM outbox
-          WHERE user_id = ? ORDER BY sequence LIMIT ?
+          WHERE user_id = ? AND sequence > ? ORDER BY sequence LIMIT ?
         )
       ) WHERE total_bytes <= ?
     )`,
-    [userId, limits.maxCount, limits.maxBytes],
+    [userId, limits.afterSequence, limits.maxCount, limits.maxBytes],
   );
 }
 

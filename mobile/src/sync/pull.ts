@@ -1,7 +1,10 @@
 import type { PullResponse } from '../api/endpoints';
-import { yieldToEventLoop } from '../domain/mapInBatches';
 import { writeServerChanges } from './queuedEdits';
-import { updateClockOffset, type SyncContext } from './syncContext';
+import {
+  updateClockOffset,
+  yieldInForeground,
+  type SyncContext,
+} from './syncContext';
 
 async function fetchPage(
   context: SyncContext,
@@ -54,10 +57,7 @@ export async function pullChanges(context: SyncContext): Promise<void> {
     const nextPage = fetchPage(context, page.cursor);
     // Its error is thrown below, and must not count as unhandled until then.
     nextPage.catch(() => undefined);
-    // Lets the screen render between pages. Android pauses timers in the background.
-    if (context.appLifecycle.getIsForeground()) {
-      await yieldToEventLoop();
-    }
+    await yieldInForeground(context);
     await savePage(context, page);
     page = await nextPage;
   }

@@ -2,6 +2,7 @@ import type { Api } from '../api/endpoints';
 import type { Database } from '../database/database';
 import type { JsonStorage } from '../database/jsonStorage';
 import type { WrittenChanges } from '../database/records';
+import { yieldToEventLoop } from '../domain/mapInBatches';
 import type { AppLifecycle, Clock } from '../platform/device';
 import type { FailedChange } from '../types/records';
 import type { BatchSize } from './BatchSize';
@@ -58,4 +59,11 @@ export function updateClockOffset(
   const clockOffsetMs = serverTimeMs - context.clock.getNow().getTime();
   context.checkpoint.clockOffsetMs = clockOffsetMs;
   return { serverTimeMs, clockOffsetMs };
+}
+
+/** Lets a request start and the screen render. Android pauses timers in the background. */
+export async function yieldInForeground(context: SyncContext): Promise<void> {
+  if (context.appLifecycle.getIsForeground()) {
+    await yieldToEventLoop();
+  }
 }
