@@ -32,6 +32,16 @@ function getFriendId({ change }: OutboxEntry): string {
     : change.record.id;
 }
 
+/** The server stores a share that cannot take effect as private, which is not a conflict. */
+function isStoredAsPrivate({ outcome, record }: PushResult): boolean {
+  return (
+    outcome === 'superseded' &&
+    record !== undefined &&
+    'sharedWithUserId' in record &&
+    record.sharedWithUserId === null
+  );
+}
+
 /** Returns null when nothing is lost: the member's later edits replace or delete what failed. */
 function createFailedChange(
   { entry, result }: SentEntry,
@@ -48,9 +58,12 @@ function createFailedChange(
     result.record && !result.record.deletedAt
       ? (result.record as WritableRecord)
       : null;
-  const replacedFields = laterEntries.flatMap(getEditedFields);
+  const ignoredFields = [
+    ...laterEntries.flatMap(getEditedFields),
+    ...(isStoredAsPrivate(result) ? ['sharedWithUserId'] : []),
+  ];
   const unsavedFields = filterDifferingFields(
-    getEditedFields(entry).filter(field => !replacedFields.includes(field)),
+    getEditedFields(entry).filter(field => !ignoredFields.includes(field)),
     entry.change.record,
     storedRecord ?? {},
   );

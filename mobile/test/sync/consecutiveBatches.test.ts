@@ -1,20 +1,19 @@
+import { v4 as createUuid } from 'uuid';
+
 import { MS_PER_DAY } from '../../src/domain/calendarDate';
 import { selectFriendName } from '../../src/store/friends/friendSelectors';
 import { selectSpecialDates } from '../../src/store/records/recordSelectors';
 import { updateRecord } from '../../src/store/records/recordThunks';
-import {
-  selectFailedChanges,
-  selectSyncStatus,
-} from '../../src/store/sync/syncSelectors';
+import { selectFailedChanges } from '../../src/store/sync/syncSelectors';
 import { LIMITS } from '../../src/types/api';
 import { createDevicePair, reconnectDevices } from '../support/devicePairs';
 import { failNextStatement } from '../support/failStatement';
 import {
+  seedBorrowing,
   seedContacts,
   seedFriend,
   seedSpecialDate,
 } from '../support/seedRecords';
-import { waitUntil } from '../support/waitUntil';
 
 test('a child is not sent in the next batch while its friend is rejected for clock skew', async () => {
   const { first, second, friendId } = await createDevicePair();
@@ -41,10 +40,28 @@ test('a batch whose results were not saved is repeated without a conflict with t
   await first.dispatch(updateRecord('friend', friendId, { name: 'Maya Wu' }));
   failNextStatement(first.platform.sqlite, 'DELETE FROM outbox');
   await expect(first.goOnline()).rejects.toThrow('database or disk is full');
-  await waitUntil(() => first.select(selectSyncStatus) === 'failed');
 
   await first.sync();
 
   expect(first.select(selectFailedChanges)).toEqual([]);
   expect(first.select(selectFriendName, friendId)).toBe('Maya Wu');
+});
+
+test('a repeated share that was stored as private is not reported as a conflict', async () => {
+  const { first, friendId } = await createDevicePair();
+  first.platform.appLifecycle.setIsForeground(false);
+  first.goOffline();
+  const borrowingId = await seedBorrowing(first, friendId, {
+    sharedWithUserId: createUuid(),
+  });
+  await seedContacts(first, friendId, LIMITS.pushChangeCount - 1);
+  await first.dispatch(
+    updateRecord('borrowing', borrowingId, { note: 'Hardback' }),
+  );
+  failNextStatement(first.platform.sqlite, 'DELETE FROM outbox');
+  await expect(first.goOnline()).rejects.toThrow('database or disk is full');
+
+  await first.sync();
+
+  expect(first.select(selectFailedChanges)).toEqual([]);
 });
